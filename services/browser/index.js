@@ -1,0 +1,24 @@
+import {openStorage} from '../storage';
+import {systemClock} from '../systemClock';
+import {unavailableGoogleSignIn} from '../unavailableGoogleSignIn';
+import {crashReporter} from './crashReporter';
+import {DateTimePicker} from './DateTimePicker';
+import {haptics} from './haptics';
+import {locale} from './locale';
+import {network} from './network';
+import {splashScreen} from './splashScreen';
+
+/** Returns the device services of a browser, with the interface of `createNativeServices`. */
+export function createBrowserServices() {
+  return {
+    clock: systemClock,
+    crashReporter,
+    DateTimePicker,
+    googleSignIn: unavailableGoogleSignIn,
+    haptics,
+    locale,
+    network,
+    openStorage,
+    splashScreen,
+  };
+}

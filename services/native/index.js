@@ -1,0 +1,30 @@
+import {openStorage} from '../storage';
+import {systemClock} from '../systemClock';
+import {crashReporter} from './crashReporter';
+import {DateTimePicker} from './DateTimePicker';
+import {createGoogleSignIn} from './googleSignIn';
+import {haptics} from './haptics';
+import {locale} from './locale';
+import {createNetwork} from './network';
+import {createSplashScreen} from './splashScreen';
+
+/** Returns the device services of iOS and Android. Call it once per process. */
+export function createNativeServices({
+  googleWebClientId,
+  googleIosClientId,
+} = {}) {
+  return {
+    clock: systemClock,
+    crashReporter,
+    DateTimePicker,
+    googleSignIn: createGoogleSignIn({
+      webClientId: googleWebClientId,
+      iosClientId: googleIosClientId,
+    }),
+    haptics,
+    locale,
+    network: createNetwork(),
+    openStorage,
+    splashScreen: createSplashScreen(),
+  };
+}

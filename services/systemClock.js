@@ -1,0 +1,4 @@
+export const systemClock = {
+  /** Returns the current time in epoch milliseconds. */
+  getNow: () => Date.now(),
+};
