@@ -1,0 +1,130 @@
+const PHONE_ONLY_PACKAGES = [
+  '@react-native-community/datetimepicker',
+  '@react-native-google-signin/google-signin',
+  'expo-splash-screen',
+  'react-native-haptic-feedback',
+];
+
+// Groups use .gitignore syntax: a leading slash matches a package name only.
+const DEV_IMPORTS = {
+  group: ['./dev', '../**/dev'],
+  message: 'The release must build with dev/ deleted.',
+};
+const FIREBASE_IMPORTS = {
+  group: ['/firebase', '/@firebase'],
+  message: 'Only data/ imports the Firebase client SDK.',
+};
+const PHONE_ONLY_IMPORTS = {
+  group: [...PHONE_ONLY_PACKAGES, '../**/modules'],
+  message: 'Only services/native/ imports a phone-only library.',
+};
+const SERVICE_IMPLEMENTATION_IMPORTS = {
+  group: ['../**/services/native', '../**/services/browser'],
+  message: 'Only an entry point imports a service implementation.',
+};
+const SERVER_IMPORTS = {
+  group: ['/firebase-admin', '/firebase-functions', '../**/functions'],
+  message:
+    'The app imports only @streamside/functions/domain/<name> from the server.',
+};
+const IMPURE_IMPORTS = {
+  group: [
+    '/react',
+    '/react-native',
+    '/@react-*',
+    '/@tanstack',
+    '/expo*',
+    '/firebase-*',
+    'node:*',
+  ],
+  message: 'Pure logic has no React and no I/O.',
+};
+const APP_RESTRICTIONS = [
+  DEV_IMPORTS,
+  FIREBASE_IMPORTS,
+  PHONE_ONLY_IMPORTS,
+  SERVICE_IMPLEMENTATION_IMPORTS,
+  SERVER_IMPORTS,
+];
+const VIEW_LAYERS = ['navigation', 'pages', 'components', 'styles'];
+const APP_LAYERS = [...VIEW_LAYERS, 'data', 'services', 'logic'];
+
+function omitRestriction(omitted) {
+  return APP_RESTRICTIONS.filter((restriction) => restriction !== omitted);
+}
+
+/** Returns an override under which `files` import nothing from `layers` or `restrictions`. */
+function restrictImports({
+  files,
+  layers = [],
+  restrictions = APP_RESTRICTIONS,
+}) {
+  const layerRestrictions = layers.map((layer) => ({
+    group: [`../**/${layer}`],
+    message:
+      'Imports go one way: navigation > pages > components, data > logic > functions/domain.',
+  }));
+  const patterns = [...restrictions, ...layerRestrictions];
+  return {files, rules: {'no-restricted-imports': ['error', {patterns}]}};
+}
+
+module.exports = {
+  root: true,
+  extends: ['@react-native', 'plugin:react/jsx-runtime'],
+  env: {es2022: true},
+  ignorePatterns: [
+    'dist/',
+    '/android/',
+    '/ios/',
+    '/coverage/',
+    '/test-results/',
+  ],
+  reportUnusedDisableDirectives: true,
+  overrides: [
+    {files: ['*.mjs'], parser: '@babel/eslint-parser'},
+    {
+      files: [
+        '*.mjs',
+        '{__tests__,bench,e2e,functions,jest}/**',
+        'dev/functions/**',
+      ],
+      env: {node: true},
+    },
+    {files: ['jest/**'], env: {jest: true}},
+    restrictImports({files: ['./index.js', './App.js', 'navigation/**']}),
+    restrictImports({
+      files: ['web/**'],
+      restrictions: omitRestriction(SERVICE_IMPLEMENTATION_IMPORTS),
+    }),
+    restrictImports({files: ['pages/**'], layers: ['navigation']}),
+    restrictImports({
+      files: ['{components,services,styles}/**'],
+      layers: ['navigation', 'pages', 'data'],
+    }),
+    restrictImports({
+      files: ['services/native/**', 'modules/**'],
+      layers: ['navigation', 'pages', 'data'],
+      restrictions: omitRestriction(PHONE_ONLY_IMPORTS),
+    }),
+    restrictImports({
+      files: ['data/**'],
+      layers: VIEW_LAYERS,
+      restrictions: omitRestriction(FIREBASE_IMPORTS),
+    }),
+    restrictImports({
+      files: ['logic/**'],
+      layers: [...VIEW_LAYERS, 'data', 'services'],
+      restrictions: [...APP_RESTRICTIONS, IMPURE_IMPORTS],
+    }),
+    restrictImports({
+      files: ['functions/**'],
+      layers: APP_LAYERS,
+      restrictions: [DEV_IMPORTS, FIREBASE_IMPORTS],
+    }),
+    restrictImports({
+      files: ['functions/domain/**'],
+      layers: APP_LAYERS,
+      restrictions: [DEV_IMPORTS, FIREBASE_IMPORTS, IMPURE_IMPORTS],
+    }),
+  ],
+};

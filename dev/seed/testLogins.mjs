@@ -1,0 +1,37 @@
+import moment from 'moment-timezone';
+import {adminAuth} from './admin.mjs';
+import {createMember, TEST_PASSWORD} from './members.mjs';
+import {loadSampleRecords} from './sampleRecords.mjs';
+
+const NEW_MEMBER_EMAIL = 'new@example.com';
+const SAMPLE_MEMBER_EMAIL = 'sample@example.com';
+
+async function createMemberIfMissing(member) {
+  const {users} = await adminAuth.getUsers([{email: member.email}]);
+  if (users.length === 0) {
+    await createMember(member);
+  }
+}
+
+/** Creates the test logins. An existing login keeps its data. */
+export async function seedTestLogins() {
+  const now = Date.now();
+  const timeZone = moment.tz.guess();
+  const today = moment.tz(now, timeZone).format('YYYY-MM-DD');
+
+  await createMemberIfMissing({
+    email: NEW_MEMBER_EMAIL,
+    user: {displayName: 'Noah', timeZone},
+  });
+  await createMemberIfMissing({
+    email: SAMPLE_MEMBER_EMAIL,
+    user: {displayName: 'Ana', timeZone},
+    records: await loadSampleRecords({now, today, timeZone}),
+  });
+}
+
+export function printTestLogins() {
+  console.log(`Test logins (password: ${TEST_PASSWORD})`);
+  console.log(`  ${SAMPLE_MEMBER_EMAIL}  a member with sample data`);
+  console.log(`  ${NEW_MEMBER_EMAIL}     a member with no data`);
+}

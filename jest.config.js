@@ -1,0 +1,51 @@
+// Keeps Node's fetch. Expo's replacement needs a native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+// Name prefixes of the packages that are published as ES modules or with JSX.
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'expo',
+  'is-port-reachable',
+  'react-native',
+  'standard-navigation',
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: [
+        '<rootDir>/__tests__/{logic,functions,rules,data,content,scripts}/**/*.test.js',
+      ],
+      transform: {'\\.m?js$': 'babel-jest'},
+      transformIgnorePatterns,
+      setupFiles: ['<rootDir>/jest/setUpEmulators.js'],
+    },
+    {
+      displayName: 'phone',
+      preset: 'jest-expo/ios',
+      testMatch: [
+        '<rootDir>/__tests__/{components,pages,navigation,services}/**/*.test.js',
+      ],
+      resolver: '<rootDir>/jest/resolver.js',
+      transform: {'\\.mjs$': 'babel-jest'},
+      transformIgnorePatterns,
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+        '<rootDir>/jest/setUpEmulators.js',
+        '<rootDir>/jest/setUpNativeLibraries.js',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/jest/setUpTestingLibrary.js'],
+    },
+  ],
+};
