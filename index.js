@@ -4,9 +4,12 @@ import {App} from './App';
 import {createNativeBackend} from './data/backend/createNativeBackend';
 import {readConfiguration} from './services/configuration';
 import {createNativeServices} from './services/native';
+import {redactUncaughtErrors} from './services/native/uncaughtErrors';
 
 const {firebaseConfig, googleWebClientId, googleIosClientId} =
   readConfiguration();
+
+redactUncaughtErrors();
 
 const services = {
   ...createNativeServices({googleWebClientId, googleIosClientId}),
