@@ -1,0 +1,78 @@
+import {StyleSheet, View} from 'react-native';
+import {CONTROL_HEIGHT, SPACING} from '../../styles/metrics';
+import {AppPressable} from '../buttons/AppPressable';
+import {Row} from '../layout/Row';
+import {AppIcon} from '../media/AppIcon';
+import {AppText} from '../text/AppText';
+
+/** Renders a list row whose `trailing` control is a sibling of its pressable area. */
+export function ListRow({
+  icon,
+  leading,
+  title,
+  titleVariant = leading ? 'title' : 'bodyMedium',
+  subtitle,
+  subtitleColor,
+  value,
+  trailing,
+  hasChevron = !trailing,
+  indicator,
+  isDestructive = false,
+  children,
+  ...contentProps
+}) {
+  const isPressable = Boolean(contentProps.onPress);
+  const Content = isPressable ? AppPressable : View;
+
+  return (
+    <Row gap={0}>
+      <Content
+        {...contentProps}
+        style={[styles.content, trailing && styles.beforeTrailing]}>
+        {leading}
+        {icon && (
+          <AppIcon name={icon} color={isDestructive ? 'error' : 'primary'} />
+        )}
+        <View style={styles.titles}>
+          <AppText
+            variant={titleVariant}
+            color={isDestructive ? 'error' : 'onSurface'}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color={subtitleColor}>
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </View>
+        {value !== undefined && (
+          <AppText variant="caption" align="right" style={styles.value}>
+            {value}
+          </AppText>
+        )}
+        {indicator}
+        {isPressable && hasChevron && (
+          <AppIcon name="chevron-right" size={22} color="outline" />
+        )}
+      </Content>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  beforeTrailing: {paddingRight: SPACING.sm},
+  titles: {flex: 1},
+  value: {maxWidth: '45%'},
+  trailing: {paddingRight: SPACING.sm},
+});

@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {applyOpacity} from '../../styles/colors';
+import {RADIUS} from '../../styles/metrics';
+import {AppText} from '../text/AppText';
+import {AppIcon} from './AppIcon';
+import {selectBySeed} from './selectBySeed';
+
+const TINT_COLORS = ['prayer', 'bible', 'journaling', 'serving', 'fasting'];
+
+/** Renders the initial of `name` on a tint selected by `seed`. */
+export function Avatar({name, seed, size = 44, testID}) {
+  const {colors} = useTheme();
+  const color = selectBySeed(TINT_COLORS, seed);
+  const [initial] = Array.from(name?.trim().normalize() ?? '');
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.ring,
+        {width: size, height: size, backgroundColor: colors.surface},
+      ]}
+      testID={testID}>
+      <View
+        style={[
+          styles.tint,
+          {backgroundColor: applyOpacity(colors[color], 0.14)},
+        ]}>
+        {initial ? (
+          <AppText
+            variant="badge"
+            color={color}
+            allowFontScaling={false}
+            style={{fontSize: size * 0.38, lineHeight: size * 0.5}}>
+            {initial.toUpperCase()}
+          </AppText>
+        ) : (
+          <AppIcon name="account-outline" size={size / 2} color={color} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {padding: 2, borderRadius: RADIUS.pill},
+  tint: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+});

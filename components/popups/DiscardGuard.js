@@ -1,0 +1,53 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useImperativeHandle, useRef} from 'react';
+import {Keyboard} from 'react-native';
+import {translate} from '../../logic/localization/translate';
+import {ConfirmationSheet} from './ConfirmationSheet';
+import {usePopup} from './usePopup';
+
+/** Confirms leaving a page that `hasUnsavedChanges`, until `ref.current.allowExit()` is called. */
+export function DiscardGuard({
+  hasUnsavedChanges,
+  ref,
+  testID = 'discardGuard',
+  ...sheetProps
+}) {
+  const navigation = useNavigation();
+  const confirmation = usePopup();
+  const isExitAllowedRef = useRef(false);
+
+  useImperativeHandle(ref, () => ({
+    allowExit() {
+      isExitAllowedRef.current = true;
+    },
+  }));
+
+  usePreventRemove(hasUnsavedChanges, ({data}) => {
+    if (isExitAllowedRef.current) {
+      navigation.dispatch(data.action);
+    } else {
+      Keyboard.dismiss();
+      confirmation.open(data.action);
+    }
+  });
+
+  function discardChanges() {
+    confirmation.close();
+    navigation.dispatch(confirmation.value);
+  }
+
+  return (
+    <ConfirmationSheet
+      isOpen={confirmation.isOpen}
+      title={translate('common.discardTitle')}
+      message={translate('common.discardMessage')}
+      confirmLabel={translate('common.discard')}
+      cancelLabel={translate('common.keepEditing')}
+      isDestructive
+      onConfirm={discardChanges}
+      onClose={confirmation.close}
+      testID={testID}
+      {...sheetProps}
+    />
+  );
+}

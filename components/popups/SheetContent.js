@@ -1,0 +1,61 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {translate} from '../../logic/localization/translate';
+import {SPACING} from '../../styles/metrics';
+import {IconButton} from '../buttons/IconButton';
+import {extendTestID} from '../extendTestID';
+import {Row} from '../layout/Row';
+import {AppText} from '../text/AppText';
+
+/** Lays out the title, close button, body and footer of a `Sheet`. */
+export function SheetContent({
+  title,
+  isScrollable,
+  footer,
+  onClose,
+  testID,
+  children,
+}) {
+  return (
+    <>
+      <Row style={styles.header}>
+        <AppText
+          variant="headline"
+          role="heading"
+          aria-level={2}
+          numberOfLines={3}
+          style={styles.fill}>
+          {title}
+        </AppText>
+        <IconButton
+          icon="close"
+          label={translate('common.close')}
+          onPress={onClose}
+          testID={extendTestID(testID, 'closeButton')}
+        />
+      </Row>
+      {isScrollable ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer && <View style={[styles.body, styles.footer]}>{footer}</View>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+  fill: {flex: 1},
+  body: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs},
+  footer: {gap: SPACING.sm},
+});

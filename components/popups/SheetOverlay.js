@@ -1,0 +1,90 @@
+import {useEffect} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {useTheme} from 'react-native-paper';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {RADIUS, SPACING} from '../../styles/metrics';
+import {extendTestID} from '../extendTestID';
+import {useAndroidBack} from './useAndroidBack';
+
+const SLIDE_DISTANCE = 240;
+const SLIDE_TIMING = {duration: 220, easing: Easing.out(Easing.cubic)};
+
+/** Slides the panel of a `Sheet` in over a backdrop and keeps it above the keyboard. */
+export function SheetOverlay({label, isFullHeight, onClose, testID, children}) {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({opacity: progress.get()}));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: (1 - progress.get()) * SLIDE_DISTANCE}],
+  }));
+  const panelStyle = {
+    backgroundColor: colors.surfaceVariant,
+    marginTop: insets.top + SPACING.xxl,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
+
+  useAndroidBack(onClose);
+  useEffect(() => {
+    progress.set(withTiming(1, SLIDE_TIMING));
+  }, [progress]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      style={styles.overlay}
+      testID={testID}>
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          {backgroundColor: colors.backdrop},
+          fadeStyle,
+        ]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.bottomAligned}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+          testID={extendTestID(testID, 'backdrop')}
+        />
+        <Animated.View
+          style={[
+            styles.panel,
+            isFullHeight && styles.fullHeight,
+            panelStyle,
+            slideStyle,
+          ]}>
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {flex: 1, overflow: 'hidden'},
+  bottomAligned: {flex: 1, justifyContent: 'flex-end'},
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  fullHeight: {flex: 1},
+});
