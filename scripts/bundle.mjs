@@ -1,0 +1,108 @@
+// Compiles the release bundles to dist/<platform>/main.hbc, fails if one contains
+// a module from dev/, and checks that the debug entry bundles.
+import {execFileSync} from 'node:child_process';
+import {existsSync, mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
+import {createRequire} from 'node:module';
+import path from 'node:path';
+
+const PLATFORMS = ['ios', 'android'];
+const RELEASE_ENTRY = 'index.js';
+const DEBUG_ENTRY = 'dev/native/index.js';
+const HERMESC_PATHS = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+const require = createRequire(import.meta.url);
+
+function exportBundle({entryFile, platform, outputDirectory}) {
+  const bundlePath = path.join(outputDirectory, 'main.js');
+  const sourceMapPath = `${bundlePath}.map`;
+  rmSync(outputDirectory, {recursive: true, force: true});
+  mkdirSync(outputDirectory, {recursive: true});
+  execFileSync(
+    process.execPath,
+    [
+      require.resolve('expo/bin/cli'),
+      'export:embed',
+      `--entry-file=${entryFile}`,
+      `--platform=${platform}`,
+      '--dev=false',
+      '--minify=false',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${sourceMapPath}`,
+    ],
+    {
+      stdio: 'inherit',
+      env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
+    },
+  );
+  return {bundlePath, sourceMapPath};
+}
+
+function assertNoDevModules(sourceMapPath) {
+  // Each source is a URL path below the project root, such as "/index.js".
+  const {sources} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  if (!sources.includes(`/${RELEASE_ENTRY}`)) {
+    throw new Error(
+      `${sourceMapPath} does not list /${RELEASE_ENTRY} in sources`,
+    );
+  }
+  const devModules = sources.filter((source) => source.startsWith('/dev/'));
+  if (devModules.length > 0) {
+    throw new Error(
+      `${sourceMapPath} lists modules from dev/: ${devModules.join(', ')}`,
+    );
+  }
+}
+
+function compileBytecode(bundlePath, bytecodePath) {
+  const hermescPath = require.resolve(
+    `hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,
+  );
+  execFileSync(
+    hermescPath,
+    [
+      '-emit-binary',
+      '-O',
+      '-output-source-map',
+      '-w',
+      `-out=${bytecodePath}`,
+      bundlePath,
+    ],
+    {stdio: 'inherit'},
+  );
+}
+
+function buildReleaseBundle(platform) {
+  const outputDirectory = path.join('dist', platform);
+  const bytecodePath = path.join(outputDirectory, 'main.hbc');
+  const {bundlePath, sourceMapPath} = exportBundle({
+    entryFile: RELEASE_ENTRY,
+    platform,
+    outputDirectory,
+  });
+  assertNoDevModules(sourceMapPath);
+  compileBytecode(bundlePath, bytecodePath);
+  const megabyteCount = statSync(bytecodePath).size / 1e6;
+  console.log(`${bytecodePath}: ${megabyteCount.toFixed(2)} MB`);
+}
+
+function checkDebugEntry(platform) {
+  const outputDirectory = path.join('dist', 'debug-entry');
+  exportBundle({entryFile: DEBUG_ENTRY, platform, outputDirectory});
+  rmSync(outputDirectory, {recursive: true});
+  console.log(`${DEBUG_ENTRY} bundles for ${platform}`);
+}
+
+try {
+  PLATFORMS.forEach(buildReleaseBundle);
+  // A release checkout may omit dev/.
+  if (existsSync('dev')) {
+    PLATFORMS.forEach(checkDebugEntry);
+  }
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}
