@@ -39,6 +39,7 @@ export function PageHeader({
               <AppText
                 variant={isTabRoot ? 'display' : 'title'}
                 role="heading"
+                style={styles.title}
                 numberOfLines={2}
                 testID={extendTestID(testID, 'title')}>
                 {title}
@@ -69,5 +70,7 @@ const styles = StyleSheet.create({
   },
   withoutLeadingButton: {paddingLeft: SPACING.xl},
   titles: {flex: 1, paddingRight: SPACING.sm},
+  // numberOfLines clips to the line box, which Literata's descenders exceed.
+  title: {paddingBottom: SPACING.xs, marginBottom: -SPACING.xs},
   subtitleFirst: {flexDirection: 'column-reverse', gap: 2},
 });

@@ -1,0 +1,20 @@
+import {getLandscapeScene} from '../../components/media/landscapeScene';
+import {MORNING_PALETTE, NIGHT_PALETTES} from '../../styles/landscapePalettes';
+
+test('a scene without a seed uses the morning palette', () => {
+  expect(getLandscapeScene({isNight: false}).palette).toBe(MORNING_PALETTE);
+});
+
+test('a night scene uses a night palette', () => {
+  expect(NIGHT_PALETTES).toContain(
+    getLandscapeScene({seed: 'group-1', isNight: true}).palette,
+  );
+});
+
+test('seven consecutive dates give seven different scenes', () => {
+  const scenes = [1, 2, 3, 4, 5, 6, 7].map((day) =>
+    JSON.stringify(getLandscapeScene({seed: `2027-01-0${day}`})),
+  );
+
+  expect(new Set(scenes).size).toBe(7);
+});
