@@ -4,9 +4,11 @@ import {runCommand} from './processes.mjs';
 export function buildPreview() {
   return runCommand('expo', [
     'export',
-    'dev/browser',
+    '--no-minify',
     '--platform',
     'web',
-    '--no-minify',
+    '--output-dir',
+    'dist',
+    'dev/browser',
   ]);
 }
