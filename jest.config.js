@@ -4,6 +4,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 // Name prefixes of the packages that are published as ES modules or with JSX.
 const TRANSFORMED_PACKAGES = [
   '@expo',
+  '@firebase/firestore/',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
@@ -19,10 +20,13 @@ const transformIgnorePatterns = [
 
 module.exports = {
   testTimeout: 30_000,
+  // A closed Firestore connection leaves a 45 s timer that would delay the exit.
+  forceExit: true,
   projects: [
     {
       displayName: 'node',
       testEnvironment: 'node',
+      resolver: '<rootDir>/jest/resolver.js',
       testMatch: [
         '<rootDir>/__tests__/{logic,functions,rules,data,content,scripts}/**/*.test.js',
       ],

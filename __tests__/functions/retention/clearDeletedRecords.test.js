@@ -1,0 +1,53 @@
+import {clearDeletedRecords} from '../../../functions/retention/clearDeletedRecords';
+import {createIsolatedFirestore} from '../../support/isolatedFirestore';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const now = Date.parse('2027-03-01T03:00:00Z');
+const versions = {name: 'v1', deletedAt: 'v2'};
+const firestore = createIsolatedFirestore();
+const habitReference = firestore.doc('users/ana/habits/habit1');
+
+async function readData(reference) {
+  return (await reference.get()).data();
+}
+
+test('replaces a record deleted 30 days ago with a tombstone', async () => {
+  await habitReference.set({
+    name: 'Pray',
+    versions,
+    deletedAt: now - 30 * DAY_MS,
+  });
+
+  await clearDeletedRecords({firestore, now});
+
+  expect(await readData(habitReference)).toEqual({
+    versions,
+    clearedAt: expect.any(Number),
+    updatedAt: expect.anything(),
+  });
+});
+
+test.each([
+  ['deleted 29 days ago', now - 29 * DAY_MS],
+  ['that was restored', null],
+])('keeps the content of a record %s', async (_description, deletedAt) => {
+  await habitReference.set({name: 'Pray', versions, deletedAt});
+
+  await clearDeletedRecords({firestore, now});
+
+  expect(await readData(habitReference)).toMatchObject({name: 'Pray'});
+});
+
+test('clears the logs of a cleared habit', async () => {
+  const logReference = firestore.doc('users/ana/habitLogs/habit1_2027-01-01');
+  await habitReference.set({name: 'Pray', versions, deletedAt: 1});
+  await logReference.set({
+    habitId: 'habit1',
+    count: 1,
+    versions: {count: 'v1'},
+  });
+
+  await clearDeletedRecords({firestore, now});
+
+  expect(await readData(logReference)).not.toHaveProperty('count');
+});

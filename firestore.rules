@@ -1,0 +1,166 @@
+rules_version = '2';
+
+// A client writes only documents that it owns. Every collection is named: a
+// wildcard under users/{userId} would override the server-only ones.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isUser(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isIntegerBetween(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
+    function isDate(value) {
+      return value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
+    }
+
+    function isTimeOfDay(value) {
+      return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+    }
+
+    function isOptionalInstant(data, field) {
+      return data.get(field, null) == null || data[field] is int;
+    }
+
+    function isMap(value, maxSize) {
+      return value is map && value.size() <= maxSize;
+    }
+
+    function isWeekdayList(value) {
+      return value is list && value.size() <= 7 && value.hasOnly([0, 1, 2, 3, 4, 5, 6]);
+    }
+
+    function getDisciplines() {
+      return ['prayer', 'bible', 'journaling', 'serving', 'fasting', 'worship'];
+    }
+
+    // Pull cursors depend on updatedAt being the server's time.
+    function hasSyncFields(data) {
+      return data.updatedAt == request.time && isMap(data.versions, 5000);
+    }
+
+    function isSyncedRecord(data, fields) {
+      return data.keys().hasOnly(fields.concat(['versions', 'updatedAt', 'deletedAt']))
+        && hasSyncFields(data)
+        && isOptionalInstant(data, 'deletedAt');
+    }
+
+    match /users/{userId} {
+      // plan, planExpiresAt and limits are absent: only the server writes them.
+      function getOwnerFields() {
+        return [
+          'versions', 'updatedAt', 'createdAt', 'consent', 'onboardedAt',
+          'displayName', 'timeZone', 'isTimeZoneAutomatic', 'morningReminderTime',
+          'appearance', 'hidesCompleted', 'hidesStreaks'
+        ];
+      }
+
+      function isValidConsent(consent) {
+        return consent.keys().hasOnly(['termsVersion', 'acceptedAt', 'isAge13OrOver', 'allowsFaithData'])
+          && consent.termsVersion is int
+          && consent.acceptedAt is int
+          && consent.isAge13OrOver == true
+          && consent.allowsFaithData == true;
+      }
+
+      function isValidUser(user) {
+        return hasSyncFields(user)
+          && isOptionalInstant(user, 'createdAt')
+          && isOptionalInstant(user, 'onboardedAt')
+          && (!('consent' in user) || isValidConsent(user.consent))
+          && isText(user.get('displayName', ''), 0, 60)
+          && isText(user.get('timeZone', ''), 0, 64)
+          && user.get('isTimeZoneAutomatic', true) is bool
+          && isTimeOfDay(user.get('morningReminderTime', '07:00'))
+          && user.get('appearance', 'system') in ['system', 'light', 'dark']
+          && user.get('hidesCompleted', false) is bool
+          && user.get('hidesStreaks', false) is bool;
+      }
+
+      allow get: if isUser(userId);
+      allow create: if isUser(userId)
+        && request.resource.data.keys().hasOnly(getOwnerFields())
+        && isValidUser(request.resource.data);
+      allow update: if isUser(userId)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(getOwnerFields())
+        && isValidUser(request.resource.data);
+
+      match /habits/{habitId} {
+        function isValidHabit(habit) {
+          return isSyncedRecord(habit, [
+              'name', 'discipline', 'lifeArea', 'schedule', 'days', 'targetPerDay', 'archived',
+              'createdAt', 'startDate', 'scheduleHistory', 'targetHistory', 'pauseHistory'
+            ])
+            && isText(habit.name, 1, 60)
+            && habit.discipline in getDisciplines().concat(['custom'])
+            && isText(habit.lifeArea, 1, 40)
+            && habit.schedule in ['daily', 'weekdays', 'custom']
+            && isWeekdayList(habit.days)
+            && isIntegerBetween(habit.targetPerDay, 1, 10)
+            && habit.archived is bool
+            && habit.createdAt is int
+            && isDate(habit.startDate)
+            && isMap(habit.scheduleHistory, 1000)
+            && isMap(habit.targetHistory, 1000)
+            && isMap(habit.get('pauseHistory', {}), 1000);
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidHabit(request.resource.data);
+      }
+
+      match /habitLogs/{logId} {
+        function isValidHabitLog(log) {
+          return isSyncedRecord(log, ['habitId', 'date', 'count'])
+            && isText(log.habitId, 1, 64)
+            && isDate(log.date)
+            && logId == log.habitId + '_' + log.date
+            && isIntegerBetween(log.count, 0, 10);
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidHabitLog(request.resource.data);
+      }
+
+      match /snapshotResults/{resultId} {
+        function isValidScores(scores) {
+          return scores.keys().hasOnly(getDisciplines())
+            && isIntegerBetween(scores.prayer, 0, 100)
+            && isIntegerBetween(scores.bible, 0, 100)
+            && isIntegerBetween(scores.journaling, 0, 100)
+            && isIntegerBetween(scores.serving, 0, 100)
+            && isIntegerBetween(scores.fasting, 0, 100)
+            && isIntegerBetween(scores.worship, 0, 100);
+        }
+
+        function isValidSnapshotResult(result) {
+          return isSyncedRecord(result, ['answers', 'scores', 'themeId', 'takenAt'])
+            && result.answers is list
+            && result.answers.size() == 24
+            && result.answers.hasOnly([1, 2, 3, 4, 5])
+            && isValidScores(result.scores)
+            && isText(result.themeId, 1, 64)
+            && result.takenAt is int;
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidSnapshotResult(request.resource.data);
+      }
+    }
+
+    // Content collections hold published items and tombstones only.
+    match /themes/{themeId} {
+      allow read: if isSignedIn();
+    }
+  }
+}

@@ -1,0 +1,40 @@
+/**
+ * The collections that a device keeps a copy of.
+ *
+ * - `scope`: `user` is the document `users/{uid}`, `account` a collection below
+ *   it, `shared` a top-level collection, and `device` never leaves the device.
+ * - `writer`: `owner` records are pushed and pulled, `server` records only pulled.
+ * - `mapFields`: maps whose keys are versioned and merged one by one.
+ * - `getPartition`: the prefix of a record ID that names its storage partition.
+ */
+const DEFAULT_SCHEMA = {
+  scope: 'account',
+  writer: 'owner',
+  mapFields: [],
+  getPartition: (id) => id.slice(0, 1),
+};
+
+const SCHEMAS = [
+  {name: 'users', scope: 'user'},
+  {name: 'drafts', scope: 'device'},
+  {
+    name: 'habits',
+    mapFields: ['scheduleHistory', 'targetHistory', 'pauseHistory'],
+  },
+  // IDs are `<habitId>_<YYYY-MM-DD>`: one partition per habit and year.
+  {name: 'habitLogs', getPartition: (id) => id.slice(0, -'-MM-DD'.length)},
+  {name: 'snapshotResults'},
+  {name: 'themes', scope: 'shared', writer: 'server'},
+].map((schema) => ({...DEFAULT_SCHEMA, ...schema}));
+
+export function listSchemas() {
+  return SCHEMAS;
+}
+
+export function getSchema(collection) {
+  const schema = SCHEMAS.find(({name}) => name === collection);
+  if (!schema) {
+    throw new RangeError(`collection has no schema, received ${collection}`);
+  }
+  return schema;
+}
