@@ -1,0 +1,194 @@
+import {adminFirestore} from '../../../dev/seed/admin.mjs';
+import {writeRecords} from '../../../dev/seed/documents.mjs';
+import {createMember} from '../../../dev/seed/members.mjs';
+import {HABIT_FIELDS} from '../../support/records';
+import {createSyncDevice} from '../../support/syncDevice';
+import {waitUntil} from '../../support/waitUntil';
+
+const MINUTE_MS = 60 * 1000;
+const LOG_ID = 'habit1_2027-01-22';
+const LOG_FIELDS = {habitId: 'habit1', date: '2027-01-22', count: 1};
+
+function createHabit(id, fields) {
+  return {id, ...HABIT_FIELDS, ...fields};
+}
+
+function readServerDocument(member, path) {
+  return adminFirestore.doc(`users/${member.uid}/${path}`).get();
+}
+
+describe('push', () => {
+  test('a change made offline survives a restart and reaches a second device', async () => {
+    const member = await createMember();
+    const phone = await createSyncDevice(member);
+    const tablet = await createSyncDevice(member);
+    await phone.goOffline();
+    await phone.store.saveRecord('habitLogs', LOG_ID, LOG_FIELDS);
+
+    await phone.restartApp();
+    await phone.goOnline();
+
+    expect(await tablet.waitForRecord('habitLogs', LOG_ID)).toMatchObject(
+      LOG_FIELDS,
+    );
+  });
+
+  test('an earlier edit that is pushed last does not replace a later one', async () => {
+    const member = await createMember({
+      records: {habits: [createHabit('habit1')]},
+    });
+    const phone = await createSyncDevice(member);
+    const tablet = await createSyncDevice(member, {clock: phone.clock});
+    await Promise.all(
+      [phone, tablet].map((device) => device.waitForFirstPull('habits')),
+    );
+    await phone.goOffline();
+    await phone.store.saveRecord('habits', 'habit1', {name: 'Earlier'});
+    phone.clock.advanceTime(MINUTE_MS);
+    await tablet.store.saveRecord('habits', 'habit1', {name: 'Later'});
+    await tablet.waitForEmptyQueue();
+
+    await phone.goOnline();
+    await phone.waitForEmptyQueue();
+
+    expect(
+      (await readServerDocument(member, 'habits/habit1')).get('name'),
+    ).toBe('Later');
+  });
+
+  test('a restart between a push and its acknowledgement writes nothing twice', async () => {
+    const member = await createMember();
+    const phone = await createSyncDevice(member);
+    await phone.goOffline();
+    const log = await phone.store.saveRecord('habitLogs', LOG_ID, LOG_FIELDS);
+    await phone.remoteStore.pushRecord('habitLogs', log);
+    const firstDocument = await readServerDocument(
+      member,
+      `habitLogs/${LOG_ID}`,
+    );
+
+    await phone.restartApp();
+    await phone.goOnline();
+    await phone.waitForEmptyQueue();
+
+    const finalDocument = await readServerDocument(
+      member,
+      `habitLogs/${LOG_ID}`,
+    );
+    expect(finalDocument.data()).toEqual(firstDocument.data());
+  });
+
+  test('a push that fails is retried', async () => {
+    const member = await createMember();
+    const phone = await createSyncDevice(member);
+    jest
+      .spyOn(phone.remoteStore, 'pushRecord')
+      .mockRejectedValueOnce({code: 'unavailable'});
+
+    await phone.store.saveRecord('habitLogs', LOG_ID, LOG_FIELDS);
+    await phone.waitForEmptyQueue();
+
+    expect(
+      (await readServerDocument(member, `habitLogs/${LOG_ID}`)).get('count'),
+    ).toBe(1);
+  });
+
+  test('a refused record stays pending and blocks no other', async () => {
+    const phone = await createSyncDevice(await createMember());
+
+    await phone.store.saveRecord('habits', 'invalid', {name: ''});
+    await phone.store.saveRecord('habitLogs', LOG_ID, LOG_FIELDS);
+    await waitUntil(() =>
+      phone.sync.listPendingEntries().every((entry) => entry.isRefused),
+    );
+
+    expect(phone.sync.listPendingEntries()).toEqual([
+      {collection: 'habits', id: 'invalid', isRefused: true},
+    ]);
+  });
+
+  test('a push keeps a plan that the server set while the device was offline', async () => {
+    const member = await createMember();
+    const userReference = adminFirestore.doc(`users/${member.uid}`);
+    const phone = await createSyncDevice(member);
+    await phone.waitForFirstPull('users');
+    await phone.goOffline();
+    await userReference.update({plan: 'host', updatedAt: new Date()});
+    const user = await phone.store.saveRecord('users', member.uid, {
+      displayName: 'Ana Ruiz',
+    });
+
+    await phone.remoteStore.pushRecord('users', user);
+
+    expect((await userReference.get()).data()).toMatchObject({
+      plan: 'host',
+      displayName: 'Ana Ruiz',
+    });
+  });
+});
+
+describe('pull', () => {
+  const updatedAt = Date.parse('2026-06-01T12:00:00Z');
+
+  test('pages through records that share one updatedAt', async () => {
+    const habits = [...'abcdefg'].map((id) => createHabit(id, {updatedAt}));
+    const phone = await createSyncDevice(
+      await createMember({records: {habits}}),
+      {pageSize: 3},
+    );
+
+    await phone.waitForFirstPull('habits');
+
+    expect(await phone.store.listRecords('habits')).toHaveLength(7);
+  });
+
+  test('finds a record that committed late, inside the overlap', async () => {
+    const member = await createMember({
+      records: {habits: [createHabit('first', {updatedAt})]},
+    });
+    const phone = await createSyncDevice(member);
+    await phone.waitForFirstPull('habits');
+    await phone.stopApp();
+    await writeRecords(member.uid, {
+      habits: [createHabit('late', {updatedAt: updatedAt - 4 * MINUTE_MS})],
+    });
+
+    await phone.startApp();
+
+    expect(await phone.waitForRecord('habits', 'late')).toMatchObject(
+      HABIT_FIELDS,
+    );
+  });
+
+  test('fetches records again after they could not be saved', async () => {
+    const member = await createMember();
+    const phone = await createSyncDevice(member);
+    const {setMany} = phone.storage;
+    const failingSetMany = jest.fn().mockRejectedValue(new Error('disk full'));
+    phone.storage.setMany = failingSetMany;
+    await writeRecords(member.uid, {habits: [createHabit('habit1')]});
+    await waitUntil(() =>
+      failingSetMany.mock.calls.some(
+        ([entries]) => entries['records/habits/h'],
+      ),
+    );
+
+    phone.storage.setMany = setMany;
+
+    expect(await phone.waitForRecord('habits', 'habit1')).toMatchObject(
+      HABIT_FIELDS,
+    );
+  });
+
+  test('starting offline keeps the stored records', async () => {
+    const phone = await createSyncDevice(
+      await createMember({records: {habits: [createHabit('habit1')]}}),
+    );
+    await phone.waitForFirstPull('habits');
+    await phone.goOffline();
+
+    await phone.restartApp();
+
+    expect(await phone.store.listRecords('habits')).toHaveLength(1);
+  });
+});

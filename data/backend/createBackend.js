@@ -1,0 +1,15 @@
+import {initializeApp} from 'firebase/app';
+import {initializeAuth} from 'firebase/auth';
+import {initializeFirestore} from 'firebase/firestore';
+import {getFunctions} from 'firebase/functions';
+
+/** Returns the Firebase clients of one project. `persistence` stores the Auth session. */
+export function createBackend({firebaseConfig, persistence, appName}) {
+  const app = initializeApp(firebaseConfig, appName);
+  return {
+    app,
+    auth: initializeAuth(app, {persistence}),
+    firestore: initializeFirestore(app, {ignoreUndefinedProperties: true}),
+    functions: getFunctions(app),
+  };
+}

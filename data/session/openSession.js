@@ -1,0 +1,31 @@
+import {openLocalStore} from '../sync/localStore';
+import {invalidateQueriesOnChange} from '../sync/queryInvalidation';
+import {createRemoteStore} from '../sync/remoteStore';
+import {startSync} from '../sync/syncEngine';
+
+/** Opens the local store of `account` (`{userId, email}`) and starts its sync. */
+export async function openSession({account, services, queryClient}) {
+  const {userId} = account;
+  const {backend, clock, network} = services;
+  const storage = services.openStorage(`account-${userId}`);
+  const store = await openLocalStore({storage, clock});
+  const remoteStore = createRemoteStore({firestore: backend.firestore, userId});
+  const stopInvalidation = invalidateQueriesOnChange({
+    store,
+    userId,
+    queryClient,
+  });
+  const sync = await startSync({store, remoteStore, network});
+
+  return {
+    ...account,
+    store,
+    sync,
+    async close() {
+      sync.stop();
+      stopInvalidation();
+      await store.close();
+    },
+    deleteLocalData: () => storage.clear(),
+  };
+}

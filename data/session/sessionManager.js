@@ -1,0 +1,107 @@
+import {onAuthStateChanged, signOut} from 'firebase/auth';
+
+import {createEmitter} from '../../logic/events/emitter';
+import {NewerStorageError} from '../sync/storageUpgrades';
+import {openSession} from './openSession';
+
+export const ACCOUNT_KEY = 'signedInAccount';
+
+/**
+ * Tracks which account is open on this device. Its state is `{status, session}`,
+ * with the status `starting`, `signedOut`, `signedIn`, `updateRequired` or `failed`.
+ */
+export function createSessionManager({services, queryClient}) {
+  const {auth} = services.backend;
+  const deviceStorage = services.openStorage('device');
+  const emitter = createEmitter();
+  let state = {status: 'starting', session: null};
+
+  function setState(status, session = null) {
+    state = {status, session};
+    emitter.emit();
+  }
+
+  /** Ends the session and keeps the account's records on the device. */
+  async function closeSession() {
+    const {session} = state;
+    setState('signedOut');
+    await queryClient.cancelQueries();
+    await session?.close();
+  }
+
+  /**
+   * Opens the saved account without waiting for Auth, whose first state can
+   * take a minute on a stalled connection.
+   */
+  async function restoreSession() {
+    try {
+      const account = JSON.parse(await deviceStorage.getItem(ACCOUNT_KEY));
+      if (account) {
+        setState(
+          'signedIn',
+          await openSession({account, services, queryClient}),
+        );
+      } else {
+        setState('signedOut');
+      }
+    } catch (error) {
+      if (error instanceof NewerStorageError) {
+        setState('updateRequired');
+      } else {
+        services.crashReporter.recordError(error);
+        setState('failed');
+      }
+    }
+  }
+
+  /** Revoked credentials lead to sign-in, after which the queue is pushed. */
+  async function handleAuthState() {
+    if (state.session && auth.currentUser?.uid !== state.session.userId) {
+      await closeSession();
+      await deviceStorage.removeItem(ACCOUNT_KEY);
+    }
+  }
+
+  return {
+    subscribe: emitter.subscribe,
+    getState: () => state,
+    restoreSession,
+
+    /** Restores the saved session and returns the function that stops the manager. */
+    start() {
+      const subscription = restoreSession().then(() =>
+        onAuthStateChanged(auth, handleAuthState),
+      );
+      return async () => {
+        const unsubscribe = await subscription;
+        unsubscribe();
+        await closeSession();
+      };
+    },
+
+    /** Opens the account of the Auth `user`; `userFields` are saved before it shows. */
+    async openAccount(user, userFields = {}) {
+      const account = {userId: user.uid, email: user.email};
+      const session = await openSession({account, services, queryClient});
+      try {
+        await session.store.saveRecord('users', user.uid, userFields);
+        await deviceStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+      } catch (error) {
+        await session.close();
+        throw error;
+      }
+      setState('signedIn', session);
+    },
+
+    /** Signs out and deletes everything that the account keeps on this device. */
+    async signOut() {
+      const {session} = state;
+      await closeSession();
+      await session.deleteLocalData();
+      await deviceStorage.removeItem(ACCOUNT_KEY);
+      queryClient.removeQueries();
+      await signOut(auth);
+      await services.googleSignIn.signOut();
+    },
+  };
+}

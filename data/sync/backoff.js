@@ -1,0 +1,7 @@
+const FIRST_DELAY_MS = 1000;
+const MAX_DELAY_MS = 5 * 60 * 1000;
+
+/** Returns the delay before the retry that follows `failureCount` failures. */
+export function getRetryDelayMs(failureCount) {
+  return Math.min(FIRST_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
+}

@@ -1,0 +1,80 @@
+import {getRetryDelayMs} from './backoff';
+
+/** A write can commit after one that has a later `updatedAt`. */
+export const CURSOR_OVERLAP_MS = 5 * 60 * 1000;
+
+const INITIAL_CURSOR = {time: 0, isComplete: false};
+
+/**
+ * Keeps the device's copy of one collection current. The cursor advances only
+ * on snapshots from the server, and only after their records are saved.
+ */
+export async function startPuller({collection, store, remoteStore, onChange}) {
+  let cursor = (await store.getCursor(collection)) ?? INITIAL_CURSOR;
+  let failureCount = 0;
+  let stopAttempt;
+
+  async function saveBatch(records, position) {
+    await store.mergeRemoteRecords(collection, records);
+    if (!position) {
+      return;
+    }
+    const time = Math.max(cursor.time, position.time);
+    const isComplete = cursor.isComplete || position.isComplete;
+    if (time !== cursor.time || isComplete !== cursor.isComplete) {
+      await store.setCursor(collection, {time, isComplete});
+      cursor = {time, isComplete};
+    }
+    failureCount = 0;
+    onChange();
+  }
+
+  function startAttempt() {
+    let isActive = true;
+    // After a failed save the chain stays rejected, so no later batch can move
+    // the cursor past the unsaved records.
+    let saveChain = Promise.resolve();
+
+    function handleFailure() {
+      if (isActive) {
+        stopAttempt();
+        failureCount += 1;
+        const timer = setTimeout(startAttempt, getRetryDelayMs(failureCount));
+        stopAttempt = () => clearTimeout(timer);
+        onChange();
+      }
+    }
+
+    const unsubscribe = remoteStore.watchRecords({
+      collection,
+      startTime: Math.max(0, cursor.time - CURSOR_OVERLAP_MS),
+      onRecords(records, position) {
+        saveChain = saveChain.then(() => saveBatch(records, position));
+        saveChain.catch(handleFailure);
+      },
+      onError: handleFailure,
+    });
+    stopAttempt = () => {
+      isActive = false;
+      unsubscribe();
+    };
+  }
+
+  startAttempt();
+
+  return {
+    getStatus() {
+      if (cursor.isComplete) {
+        return 'complete';
+      }
+      return failureCount > 0 ? 'failed' : 'loading';
+    },
+    retryIfFailed() {
+      if (failureCount > 0) {
+        stopAttempt();
+        startAttempt();
+      }
+    },
+    stop: () => stopAttempt(),
+  };
+}

@@ -1,0 +1,122 @@
+import {getSchema} from '@streamside/functions/domain/collections';
+import {
+  hasNewerFields,
+  mergeRecords,
+} from '@streamside/functions/domain/records';
+import {
+  collection as getCollection,
+  doc,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  runTransaction,
+  serverTimestamp,
+  startAfter,
+  Timestamp,
+} from 'firebase/firestore';
+
+const PAGE_SIZE = 500;
+// Without it, no event tells that the server has confirmed a cached snapshot.
+const LISTEN_OPTIONS = {includeMetadataChanges: true};
+
+function convertSnapshot(snapshot) {
+  const data = snapshot.data();
+  return {...data, id: snapshot.id, updatedAt: data.updatedAt.toMillis()};
+}
+
+/** Returns the Firestore side of sync for the account `userId`. */
+export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
+  function getCollectionReference(collection) {
+    return getSchema(collection).scope === 'account'
+      ? getCollection(firestore, 'users', userId, collection)
+      : getCollection(firestore, collection);
+  }
+
+  /** Merges `record` into its document and returns the result. Safe to repeat. */
+  function pushRecord(collection, record) {
+    const reference = doc(getCollectionReference(collection), record.id);
+    return runTransaction(firestore, async (transaction) => {
+      const snapshot = await transaction.get(reference);
+      const remote = snapshot.exists() ? convertSnapshot(snapshot) : null;
+      if (remote && !hasNewerFields(record, remote)) {
+        return remote;
+      }
+      const merged = remote ? mergeRecords(record, remote) : record;
+      transaction.set(reference, {
+        ...merged,
+        id: undefined,
+        updatedAt: serverTimestamp(),
+      });
+      return merged;
+    });
+  }
+
+  function watchUser({onRecords, onError}) {
+    function handleSnapshot(snapshot) {
+      const isFromServer = !snapshot.metadata.fromCache;
+      const records = snapshot.exists() ? [convertSnapshot(snapshot)] : [];
+      const position = {time: 0, isComplete: true};
+      onRecords(records, isFromServer ? position : null);
+    }
+    const reference = doc(firestore, 'users', userId);
+    return onSnapshot(reference, LISTEN_OPTIONS, handleSnapshot, onError);
+  }
+
+  /** One bounded listener serves paging and live changes: a full page starts the next. */
+  function watchPages({collection, startTime, onRecords, onError}) {
+    let unsubscribe;
+
+    function watchPage(startPosition) {
+      const pageQuery = query(
+        getCollectionReference(collection),
+        orderBy('updatedAt'),
+        startAfter(startPosition),
+        limit(pageSize),
+      );
+      unsubscribe = onSnapshot(
+        pageQuery,
+        LISTEN_OPTIONS,
+        handleSnapshot,
+        onError,
+      );
+    }
+
+    function handleSnapshot(snapshot) {
+      const records = snapshot
+        .docChanges()
+        .filter((change) => change.type !== 'removed')
+        .map((change) => convertSnapshot(change.doc));
+      if (snapshot.metadata.fromCache) {
+        onRecords(records, null);
+        return;
+      }
+      const lastDocument = snapshot.docs[snapshot.size - 1];
+      const isPageFull = snapshot.size === pageSize;
+      onRecords(records, {
+        time: lastDocument?.get('updatedAt').toMillis() ?? 0,
+        isComplete: !isPageFull,
+      });
+      if (isPageFull) {
+        unsubscribe();
+        watchPage(lastDocument);
+      }
+    }
+
+    watchPage(Timestamp.fromMillis(startTime));
+    return () => unsubscribe();
+  }
+
+  /**
+   * Calls `onRecords(records, position)` with the records updated after
+   * `startTime`. `position` is `{time, isComplete}` for a snapshot from the
+   * server and null for a cached one. Returns the function that stops watching.
+   */
+  function watchRecords(options) {
+    return getSchema(options.collection).scope === 'user'
+      ? watchUser(options)
+      : watchPages(options);
+  }
+
+  return {pushRecord, watchRecords};
+}

@@ -1,0 +1,34 @@
+import {useEffect, useState, useSyncExternalStore} from 'react';
+
+import {useSession} from '../session/SessionContext';
+
+/** Returns `{collection, id, isRefused}` for each record that the server lacks. */
+export function usePendingEntries() {
+  const {sync} = useSession();
+  const [entries, setEntries] = useState(sync.listPendingEntries);
+  useEffect(() => {
+    const refreshEntries = () => setEntries(sync.listPendingEntries());
+    refreshEntries();
+    return sync.subscribe(refreshEntries);
+  }, [sync]);
+  return entries;
+}
+
+/** Returns whether a record should carry the pending marker. */
+export function useIsAwaitingRetry(collection, id) {
+  const {sync} = useSession();
+  return useSyncExternalStore(sync.subscribe, () =>
+    sync.isAwaitingRetry(collection, id),
+  );
+}
+
+/**
+ * Returns `loading`, `failed` or `complete`. Until the first pull is complete,
+ * an empty collection on this device does not mean an empty account.
+ */
+export function useFirstPullStatus(collection) {
+  const {sync} = useSession();
+  return useSyncExternalStore(sync.subscribe, () =>
+    sync.getFirstPullStatus(collection),
+  );
+}

@@ -1,0 +1,21 @@
+import {connectAuthEmulator} from 'firebase/auth';
+import {connectFirestoreEmulator} from 'firebase/firestore';
+import {connectFunctionsEmulator} from 'firebase/functions';
+
+import {emulators} from '../firebase.dev.json';
+import {PROJECT_ID} from './emulatorSettings.mjs';
+
+export const EMULATOR_FIREBASE_CONFIG = {
+  projectId: PROJECT_ID,
+  apiKey: 'emulator',
+};
+
+/** Directs `backend` to the emulators on `host` and returns it. */
+export function connectEmulators(backend, host = emulators.auth.host) {
+  connectAuthEmulator(backend.auth, `http://${host}:${emulators.auth.port}`, {
+    disableWarnings: true,
+  });
+  connectFirestoreEmulator(backend.firestore, host, emulators.firestore.port);
+  connectFunctionsEmulator(backend.functions, host, emulators.functions.port);
+  return backend;
+}

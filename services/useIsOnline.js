@@ -1,0 +1,8 @@
+import {useSyncExternalStore} from 'react';
+
+import {useServices} from './ServicesContext';
+
+export function useIsOnline() {
+  const {network} = useServices();
+  return useSyncExternalStore(network.subscribe, network.getIsOnline);
+}
