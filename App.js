@@ -1,0 +1,24 @@
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import {SessionProvider} from './data/session/SessionContext';
+import {AppShell} from './navigation/AppShell';
+import {ServicesContext} from './services/ServicesContext';
+
+/** `services` holds everything that touches the device or a vendor. */
+export function App({services}) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <SessionProvider>
+              <AppShell />
+            </SessionProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

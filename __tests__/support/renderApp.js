@@ -1,0 +1,28 @@
+import {render} from '@testing-library/react-native';
+import {signInWithEmailAndPassword} from 'firebase/auth';
+import {Linking} from 'react-native';
+
+import {App} from '../../App';
+import {ACCOUNT_KEY} from '../../data/session/sessionManager';
+import {createTestServices} from './services';
+
+/**
+ * Launches the app on a phone where `member` is signed in, if given, from the
+ * deep link `path`. Returns the phone's services.
+ */
+export async function renderApp({
+  member,
+  path,
+  services = createTestServices(),
+} = {}) {
+  if (member) {
+    const {uid, email, password} = member;
+    await signInWithEmailAndPassword(services.backend.auth, email, password);
+    await services
+      .openStorage('device')
+      .setItem(ACCOUNT_KEY, JSON.stringify({userId: uid, email}));
+  }
+  Linking.getInitialURL.mockResolvedValue(path ? `streamside://${path}` : null);
+  render(<App services={services} />);
+  return services;
+}

@@ -1,0 +1,32 @@
+import {View} from 'react-native';
+
+import {createFakeClock} from '../../dev/fakes/clock';
+import {createFakeCrashReporter} from '../../dev/fakes/crashReporter';
+import {createFakeGoogleSignIn} from '../../dev/fakes/googleSignIn';
+import {createFakeNetwork} from '../../dev/fakes/network';
+import {createFakeStorageOpener} from '../../dev/fakes/storage';
+import {DEFAULT_TIME_ZONE} from '../../dev/seed/members.mjs';
+import {createTestBackend} from './backend';
+
+/** Returns the services of one phone, at 07:12 on January 22, 2027 in Chicago. */
+export function createTestServices(overrides) {
+  return {
+    backend: createTestBackend(),
+    clock: createFakeClock(),
+    crashReporter: createFakeCrashReporter(),
+    // A test picks a value with fireEvent(picker, 'change', value).
+    DateTimePicker: View,
+    googleSignIn: createFakeGoogleSignIn(),
+    haptics: {triggerLightImpact: jest.fn()},
+    locale: {
+      getTimeZone: () => DEFAULT_TIME_ZONE,
+      getLanguageTag: () => 'en-US',
+      getUses24HourClock: () => false,
+      getFirstWeekday: () => 0,
+    },
+    network: createFakeNetwork(),
+    openStorage: createFakeStorageOpener(),
+    splashScreen: {hide: jest.fn()},
+    ...overrides,
+  };
+}

@@ -1,0 +1,30 @@
+import {registerRootComponent} from 'expo';
+import {TurboModuleRegistry} from 'react-native';
+
+import {App} from '../../App';
+import {createNativeBackend} from '../../data/backend/createNativeBackend';
+import {createNativeServices} from '../../services/native';
+import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
+import {createFakeCrashReporter} from '../fakes/crashReporter';
+import {createFakeGoogleSignIn} from '../fakes/googleSignIn';
+
+// The emulators run on the computer that serves this bundle.
+const {scriptURL} =
+  TurboModuleRegistry.getEnforcing('SourceCode').getConstants();
+const metroHost = new URL(scriptURL).hostname;
+
+const services = {
+  ...createNativeServices(),
+  backend: connectEmulators(
+    createNativeBackend(EMULATOR_FIREBASE_CONFIG),
+    metroHost,
+  ),
+  crashReporter: createFakeCrashReporter(),
+  googleSignIn: createFakeGoogleSignIn(),
+};
+
+function Root() {
+  return <App services={services} />;
+}
+
+registerRootComponent(Root);

@@ -1,0 +1,32 @@
+import {useDeviceTimeZoneSync} from '../data/localTime';
+import {RouteStack} from './RouteStack';
+import {LEGAL_ROUTES} from './routes/accountRoutes';
+import {HABIT_ROUTES} from './routes/habitRoutes';
+import {SETTINGS_ROUTES} from './routes/settingsRoutes';
+import {SNAPSHOT_ROUTES} from './routes/snapshotRoutes';
+import {TabNavigation} from './TabNavigation';
+import {TABS} from './tabs';
+import {ThemedNavigationContainer} from './ThemedNavigationContainer';
+
+/** The tabs, then the pages that cover the tab bar and open from any tab. */
+const MAIN_ROUTES = [
+  {name: 'Tabs', component: TabNavigation, routes: TABS},
+  ...HABIT_ROUTES,
+  ...SNAPSHOT_ROUTES,
+  ...SETTINGS_ROUTES,
+  ...LEGAL_ROUTES,
+];
+
+/** Renders the member's screens, with `startRouteName` open above the tabs if given. */
+export function MainNavigation({startRouteName}) {
+  useDeviceTimeZoneSync();
+  const initialState = startRouteName
+    ? {index: 1, routes: [{name: 'Tabs'}, {name: startRouteName}]}
+    : undefined;
+
+  return (
+    <ThemedNavigationContainer routes={MAIN_ROUTES} initialState={initialState}>
+      <RouteStack routes={MAIN_ROUTES} />
+    </ThemedNavigationContainer>
+  );
+}

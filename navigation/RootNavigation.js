@@ -1,0 +1,81 @@
+import {useCallback, useState} from 'react';
+
+import {useSnackbar} from '../components/popups/useSnackbar';
+import {ErrorFallback} from '../components/states/ErrorFallback';
+import {
+  useSessionManager,
+  useSessionStatus,
+} from '../data/session/SessionContext';
+import {useLocalWriteFailures} from '../data/sync/useLocalWriteFailures';
+import {useUser} from '../data/users';
+import {translate} from '../logic/localization/translate';
+import {UpdateRequiredPage} from '../pages/account/UpdateRequiredPage';
+import {StartRouteContext} from '../pages/onboarding/StartRouteContext';
+import {useServices} from '../services/ServicesContext';
+import {MainNavigation} from './MainNavigation';
+import {RouteStack} from './RouteStack';
+import {
+  FIRST_RUN_ROUTES,
+  LEGAL_ROUTES,
+  SIGNED_OUT_ROUTES,
+} from './routes/accountRoutes';
+import {ThemedNavigationContainer} from './ThemedNavigationContainer';
+
+function StackNavigation({routes}) {
+  return (
+    <ThemedNavigationContainer routes={routes}>
+      <RouteStack routes={routes} />
+    </ThemedNavigationContainer>
+  );
+}
+
+/** No link leads past consent and onboarding: the main routes do not exist before. */
+function SignedInNavigation() {
+  const [startRouteName, setStartRouteName] = useState(null);
+  const {data: isOnboarded} = useUser({
+    select: (user) => Boolean(user?.consent && user.onboardedAt),
+  });
+
+  if (isOnboarded) {
+    return <MainNavigation startRouteName={startRouteName} />;
+  }
+  return (
+    <StartRouteContext value={setStartRouteName}>
+      <StackNavigation routes={[...FIRST_RUN_ROUTES, ...LEGAL_ROUTES]} />
+    </StartRouteContext>
+  );
+}
+
+function useWriteFailureSnackbar() {
+  const {crashReporter} = useServices();
+  const {showSnackbar} = useSnackbar();
+  useLocalWriteFailures(
+    useCallback(
+      (error) => {
+        crashReporter.recordError(error);
+        showSnackbar({message: translate('navigation.writeFailed')});
+      },
+      [crashReporter, showSnackbar],
+    ),
+  );
+}
+
+/** Chooses the screens that the session's status allows. */
+export function RootNavigation() {
+  const status = useSessionStatus();
+  const {restoreSession} = useSessionManager();
+  useWriteFailureSnackbar();
+
+  switch (status) {
+    case 'signedIn':
+      return <SignedInNavigation />;
+    case 'updateRequired':
+      return <UpdateRequiredPage />;
+    case 'failed':
+      return <ErrorFallback onRetry={restoreSession} />;
+    default:
+      return (
+        <StackNavigation routes={[...SIGNED_OUT_ROUTES, ...LEGAL_ROUTES]} />
+      );
+  }
+}

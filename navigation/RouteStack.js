@@ -1,0 +1,20 @@
+import {createStackNavigator} from '@react-navigation/stack';
+
+const Stack = createStackNavigator();
+
+// Pages draw their own headers and scroll their own bodies.
+const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+
+/**
+ * Renders a stack whose first route is its root. A route holds the props of a
+ * React Navigation screen, plus the `path` of its deep link.
+ */
+export function RouteStack({routes}) {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {routes.map((route) => (
+        <Stack.Screen key={route.name} {...route} />
+      ))}
+    </Stack.Navigator>
+  );
+}

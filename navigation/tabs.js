@@ -1,0 +1,27 @@
+/** Each tab is a stack of the `routes` that keep the tab bar visible. */
+export const TABS = [
+  {
+    name: 'TodayTab',
+    labelKey: 'navigation.tabs.today',
+    icon: 'weather-sunset-up',
+    routes: [
+      {
+        name: 'Today',
+        path: '',
+        getComponent: () => require('../pages/today/TodayPage').TodayPage,
+      },
+    ],
+  },
+  {
+    name: 'MoreTab',
+    labelKey: 'navigation.tabs.more',
+    icon: 'dots-horizontal',
+    routes: [
+      {
+        name: 'More',
+        path: 'more',
+        getComponent: () => require('../pages/more/MorePage').MorePage,
+      },
+    ],
+  },
+];
