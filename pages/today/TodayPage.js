@@ -1,0 +1,24 @@
+import {Page} from '../../components/layout/Page';
+import {OfflineBanner} from '../../components/states/OfflineBanner';
+import {useToday} from '../../data/localTime';
+import {useFormatters} from '../../services/useFormatters';
+import {SettingsButton} from './SettingsButton';
+import {useGreeting} from './useGreeting';
+
+/** Each section reads its own data, so a change renders only that section. */
+export function TodayPage() {
+  const today = useToday();
+  const greeting = useGreeting();
+  const {formatDate} = useFormatters();
+
+  return (
+    <Page
+      isTabRoot
+      title={greeting}
+      subtitle={formatDate(today, 'full')}
+      actions={<SettingsButton />}
+      testID="today.page">
+      <OfflineBanner testID="today.offlineBanner" />
+    </Page>
+  );
+}
