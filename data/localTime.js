@@ -1,20 +1,48 @@
 import {useEffect} from 'react';
 
-import {getLocalDate} from '../logic/calendar/timeZones';
+import {
+  getLocalDate,
+  isKnownTimeZone,
+  resolveTimeZone,
+} from '../logic/calendar/timeZones';
 import {useServices} from '../services/ServicesContext';
 import {useClockValue} from '../services/useClockValue';
 import {useUpdateUser, useUserField} from './users';
 
 export function useDeviceTimeZone() {
   const {locale} = useServices();
-  return useClockValue(() => locale.getTimeZone());
+  return useClockValue((now) =>
+    resolveTimeZone({
+      timeZone: locale.getTimeZone(),
+      utcOffsetMinutes: -new Date(now).getTimezoneOffset(),
+      instant: now,
+    }),
+  );
+}
+
+/**
+ * Returns the zone that the member picked, or null to follow the device. A zone
+ * picked in a newer version of the app can be unknown to this one.
+ */
+export function useSelectedTimeZone() {
+  const timeZone = useUserField('timeZone');
+  const isAutomatic = useUserField('isTimeZoneAutomatic');
+  return !isAutomatic && isKnownTimeZone(timeZone) ? timeZone : null;
 }
 
 /** Returns the device's time zone, unless the member picked one. */
 export function useTimeZone() {
   const deviceTimeZone = useDeviceTimeZone();
-  const storedTimeZone = useUserField('timeZone');
-  return useUserField('isTimeZoneAutomatic') ? deviceTimeZone : storedTimeZone;
+  return useSelectedTimeZone() ?? deviceTimeZone;
+}
+
+/** Returns a function from a selected zone, or null, to the user fields that store it. */
+export function useGetTimeZoneFields() {
+  const deviceTimeZone = useDeviceTimeZone();
+  return (selectedTimeZone) => ({
+    timeZone: selectedTimeZone ?? deviceTimeZone,
+    isTimeZoneAutomatic: selectedTimeZone === null,
+  });
 }
 
 /** Returns the member's `YYYY-MM-DD` date, and renders again at midnight. */

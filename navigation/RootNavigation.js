@@ -8,6 +8,7 @@ import {
 } from '../data/session/SessionContext';
 import {useLocalWriteFailures} from '../data/sync/useLocalWriteFailures';
 import {useUser} from '../data/users';
+import {hasFinishedFirstRun} from '../logic/account/firstRun';
 import {translate} from '../logic/localization/translate';
 import {UpdateRequiredPage} from '../pages/account/UpdateRequiredPage';
 import {StartRouteContext} from '../pages/onboarding/StartRouteContext';
@@ -32,9 +33,7 @@ function StackNavigation({routes}) {
 /** No link leads past consent and onboarding: the main routes do not exist before. */
 function SignedInNavigation() {
   const [startRouteName, setStartRouteName] = useState(null);
-  const {data: isOnboarded} = useUser({
-    select: (user) => Boolean(user?.consent && user.onboardedAt),
-  });
+  const {data: isOnboarded} = useUser({select: hasFinishedFirstRun});
 
   if (isOnboarded) {
     return <MainNavigation startRouteName={startRouteName} />;

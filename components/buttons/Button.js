@@ -1,5 +1,5 @@
-import {StyleSheet} from 'react-native';
-import {ActivityIndicator, useTheme} from 'react-native-paper';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useTheme} from 'react-native-paper';
 import {
   CONTROL_HEIGHT,
   RADIUS,
@@ -53,9 +53,7 @@ export function Button({
         style,
       ]}
       {...pressableProps}>
-      {isLoading && (
-        <ActivityIndicator aria-hidden size={18} color={colors[content]} />
-      )}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
       {icon && !isLoading && <AppIcon name={icon} size={20} color={content} />}
       <AppText
         variant={isCompact ? 'label' : 'bodyStrong'}

@@ -1,17 +1,10 @@
-import {useMemo, useState} from 'react';
-import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
+import {useCallback, useMemo, useState} from 'react';
+import {AccessibilityInfo, Platform} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
-import {Portal, Snackbar} from 'react-native-paper';
-import {
-  RADIUS,
-  SPACING,
-  TAB_BAR_HEIGHT,
-  TOUCH_TARGET,
-} from '../../styles/metrics';
+import {Portal} from 'react-native-paper';
+import {TAB_BAR_HEIGHT} from '../../styles/metrics';
+import {Snackbar} from './Snackbar';
 import {SnackbarContext} from './SnackbarContext';
-
-const MESSAGE_DURATION_MS = 4000;
-const ACTION_DURATION_MS = 8000;
 
 /** Shows one snackbar at a time above the tab bar, footers, sheets and the keyboard. */
 export function SnackbarProvider({children}) {
@@ -43,10 +36,7 @@ export function SnackbarProvider({children}) {
     [],
   );
 
-  // An action may show the next snackbar before Paper dismisses its own.
-  function dismissSnackbar() {
-    setSnackbar((current) => (current === snackbar ? null : current));
-  }
+  const dismissSnackbar = useCallback(() => setSnackbar(null), []);
 
   return (
     <SnackbarContext value={contextValue}>
@@ -54,31 +44,12 @@ export function SnackbarProvider({children}) {
       {snackbar && (
         <Portal key={snackbar.id}>
           <Snackbar
-            visible
-            action={
-              snackbar.onAction && {
-                label: snackbar.actionLabel,
-                onPress: () => snackbar.onAction(),
-                contentStyle: styles.action,
-                testID: 'snackbar.action',
-              }
-            }
-            duration={
-              snackbar.onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
-            }
+            snackbar={snackbar}
+            bottom={bottom}
             onDismiss={dismissSnackbar}
-            style={styles.snackbar}
-            wrapperStyle={{bottom}}
-            testID="snackbar">
-            {snackbar.message}
-          </Snackbar>
+          />
         </Portal>
       )}
     </SnackbarContext>
   );
 }
-
-const styles = StyleSheet.create({
-  snackbar: {marginHorizontal: SPACING.lg, borderRadius: RADIUS.tile},
-  action: {minHeight: TOUCH_TARGET},
-});

@@ -8,7 +8,8 @@ export const ACCOUNT_KEY = 'signedInAccount';
 
 /**
  * Tracks which account is open on this device. Its state is `{status, session}`,
- * with the status `starting`, `signedOut`, `signedIn`, `updateRequired` or `failed`.
+ * with the status `starting`, `signedOut`, `revoked`, `signedIn`,
+ * `updateRequired` or `failed`.
  */
 export function createSessionManager({services, queryClient}) {
   const {auth} = services.backend;
@@ -22,9 +23,9 @@ export function createSessionManager({services, queryClient}) {
   }
 
   /** Ends the session and keeps the account's records on the device. */
-  async function closeSession() {
+  async function closeSession(status = 'signedOut') {
     const {session} = state;
-    setState('signedOut');
+    setState(status);
     await queryClient.cancelQueries();
     await session?.close();
   }
@@ -57,7 +58,7 @@ export function createSessionManager({services, queryClient}) {
   /** Revoked credentials lead to sign-in, after which the queue is pushed. */
   async function handleAuthState() {
     if (state.session && auth.currentUser?.uid !== state.session.userId) {
-      await closeSession();
+      await closeSession('revoked');
       await deviceStorage.removeItem(ACCOUNT_KEY);
     }
   }

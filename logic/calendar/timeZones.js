@@ -14,6 +14,34 @@ export function getLocalTime(instant, timeZone) {
   return moment.tz(instant, timeZone).format('HH:mm');
 }
 
+/** Returns the offset of `timeZone` at `instant`, such as `UTC+05:30`. */
+export function formatUtcOffset(instant, timeZone) {
+  return moment.tz(instant, timeZone).format('[UTC]Z');
+}
+
 export function isKnownTimeZone(timeZone) {
   return moment.tz.zone(timeZone) !== null;
+}
+
+/**
+ * Returns `timeZone` if it is known, or else a zone that is `utcOffsetMinutes`
+ * ahead of UTC at `instant`. moment-timezone treats an unknown name as UTC.
+ */
+export function resolveTimeZone({timeZone, utcOffsetMinutes, instant}) {
+  if (isKnownTimeZone(timeZone)) {
+    return timeZone;
+  }
+  // Etc/GMT names have the opposite sign, and exist for whole hours only.
+  const sign = utcOffsetMinutes > 0 ? '-' : '+';
+  const fixedZone = `Etc/GMT${sign}${Math.abs(utcOffsetMinutes) / 60}`;
+  if (isKnownTimeZone(fixedZone)) {
+    return fixedZone;
+  }
+  const getOffsetError = (name) =>
+    Math.abs(moment.tz(instant, name).utcOffset() - utcOffsetMinutes);
+  return moment.tz
+    .names()
+    .reduce((nearest, name) =>
+      getOffsetError(name) < getOffsetError(nearest) ? name : nearest,
+    );
 }

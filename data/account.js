@@ -1,0 +1,155 @@
+import {keepPreviousData, useMutation} from '@tanstack/react-query';
+import {
+  createUserWithEmailAndPassword,
+  getAdditionalUserInfo,
+  GoogleAuthProvider,
+  sendPasswordResetEmail,
+  signInWithCredential,
+  signInWithEmailAndPassword,
+} from 'firebase/auth';
+
+import {getAuthErrorReason} from '../logic/account/authErrors';
+import {createConsent} from '../logic/account/consent';
+import {getFirstRunStep} from '../logic/account/firstRun';
+import {nameSchema} from '../logic/account/schemas';
+import {useServices} from '../services/ServicesContext';
+import {useGetTimeZoneFields} from './localTime';
+import {useSession, useSessionManager} from './session/SessionContext';
+import {useStoreMutation, useStoreQuery} from './sync/storeHooks';
+import {useFirstPullStatus} from './sync/syncHooks';
+
+async function signUp({auth, clock, sessionManager}, values) {
+  const {user} = await createUserWithEmailAndPassword(
+    auth,
+    values.email,
+    values.password,
+  );
+  const now = clock.getNow();
+  await sessionManager.openAccount(user, {
+    createdAt: now,
+    consent: createConsent(values, now),
+  });
+}
+
+async function signIn({auth, sessionManager}, {email, password}) {
+  const {user} = await signInWithEmailAndPassword(auth, email, password);
+  await sessionManager.openAccount(user);
+}
+
+async function signInWithGoogle({auth, clock, googleSignIn, sessionManager}) {
+  const idToken = await googleSignIn.getIdToken();
+  const isCancelled = idToken === null;
+  if (isCancelled) {
+    return;
+  }
+  const result = await signInWithCredential(
+    auth,
+    GoogleAuthProvider.credential(idToken),
+  );
+  const {data: nameFields} = nameSchema.safeParse({
+    displayName: result.user.displayName,
+  });
+  await sessionManager.openAccount(
+    result.user,
+    getAdditionalUserInfo(result).isNewUser
+      ? {createdAt: clock.getNow(), ...nameFields}
+      : {},
+  );
+}
+
+async function requestPasswordReset({auth}, {email}) {
+  try {
+    await sendPasswordResetEmail(auth, email);
+  } catch (error) {
+    // The result must not reveal whether email has an account.
+    if (error.code !== 'auth/user-not-found') {
+      throw error;
+    }
+  }
+}
+
+/** Returns a mutation that runs `operation(dependencies, variables)` and reports unexpected errors. */
+function useAccountMutation(operation) {
+  const {backend, clock, crashReporter, googleSignIn} = useServices();
+  const sessionManager = useSessionManager();
+  return useMutation({
+    mutationFn: (variables) =>
+      operation(
+        {auth: backend.auth, clock, googleSignIn, sessionManager},
+        variables,
+      ),
+    onError(error) {
+      if (getAuthErrorReason(error) === 'unexpected') {
+        crashReporter.recordError(error);
+      }
+    },
+    // The variables can hold a password, which must not stay in the cache.
+    gcTime: 0,
+  });
+}
+
+export function useSignUp() {
+  return useAccountMutation(signUp);
+}
+
+export function useSignIn() {
+  return useAccountMutation(signIn);
+}
+
+export function useGoogleSignIn() {
+  return useAccountMutation(signInWithGoogle);
+}
+
+export function useRequestPasswordReset() {
+  return useAccountMutation(requestPasswordReset);
+}
+
+export function useSignOut() {
+  return useAccountMutation(({sessionManager}) => sessionManager.signOut());
+}
+
+export function useSaveConsent() {
+  const {clock} = useServices();
+  const {userId} = useSession();
+  return useStoreMutation((store, values) => {
+    const now = clock.getNow();
+    return store.updateRecord('users', userId, (user) => ({
+      createdAt: user.createdAt ?? now,
+      consent: createConsent(values, now),
+    }));
+  });
+}
+
+/** Returns a mutation whose variables are the values of `onboardingSchema`. */
+export function useSaveOnboarding() {
+  const {clock} = useServices();
+  const {userId} = useSession();
+  const getTimeZoneFields = useGetTimeZoneFields();
+  return useStoreMutation((store, {selectedTimeZone, ...fields}) =>
+    store.saveRecord('users', userId, {
+      ...fields,
+      ...getTimeZoneFields(selectedTimeZone),
+      onboardedAt: clock.getNow(),
+    }),
+  );
+}
+
+/**
+ * Returns the result of `getFirstRunStep`. The record is read again after the
+ * pull completes, because a cached null would select the consent step.
+ */
+export function useFirstRunStep() {
+  const {userId} = useSession();
+  const isPullComplete = useFirstPullStatus('users') === 'complete';
+  const {data: step = 'pull'} = useStoreQuery({
+    collection: 'users',
+    key: ['firstRunStep', isPullComplete],
+    readData: async (store) =>
+      getFirstRunStep({
+        user: await store.getRecord('users', userId),
+        isPullComplete,
+      }),
+    placeholderData: keepPreviousData,
+  });
+  return step;
+}

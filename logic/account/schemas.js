@@ -1,0 +1,47 @@
+import {z} from 'zod';
+
+import {createTextSchema} from '../forms/textSchema';
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_NAME_LENGTH = 60;
+
+const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1, 'account.errors.emailRequired')
+  .pipe(z.email('account.errors.emailInvalid'));
+
+export const passwordResetSchema = z.object({email: emailSchema});
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, 'account.errors.passwordRequired'),
+});
+
+export const consentSchema = z.object({
+  isAge13OrOver: z.literal(true, 'account.errors.ageRequired'),
+  allowsFaithData: z.literal(true, 'account.errors.faithDataRequired'),
+  acceptsTerms: z.literal(true, 'account.errors.termsRequired'),
+});
+
+export const signUpSchema = consentSchema.extend({
+  email: emailSchema,
+  password: z
+    .string()
+    .min(MIN_PASSWORD_LENGTH, 'account.errors.passwordTooShort'),
+});
+
+export const nameSchema = z.object({
+  displayName: createTextSchema({
+    maxLength: MAX_NAME_LENGTH,
+    requiredKey: 'account.errors.nameRequired',
+    tooLongKey: 'account.errors.nameTooLong',
+  }),
+});
+
+export const onboardingSchema = nameSchema.extend({
+  // null follows the device's time zone.
+  selectedTimeZone: z.string().nullable(),
+  morningReminderTime: z.string(),
+});

@@ -1,0 +1,5 @@
+import {LegalDocument} from './LegalDocument';
+
+export function TermsPage() {
+  return <LegalDocument name="terms" />;
+}

@@ -1,0 +1,53 @@
+import {IconButton} from '../../components/buttons/IconButton';
+import {Page} from '../../components/layout/Page';
+import {LinkRow} from '../../components/lists/LinkRow';
+import {ListSection} from '../../components/lists/ListSection';
+import {translate} from '../../logic/localization/translate';
+import {ProfileCard} from './ProfileCard';
+import {RefusedChangesNotice} from './RefusedChangesNotice';
+
+export function MorePage({navigation}) {
+  return (
+    <Page
+      isTabRoot
+      title={translate('more.title')}
+      actions={
+        <IconButton
+          icon="cog-outline"
+          label={translate('more.openSettings')}
+          onPress={() => navigation.navigate('Settings')}
+          testID="more.settingsButton"
+        />
+      }
+      testID="more.page">
+      <ProfileCard />
+      <RefusedChangesNotice />
+      <ListSection title={translate('more.sections.grow')}>
+        <LinkRow
+          routeName="Habits"
+          icon="checkbox-marked-circle-outline"
+          title={translate('more.habits')}
+        />
+      </ListSection>
+      <ListSection title={translate('more.sections.you')}>
+        <LinkRow
+          routeName="Settings"
+          icon="cog-outline"
+          title={translate('settings.title')}
+        />
+      </ListSection>
+      <ListSection title={translate('more.sections.about')}>
+        <LinkRow
+          routeName="Terms"
+          icon="file-document-outline"
+          title={translate('legal.terms.title')}
+        />
+        <LinkRow
+          routeName="Privacy"
+          icon="shield-lock-outline"
+          title={translate('legal.privacy.title')}
+        />
+      </ListSection>
+    </Page>
+  );
+}

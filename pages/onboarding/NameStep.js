@@ -1,0 +1,21 @@
+import {translate} from '../../logic/localization/translate';
+import {FormHeading} from '../account/FormHeading';
+import {NameField} from '../account/NameField';
+import {StepIllustration} from './StepIllustration';
+
+export function NameStep({control, onSubmit}) {
+  return (
+    <>
+      <StepIllustration />
+      <FormHeading
+        title={translate('onboarding.name.title')}
+        message={translate('onboarding.name.message')}
+      />
+      <NameField
+        control={control}
+        onSubmitEditing={onSubmit}
+        testID="onboarding.name"
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import {DISCIPLINES} from '@streamside/functions/domain/disciplines';
+import {StyleSheet, View} from 'react-native';
+
+import {Card} from '../../components/layout/Card';
+import {IconTile} from '../../components/media/IconTile';
+import {Notice} from '../../components/states/Notice';
+import {AppText} from '../../components/text/AppText';
+import {translate} from '../../logic/localization/translate';
+import {SPACING} from '../../styles/metrics';
+import {FormHeading} from '../account/FormHeading';
+
+export function SnapshotStep() {
+  return (
+    <>
+      <FormHeading
+        title={translate('onboarding.snapshot.title')}
+        message={translate('onboarding.snapshot.message')}
+      />
+      <Card style={styles.grid}>
+        {DISCIPLINES.map((discipline) => (
+          <View key={discipline} style={styles.cell}>
+            <IconTile discipline={discipline} size={56} />
+            <AppText variant="label" align="center">
+              {translate(`disciplines.${discipline}`)}
+            </AppText>
+          </View>
+        ))}
+      </Card>
+      <Notice
+        icon="clock-outline"
+        title={translate('onboarding.snapshot.duration')}
+        message={translate('onboarding.snapshot.reassurance')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.xl,
+    paddingVertical: SPACING.xxl,
+  },
+  cell: {flexGrow: 1, flexBasis: '30%', alignItems: 'center', gap: SPACING.sm},
+});
