@@ -3,6 +3,7 @@ import {Page} from '../../components/layout/Page';
 import {LinkRow} from '../../components/lists/LinkRow';
 import {ListSection} from '../../components/lists/ListSection';
 import {translate} from '../../logic/localization/translate';
+import {SnapshotRow} from '../snapshot/SnapshotRow';
 import {ProfileCard} from './ProfileCard';
 import {RefusedChangesNotice} from './RefusedChangesNotice';
 
@@ -28,6 +29,7 @@ export function MorePage({navigation}) {
           icon="checkbox-marked-circle-outline"
           title={translate('more.habits')}
         />
+        <SnapshotRow />
       </ListSection>
       <ListSection title={translate('more.sections.you')}>
         <LinkRow

@@ -2,11 +2,14 @@ import {LinkRow} from '../../components/lists/LinkRow';
 import {ListCard} from '../../components/lists/ListCard';
 import {Avatar} from '../../components/media/Avatar';
 import {useSession} from '../../data/session/SessionContext';
+import {useCurrentTheme} from '../../data/themes';
 import {useUserField} from '../../data/users';
+import {translate} from '../../logic/localization/translate';
 
 export function ProfileCard() {
   const {email} = useSession();
   const displayName = useUserField('displayName');
+  const theme = useCurrentTheme();
 
   return (
     <ListCard>
@@ -14,7 +17,14 @@ export function ProfileCard() {
         routeName="Settings"
         leading={<Avatar name={displayName} size={56} />}
         title={displayName}
-        subtitle={email}
+        subtitle={
+          theme
+            ? translate('more.theme', {
+                name: theme.name,
+                verseRef: theme.verseRef,
+              })
+            : email
+        }
         testID="more.profile"
       />
     </ListCard>

@@ -21,7 +21,7 @@ export function SnapshotStep() {
           <View key={discipline} style={styles.cell}>
             <IconTile discipline={discipline} size={56} />
             <AppText variant="label" align="center">
-              {translate(`disciplines.${discipline}`)}
+              {translate(`disciplines.${discipline}.shortName`)}
             </AppText>
           </View>
         ))}
