@@ -2,6 +2,8 @@ import {Page} from '../../components/layout/Page';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {useToday} from '../../data/localTime';
 import {useFormatters} from '../../services/useFormatters';
+import {HabitsSection} from '../habits/today/HabitsSection';
+import {ThemeSection} from '../snapshot/ThemeSection';
 import {SettingsButton} from './SettingsButton';
 import {useGreeting} from './useGreeting';
 
@@ -19,6 +21,8 @@ export function TodayPage() {
       actions={<SettingsButton />}
       testID="today.page">
       <OfflineBanner testID="today.offlineBanner" />
+      <ThemeSection />
+      <HabitsSection />
     </Page>
   );
 }

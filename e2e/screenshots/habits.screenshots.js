@@ -1,0 +1,113 @@
+import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
+import {createSampleRecords} from '../../dev/seed/habits.sample.mjs';
+import {captureScreen, test} from '../support';
+import {tapButton} from '../support/account';
+import {
+  LONGEST_NAME,
+  NARROW_VIEWPORT,
+  NOW,
+  openToday,
+  TODAY,
+} from '../support/habits';
+
+async function openSampleAccount(openDevice) {
+  const records = createSampleRecords({now: NOW, today: TODAY});
+  const {page} = await openToday(openDevice, {records});
+  await page.getByText('18-day streak').waitFor();
+  return page;
+}
+
+async function captureLink(page, {path, testID, name}) {
+  await page.goto(path);
+  await page.getByTestId(testID).waitFor();
+  await captureScreen(page, `habits/${name}`);
+}
+
+function captureDetail(page, habitId, name) {
+  return captureLink(page, {
+    path: `/habits/${habitId}`,
+    testID: 'habitDetail.rate',
+    name,
+  });
+}
+
+test('habit list and details', async ({openDevice}) => {
+  const page = await openSampleAccount(openDevice);
+  await captureLink(page, {
+    path: '/habits',
+    testID: 'habits.group.deleted',
+    name: 'list',
+  });
+  await captureLink(page, {
+    path: '/habits/habit7',
+    testID: 'habits.unavailable',
+    name: 'unavailable',
+  });
+  await captureDetail(page, 'habit4', 'detail-lapsed');
+  await captureDetail(page, 'habit5', 'detail-paused');
+  await captureDetail(page, 'habit6', 'detail-archived');
+
+  await captureDetail(page, 'habit3', 'detail-counter');
+  await page.getByTestId('habitDetail.day.2027-01-15').tap();
+  await captureScreen(page, 'habits/detail-day-sheet');
+
+  await captureDetail(page, 'habit2', 'detail');
+  await tapButton(page, 'More options');
+  await captureScreen(page, 'habits/detail-menu');
+  await tapButton(page, 'Delete');
+  await captureScreen(page, 'habits/detail-delete');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Edit habit');
+  await captureScreen(page, 'habits/editor-edit');
+});
+
+test('first habit', async ({openDevice}) => {
+  const {page} = await openToday(openDevice);
+  await captureLink(page, {
+    path: '/habits',
+    testID: 'habits.noHabits',
+    name: 'list-empty',
+  });
+  await tapButton(page, 'Add a habit');
+  await captureScreen(page, 'habits/editor-new');
+
+  await page.getByRole('radio', {name: 'Another area'}).tap();
+  await page.getByRole('radio', {name: 'Choose days'}).tap();
+  await tapButton(page, 'Add habit');
+  await captureScreen(page, 'habits/editor-errors');
+
+  await tapButton(page, 'Close');
+  await captureScreen(page, 'habits/editor-discard');
+});
+
+test('habit detail with streaks hidden', async ({openDevice}) => {
+  const {page} = await openToday(openDevice, {
+    user: {hidesStreaks: true},
+    records: createHabitRecords(TODAY, [{pattern: 'DDDxDD'}]),
+  });
+  await captureDetail(page, 'habit1', 'detail-streaks-hidden');
+});
+
+test('habits at 320 points with a long name', async ({openDevice}) => {
+  const {page} = await openToday(openDevice, {
+    records: createHabitRecords(TODAY, [
+      {
+        name: LONGEST_NAME,
+        lifeArea: 'Neighbors, colleagues and former friends',
+        days: [0, 1, 2, 3, 4, 5],
+        targetPerDay: 10,
+        pattern: 'D'.repeat(140),
+      },
+    ]),
+    viewport: NARROW_VIEWPORT,
+  });
+  await captureLink(page, {
+    path: '/habits',
+    testID: 'habits.habit.habit1',
+    name: 'narrow-list',
+  });
+  await captureDetail(page, 'habit1', 'narrow-detail');
+  await tapButton(page, 'Edit habit');
+  await page.getByTestId('habitEditor.target').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'habits/narrow-editor');
+});

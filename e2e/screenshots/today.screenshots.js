@@ -1,0 +1,70 @@
+import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
+import {createSampleRecords} from '../../dev/seed/habits.sample.mjs';
+import {createSampleRecords as createSnapshotRecords} from '../../dev/seed/snapshot.sample.mjs';
+import {captureScreen, goOffline, test} from '../support';
+import {
+  LONGEST_NAME,
+  NARROW_VIEWPORT,
+  NOW,
+  openToday,
+  TODAY,
+} from '../support/habits';
+
+const SAMPLE_RECORDS = {
+  ...createSampleRecords({now: NOW, today: TODAY}),
+  ...createSnapshotRecords({now: NOW, today: TODAY}),
+};
+
+test('Today without habits', async ({openDevice}) => {
+  const {page} = await openToday(openDevice, {user: {createdAt: NOW}});
+  await page.getByText('Start small').waitFor();
+  await captureScreen(page, 'today/empty');
+});
+
+test('Today with habits', async ({openDevice}) => {
+  const {page} = await openToday(openDevice, {records: SAMPLE_RECORDS});
+  await page.getByText('18-day streak').waitFor();
+  await captureScreen(page, 'today/habits');
+
+  await page.getByRole('checkbox', {name: 'Morning prayer'}).tap();
+  await page.getByRole('button', {name: /Add one/}).tap();
+  await page.getByText('All done for today').waitFor();
+  await captureScreen(page, 'today/all-done');
+
+  await goOffline(page);
+  await page.getByRole('checkbox', {name: 'Read a chapter'}).tap();
+  await page.getByTestId('today.habit.habit1.pendingMarker').waitFor();
+  await captureScreen(page, 'today/offline');
+});
+
+test('Today with completed habits and streaks hidden', async ({openDevice}) => {
+  const {page} = await openToday(openDevice, {
+    user: {hidesCompleted: true, hidesStreaks: true},
+    records: SAMPLE_RECORDS,
+  });
+  await page.getByRole('checkbox', {name: 'Morning prayer'}).tap();
+  await page.getByTestId('snackbar').waitFor();
+  await captureScreen(page, 'today/hidden');
+});
+
+test('Today with nothing scheduled', async ({openDevice}) => {
+  const {page} = await openToday(openDevice, {
+    records: createHabitRecords(TODAY, [{days: [0]}]),
+    now: '2027-01-22T20:00:00Z',
+  });
+  await page.getByText('Nothing scheduled today').waitFor();
+  await captureScreen(page, 'today/nothing-scheduled');
+});
+
+test('Today at 320 points with long names', async ({openDevice}) => {
+  const {page} = await openToday(openDevice, {
+    user: {displayName: 'Maximiliana Oyelaran'},
+    records: createHabitRecords(TODAY, [
+      {name: LONGEST_NAME, targetPerDay: 10, pattern: 'DDxD7'},
+      {name: LONGEST_NAME},
+    ]),
+    viewport: NARROW_VIEWPORT,
+  });
+  await page.getByText('4-day streak').waitFor();
+  await captureScreen(page, 'today/narrow');
+});
