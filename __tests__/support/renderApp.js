@@ -1,4 +1,4 @@
-import {render} from '@testing-library/react-native';
+import {render, waitFor} from '@testing-library/react-native';
 import {signInWithEmailAndPassword} from 'firebase/auth';
 import {Linking} from 'react-native';
 
@@ -8,7 +8,7 @@ import {createTestServices} from './services';
 
 /**
  * Launches the app on a phone where `member` is signed in, if given, from the
- * deep link `path`. Returns the phone's services.
+ * deep link `path`. Returns the phone's services once the launch screen hides.
  */
 export async function renderApp({
   member,
@@ -23,6 +23,8 @@ export async function renderApp({
       .setItem(ACCOUNT_KEY, JSON.stringify({userId: uid, email}));
   }
   Linking.getInitialURL.mockResolvedValue(path ? `streamside://${path}` : null);
+  services.splashScreen.hide.mockClear();
   render(<App services={services} />);
+  await waitFor(() => expect(services.splashScreen.hide).toHaveBeenCalled());
   return services;
 }

@@ -83,15 +83,19 @@ export function createSessionManager({services, queryClient}) {
     /** Opens the account of the Auth `user`; `userFields` are saved before it shows. */
     async openAccount(user, userFields = {}) {
       const account = {userId: user.uid, email: user.email};
-      const session = await openSession({account, services, queryClient});
+      let session;
       try {
+        session = await openSession({account, services, queryClient});
         await session.store.saveRecord('users', user.uid, userFields);
         await deviceStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+        setState('signedIn', session);
       } catch (error) {
-        await session.close();
-        throw error;
+        await session?.close();
+        if (!(error instanceof NewerStorageError)) {
+          throw error;
+        }
+        setState('updateRequired');
       }
-      setState('signedIn', session);
     },
 
     /** Signs out and deletes everything that the account keeps on this device. */

@@ -67,9 +67,29 @@ export function createTimeZoneIndex() {
   );
 }
 
+/** A lower rank is a better match: whole words, then the zone's own city, then its other cities. */
+function rankMatch({words, cities}, normalizedQuery) {
+  const hasWholeWords = normalizedQuery
+    .split(' ')
+    .every((word) => words.includes(word));
+  const city = findCity(cities, normalizedQuery);
+  const criteria = [
+    hasWholeWords && city === cities[0],
+    hasWholeWords,
+    city === cities[0],
+    Boolean(city),
+    true,
+  ];
+  return criteria.indexOf(true);
+}
+
+function findCity(cities, normalizedQuery) {
+  return cities.find((city) => normalizeText(city).startsWith(normalizedQuery));
+}
+
 /**
  * Returns `{timeZone, city, country, genericName}` for each zone in which every
- * word of `query` starts a word. Zones with a matching city come first.
+ * word of `query` starts a word, best match first.
  */
 export function searchTimeZones(index, query) {
   const normalizedQuery = normalizeText(query);
@@ -78,18 +98,13 @@ export function searchTimeZones(index, query) {
     .filter(({words}) =>
       prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))),
     )
-    .map(({zone, cities}) => {
-      const matchingCity = cities.find((city) =>
-        normalizeText(city).startsWith(normalizedQuery),
-      );
-      return {
-        timeZone: zone.name,
-        city: matchingCity ?? cities[0],
-        country: zone.countryName,
-        genericName: zone.alternativeName,
-        rank: matchingCity ? 0 : 1,
-      };
-    })
+    .map(({zone, cities, words}) => ({
+      timeZone: zone.name,
+      city: findCity(cities, normalizedQuery) ?? cities[0],
+      country: zone.countryName,
+      genericName: zone.alternativeName,
+      rank: rankMatch({words, cities}, normalizedQuery),
+    }))
     .sort((first, second) => first.rank - second.rank);
 }
 
