@@ -96,7 +96,7 @@ test('sign-out warns of an offline change, then returns to Welcome', async ({
 
   await tapButton(page, 'Sign out');
   await expect(page.getByText('1 change has not synced yet')).toBeVisible();
-  await tapButton(page, 'Delete and sign out');
+  await tapButton(page, 'Discard and sign out');
 
   await expect(page.getByTestId('welcome.page')).toBeVisible();
 });

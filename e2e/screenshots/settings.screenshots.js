@@ -65,7 +65,7 @@ describeEachWidth('settings', (captureWhenVisible) => {
     await captureWhenVisible(page, 'nothing you need to do', 'sync-pending');
     await tapButton(page, 'Back');
     await tapButton(page, 'Sign out');
-    await captureWhenVisible(page, 'Delete and sign out', 'sign-out-warning');
+    await captureWhenVisible(page, 'Discard and sign out', 'sign-out-warning');
   });
 
   test('a refused change and a long name', async ({page, consoleMonitor}) => {
@@ -79,6 +79,8 @@ describeEachWidth('settings', (captureWhenVisible) => {
     await page.getByRole('switch', {name: 'Hide completed'}).tap();
     await tapButton(page, /1 change could not sync/);
     await captureWhenVisible(page, 'Your name and settings', 'sync-refused');
+    await tapButton(page, 'Try again');
+    await captureWhenVisible(page, 'Trying again now', 'sync-retrying');
     await tapButton(page, 'Back');
     await captureWhenVisible(page, 'Sign out', 'settings-refused');
     await tapButton(page, 'Back');

@@ -67,24 +67,24 @@ export function createTimeZoneIndex() {
   );
 }
 
-/** A lower rank is a better match: whole words, then the zone's own city, then its other cities. */
-function rankMatch({words, cities}, normalizedQuery) {
-  const hasWholeWords = normalizedQuery
-    .split(' ')
-    .every((word) => words.includes(word));
-  const city = findCity(cities, normalizedQuery);
+/** `score` counts the ways in which an entry matches more closely than by prefix. */
+function createResult({zone, cities, words}, normalizedQuery) {
+  const matchingCity = cities.find((city) =>
+    normalizeText(city).startsWith(normalizedQuery),
+  );
   const criteria = [
-    hasWholeWords && city === cities[0],
-    hasWholeWords,
-    city === cities[0],
-    Boolean(city),
-    true,
+    normalizedQuery.split(' ').every((word) => words.includes(word)),
+    zone.countryName && normalizeText(zone.countryName) === normalizedQuery,
+    matchingCity,
+    matchingCity === cities[0],
   ];
-  return criteria.indexOf(true);
-}
-
-function findCity(cities, normalizedQuery) {
-  return cities.find((city) => normalizeText(city).startsWith(normalizedQuery));
+  return {
+    timeZone: zone.name,
+    city: matchingCity ?? cities[0],
+    country: zone.countryName,
+    genericName: zone.alternativeName,
+    score: criteria.filter(Boolean).length,
+  };
 }
 
 /**
@@ -98,14 +98,8 @@ export function searchTimeZones(index, query) {
     .filter(({words}) =>
       prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))),
     )
-    .map(({zone, cities, words}) => ({
-      timeZone: zone.name,
-      city: findCity(cities, normalizedQuery) ?? cities[0],
-      country: zone.countryName,
-      genericName: zone.alternativeName,
-      rank: rankMatch({words, cities}, normalizedQuery),
-    }))
-    .sort((first, second) => first.rank - second.rank);
+    .map((entry) => createResult(entry, normalizedQuery))
+    .sort((first, second) => second.score - first.score);
 }
 
 /** Returns a label such as "Chicago · Central Time", or the offset at `instant` of a zone without a city. */

@@ -54,6 +54,7 @@ export function ConsentFields({control}) {
 
 const styles = StyleSheet.create({
   card: {
+    gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,

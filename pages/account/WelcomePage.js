@@ -2,23 +2,20 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {AppPressable} from '../../components/buttons/AppPressable';
-import {Button} from '../../components/buttons/Button';
 import {Landscape} from '../../components/media/Landscape';
-import {Notice} from '../../components/states/Notice';
 import {AppText} from '../../components/text/AppText';
 import {useSessionStatus} from '../../data/session/SessionContext';
 import {translate} from '../../logic/localization/translate';
 import {MORNING_PALETTE, NIGHT_PALETTE} from '../../styles/landscapePalettes';
-import {SPACING, TOUCH_TARGET} from '../../styles/metrics';
-import {GoogleButton} from './GoogleButton';
+import {SPACING} from '../../styles/metrics';
+import {RevokedSessionActions} from './RevokedSessionActions';
+import {WelcomeActions} from './WelcomeActions';
 
-export function WelcomePage({navigation}) {
+export function WelcomePage() {
   const {dark} = useTheme();
   const insets = useSafeAreaInsets();
   const isRevoked = useSessionStatus() === 'revoked';
   const palette = dark ? NIGHT_PALETTE : MORNING_PALETTE;
-  const openSignIn = () => navigation.navigate('SignIn');
 
   // The status bar stays over the sky, which is light or dark with the theme.
   return (
@@ -52,40 +49,7 @@ export function WelcomePage({navigation}) {
               paddingBottom: Math.max(insets.bottom, SPACING.sm),
             },
           ]}>
-          {isRevoked ? (
-            <Notice
-              icon="lock-outline"
-              title={translate('account.welcome.revokedTitle')}
-              message={translate('account.welcome.revokedMessage')}
-            />
-          ) : (
-            <View style={styles.verse}>
-              <AppText variant="quote" color="onHero" align="center">
-                {translate('account.welcome.verse')}
-              </AppText>
-              <AppText variant="overline" color="onHeroVariant" align="center">
-                {translate('account.welcome.verseReference')}
-              </AppText>
-            </View>
-          )}
-          <Button
-            label={translate('account.welcome.signUp')}
-            variant="heroLight"
-            onPress={() => navigation.navigate('SignUp')}
-            testID="welcome.signUpButton"
-          />
-          <GoogleButton variant="heroOutlined" testID="welcome.googleButton" />
-          <AppPressable
-            onPress={openSignIn}
-            style={styles.signIn}
-            testID="welcome.signInButton">
-            <AppText color="onHero" align="center">
-              {translate('account.welcome.hasAccount')}{' '}
-              <AppText variant="bodyStrong" color="onHero">
-                {translate('account.signIn.submit')}
-              </AppText>
-            </AppText>
-          </AppPressable>
+          {isRevoked ? <RevokedSessionActions /> : <WelcomeActions />}
         </View>
       </ScrollView>
     </View>
@@ -113,11 +77,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     marginTop: -1,
   },
-  verse: {
-    alignSelf: 'center',
-    maxWidth: 300,
-    gap: SPACING.xs,
-    marginBottom: SPACING.lg,
-  },
-  signIn: {minHeight: TOUCH_TARGET, justifyContent: 'center'},
 });

@@ -34,6 +34,7 @@ export function OnboardingPage() {
 
   return (
     <Page
+      key={stepIndex}
       leading={isFirstStep ? 'none' : 'back'}
       onBack={showPreviousStep}
       headerContent={

@@ -18,12 +18,20 @@ import {useServices} from '../../services/ServicesContext';
 import {useFormatters} from '../../services/useFormatters';
 import {SPACING} from '../../styles/metrics';
 
+function moveSelectionFirst(results, selectedTimeZone) {
+  return [
+    ...results.filter(({timeZone}) => timeZone === selectedTimeZone),
+    ...results.filter(({timeZone}) => timeZone !== selectedTimeZone),
+  ];
+}
+
 /** Renders the searchable list of zones. `onChange(null)` selects the device's zone. */
 export function TimeZonePicker({value, deviceTimeZone, onChange}) {
   const {clock} = useServices();
   const {formatTime} = useFormatters();
   const [searchIndex] = useState(createTimeZoneIndex);
   const [query, setQuery] = useState('');
+  const results = searchTimeZones(searchIndex, query);
   const now = clock.getNow();
 
   function renderResult({item}) {
@@ -62,7 +70,7 @@ export function TimeZonePicker({value, deviceTimeZone, onChange}) {
       />
       <VirtualList
         key={query}
-        data={searchTimeZones(searchIndex, query)}
+        data={query ? results : moveSelectionFirst(results, value)}
         keyExtractor={(item) => item.timeZone}
         renderItem={renderResult}
         ItemSeparatorComponent={Divider}

@@ -22,7 +22,9 @@ async function renderSettings({user, localRecords = []} = {}) {
   for (const [collection, id, fields] of localRecords) {
     await store.saveRecord(collection, id, fields);
   }
-  return renderApp({member, services, path: 'settings'});
+  await renderApp({member, services, path: 'settings'});
+  await screen.findByTestId('settings.page');
+  return services;
 }
 
 test('Settings shows an edited name', async () => {
