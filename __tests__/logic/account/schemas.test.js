@@ -6,7 +6,7 @@ import {
 
 const SIGN_UP_VALUES = {
   email: 'ana@example.com',
-  password: 'still-waters',
+  password: 'a'.repeat(8),
   isAge13OrOver: true,
   allowsFaithData: true,
   acceptsTerms: true,
@@ -34,7 +34,7 @@ test.each(["o'brien@example.ie", 'ana+church@mail.example.co.uk'])(
 test.each([
   [{email: ' '}, 'emailRequired'],
   [{email: 'ana@example'}, 'emailInvalid'],
-  [{password: '1234567'}, 'passwordTooShort'],
+  [{password: 'a'.repeat(7)}, 'passwordTooShort'],
   [{isAge13OrOver: false}, 'ageRequired'],
   [{allowsFaithData: false}, 'faithDataRequired'],
   [{acceptsTerms: false}, 'termsRequired'],
