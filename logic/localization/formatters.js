@@ -5,6 +5,7 @@ const DATE_STYLES = {
   shortMonthDay: {month: 'short', day: 'numeric'},
   month: {month: 'long'},
   monthYear: {year: 'numeric', month: 'long'},
+  shortMonthYear: {year: 'numeric', month: 'short'},
   weekday: {weekday: 'long'},
 };
 

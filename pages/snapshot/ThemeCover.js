@@ -14,7 +14,7 @@ export function ThemeCover({result}) {
 
   return (
     <CoverCard
-      overline={translate('snapshot.entry.yourTheme')}
+      overline={translate('snapshot.yourTheme')}
       title={theme?.name ?? translate(`disciplines.${result.themeId}.name`)}
       caption={
         theme

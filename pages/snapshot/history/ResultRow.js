@@ -21,7 +21,7 @@ export function ResultRow({result}) {
   const score = computeOverallScore(result.scores);
   const discipline = translate(`disciplines.${result.themeId}.shortName`);
   const subtitle = theme
-    ? translate('snapshot.history.theme', {name: theme.name, discipline})
+    ? translate('snapshot.withDiscipline', {label: theme.name, discipline})
     : discipline;
 
   return (

@@ -6,6 +6,7 @@ import {useTheme} from 'react-native-paper';
 import {translate} from '../../../logic/localization/translate';
 import {MAX_SCORE} from '../../../logic/snapshot/scores';
 import {createChartTheme} from '../../../styles/chartTheme';
+import {SPACING} from '../../../styles/metrics';
 import {useResultDates} from '../useResultDates';
 
 const CHART_HEIGHT = 200;
@@ -25,7 +26,7 @@ export function TrendChart({points, label, color}) {
   const lastPoint = points.at(-1);
   const dateStyle =
     lastPoint.takenAt - firstPoint.takenAt > MAX_DAY_LABEL_SPAN_MS
-      ? 'monthYear'
+      ? 'shortMonthYear'
       : 'shortMonthDay';
   const lineColor = theme.colors[color];
 
@@ -66,6 +67,7 @@ export function TrendChart({points, label, color}) {
             showHorizontalGridLines
             legend={false}
             labelStrategy="skip"
+            labelMinGap={SPACING.xxl}
             formatXLabel={(_, index) =>
               formatResultDate(points[index].takenAt, dateStyle)
             }

@@ -23,16 +23,16 @@ function describeAssignment({scores, themeId}, previousResult) {
 /** Renders the Theme of `result`, or only its discipline when `theme` is null. */
 export function ThemeCard({theme, result, previousResult, isLatest}) {
   const discipline = translate(`disciplines.${result.themeId}.name`);
+  const label = translate(
+    isLatest ? 'snapshot.yourTheme' : 'snapshot.result.earlierTheme',
+  );
 
   return (
     <Card tone="hero" testID="snapshotResult.theme">
       <AppText variant="overline" color="heroAccent">
-        {translate(
-          isLatest
-            ? 'snapshot.themeOverline'
-            : 'snapshot.result.earlierThemeOverline',
-          {discipline},
-        )}
+        {theme
+          ? translate('snapshot.withDiscipline', {label, discipline})
+          : label}
       </AppText>
       <AppText variant="display" color="onHero" role="heading" aria-level={2}>
         {theme?.name ?? discipline}

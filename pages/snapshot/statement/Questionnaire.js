@@ -23,7 +23,7 @@ import {QuestionnaireFooter} from './QuestionnaireFooter';
 import {useQuestionnaire} from './useQuestionnaire';
 
 /** Below this window height, smaller sizes keep the five answers on screen. */
-const MIN_REGULAR_HEIGHT = 830;
+const MIN_REGULAR_HEIGHT = 780;
 
 /** Renders one statement at a time, starting at the first that `draft` lacks. */
 export function Questionnaire({draft}) {
