@@ -1,3 +1,4 @@
+import {isLiveRecord} from '@streamside/functions/domain/records';
 import {keepPreviousData} from '@tanstack/react-query';
 
 import {getYear} from '../logic/calendar/dates';
@@ -20,7 +21,9 @@ function getLogId(habitId, datePrefix = '') {
 /** Returns a map from date to count, for one `year` or for all years. */
 async function readCounts(store, habitId, year) {
   const logs = await store.listRecords('habitLogs', getLogId(habitId, year));
-  return Object.fromEntries(logs.map(({date, count}) => [date, count]));
+  return Object.fromEntries(
+    logs.filter(isLiveRecord).map(({date, count}) => [date, count]),
+  );
 }
 
 /** Returns the result of `getHabitDay` for `date`, reading one log. */

@@ -1,6 +1,6 @@
 import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
 import {createSampleRecords} from '../../dev/seed/habits.sample.mjs';
-import {captureScreen, test} from '../support';
+import {captureScreen, createMember, signIn, test} from '../support';
 import {tapButton} from '../support/account';
 import {
   LONGEST_NAME,
@@ -9,6 +9,7 @@ import {
   openToday,
   TODAY,
 } from '../support/habits';
+import {failCursorWrites} from '../support/storage';
 
 async function openSampleAccount(openDevice) {
   const records = createSampleRecords({now: NOW, today: TODAY});
@@ -110,4 +111,14 @@ test('habits at 320 points with a long name', async ({openDevice}) => {
   await tapButton(page, 'Edit habit');
   await page.getByTestId('habitEditor.target').scrollIntoViewIfNeeded();
   await captureScreen(page, 'habits/narrow-editor');
+});
+
+test('habit detail before the first pull of logs', async ({openDevice}) => {
+  const records = createHabitRecords(TODAY, [{pattern: 'DDxxxx?'}]);
+  const page = await openDevice({now: NOW});
+  await failCursorWrites(page, 'habitLogs');
+  await signIn(page, await createMember({records}));
+  await page.getByTestId('today.habit.habit1').tap();
+  await page.getByText('Your earlier days').waitFor();
+  await captureScreen(page, 'habits/first-pull-detail');
 });

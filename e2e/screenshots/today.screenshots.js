@@ -1,7 +1,7 @@
 import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
 import {createSampleRecords} from '../../dev/seed/habits.sample.mjs';
 import {createSampleRecords as createSnapshotRecords} from '../../dev/seed/snapshot.sample.mjs';
-import {captureScreen, goOffline, test} from '../support';
+import {captureScreen, createMember, goOffline, signIn, test} from '../support';
 import {
   LONGEST_NAME,
   NARROW_VIEWPORT,
@@ -9,6 +9,7 @@ import {
   openToday,
   TODAY,
 } from '../support/habits';
+import {failCursorWrites} from '../support/storage';
 
 const SAMPLE_RECORDS = {
   ...createSampleRecords({now: NOW, today: TODAY}),
@@ -67,4 +68,21 @@ test('Today at 320 points with long names', async ({openDevice}) => {
   });
   await page.getByText('4-day streak').waitFor();
   await captureScreen(page, 'today/narrow');
+});
+
+test('Today before the first pull of habits', async ({openDevice}) => {
+  const page = await openDevice({now: NOW});
+  await failCursorWrites(page, 'habits');
+  await signIn(page, await createMember());
+  await page.getByText('We could not load your habits').waitFor();
+  await captureScreen(page, 'today/first-pull-failed');
+
+  await page.route(/Firestore\/Listen/, (route) => route.abort());
+  await page.reload();
+  await page.getByTestId('today.page').getByLabel('Loading').waitFor();
+  await captureScreen(page, 'today/first-pull-loading');
+
+  await goOffline(page);
+  await page.getByText('Your habits will appear here').waitFor();
+  await captureScreen(page, 'today/first-pull-offline');
 });

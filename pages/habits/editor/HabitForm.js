@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
 import {Page} from '../../../components/layout/Page';
 import {DiscardGuard} from '../../../components/popups/DiscardGuard';
-import {Notice} from '../../../components/states/Notice';
+import {AppText} from '../../../components/text/AppText';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {DisciplineField} from './DisciplineField';
@@ -14,8 +14,15 @@ import {TargetField} from './TargetField';
 import {useHabitForm} from './useHabitForm';
 
 export function HabitForm({habitId, defaultValues}) {
-  const {control, guardRef, isDirty, isSaving, applySuggestion, submitForm} =
-    useHabitForm({habitId, defaultValues});
+  const {
+    control,
+    guardRef,
+    scrollRef,
+    isDirty,
+    isSaving,
+    applySuggestion,
+    submitForm,
+  } = useHabitForm({habitId, defaultValues});
   const isNew = !habitId;
 
   return (
@@ -24,6 +31,7 @@ export function HabitForm({habitId, defaultValues}) {
         isNew ? 'habits.editor.newTitle' : 'habits.editor.editTitle',
       )}
       leading="close"
+      scrollRef={scrollRef}
       contentStyle={styles.content}
       footer={
         <Button
@@ -44,7 +52,9 @@ export function HabitForm({habitId, defaultValues}) {
       <ScheduleField control={control} />
       <TargetField control={control} />
       {!isNew && (
-        <Notice tone="info" message={translate('habits.editor.historyNote')} />
+        <AppText variant="caption" align="center">
+          {translate('habits.editor.historyNote')}
+        </AppText>
       )}
       <DiscardGuard ref={guardRef} hasUnsavedChanges={isDirty} />
     </Page>

@@ -13,6 +13,7 @@ export function useHabitForm({habitId, defaultValues}) {
   const {showSnackbar} = useSnackbar();
   const {mutate: saveHabit, isPending, isSuccess} = useSaveHabit();
   const guardRef = useRef(null);
+  const scrollRef = useRef(null);
   // Fixed at opening: an edit that arrives from another device is not this form's change.
   const [initialValues] = useState(defaultValues);
   const {control, formState, handleSubmit, setValue} = useForm({
@@ -34,15 +35,25 @@ export function useHabitForm({habitId, defaultValues}) {
     }
   }
 
+  function saveValues(values) {
+    saveHabit({habitId, initialValues, values}, {onSuccess: exitEditor});
+  }
+
+  // An invalid text field scrolls into view by taking the focus; the weekdays cannot.
+  function revealDaysError(errors) {
+    if (!errors.name && !errors.lifeArea) {
+      scrollRef.current.scrollToEnd();
+    }
+  }
+
   return {
     control,
     guardRef,
+    scrollRef,
     isDirty,
     // Stays set during the exit transition, so a second tap saves no duplicate.
     isSaving: isSubmitting || isPending || isSuccess,
     applySuggestion,
-    submitForm: handleSubmit((values) =>
-      saveHabit({habitId, initialValues, values}, {onSuccess: exitEditor}),
-    ),
+    submitForm: handleSubmit(saveValues, revealDaysError),
   };
 }

@@ -1,0 +1,15 @@
+import {getDayPeriod, getFirstName} from '../../../logic/today/greeting';
+
+test.each([
+  ['03:59', 'evening'],
+  ['04:00', 'morning'],
+  ['11:59', 'morning'],
+  ['12:00', 'afternoon'],
+  ['17:00', 'evening'],
+])('%s is in the %s', (time, expectedPeriod) => {
+  expect(getDayPeriod(time)).toBe(expectedPeriod);
+});
+
+test('getFirstName returns the first word of a name', () => {
+  expect(getFirstName(' Ana  María Ruiz')).toBe('Ana');
+});
