@@ -28,7 +28,8 @@ module.exports = {
       testEnvironment: 'node',
       resolver: '<rootDir>/jest/resolver.js',
       testMatch: [
-        '<rootDir>/__tests__/{logic,functions,rules,data,content,scripts}/**/*.test.js',
+        '<rootDir>/__tests__/{logic,functions,rules,content,scripts}/**/*.test.js',
+        '<rootDir>/__tests__/data/*/**/*.test.js',
       ],
       transform: {'\\.m?js$': 'babel-jest'},
       transformIgnorePatterns,
@@ -39,6 +40,8 @@ module.exports = {
       preset: 'jest-expo/ios',
       testMatch: [
         '<rootDir>/__tests__/{components,pages,navigation,services}/**/*.test.js',
+        // An entity module's hooks import React Native.
+        '<rootDir>/__tests__/data/*.test.js',
       ],
       resolver: '<rootDir>/jest/resolver.js',
       transform: {'\\.mjs$': 'babel-jest'},
