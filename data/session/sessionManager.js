@@ -102,11 +102,15 @@ export function createSessionManager({services, queryClient}) {
     async signOut() {
       const {session} = state;
       await closeSession();
-      await session.deleteLocalData();
-      await deviceStorage.removeItem(ACCOUNT_KEY);
-      queryClient.removeQueries();
-      await signOut(auth);
-      await services.googleSignIn.signOut();
+      try {
+        await session.deleteLocalData();
+      } finally {
+        // After a failed deletion, the next start must not reopen the account.
+        await deviceStorage.removeItem(ACCOUNT_KEY);
+        queryClient.removeQueries();
+        await signOut(auth);
+        await services.googleSignIn.signOut();
+      }
     },
   };
 }

@@ -42,7 +42,8 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
       if (remote && !hasNewerFields(record, remote)) {
         return remote;
       }
-      const merged = remote ? mergeRecords(record, remote) : record;
+      // With an equal updatedAt, server-written fields come from the first argument.
+      const merged = remote ? mergeRecords(remote, record) : record;
       transaction.set(reference, {
         ...merged,
         id: undefined,

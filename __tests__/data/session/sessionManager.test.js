@@ -82,6 +82,18 @@ test('signOut deletes the local records, the saved account and the credentials',
   expect(device.auth.currentUser).toBeNull();
 });
 
+test('the account stays signed out after signOut fails to delete its records', async () => {
+  const {manager, services, storage} = await createSignedInDevice();
+  jest.spyOn(storage, 'clear').mockRejectedValueOnce(new Error('Disk is full'));
+  await expect(manager.signOut()).rejects.toThrow('Disk is full');
+  await stopManagers();
+
+  const restartedManager = await startManager(services);
+
+  expect(restartedManager.getState().status).toBe('signedOut');
+  expect(services.backend.auth.currentUser).toBeNull();
+});
+
 test('a change queued before credentials were revoked is pushed after the next sign-in', async () => {
   const {auth, manager, member, services} = await createSignedInDevice();
   await queueHabit({manager, services});

@@ -125,6 +125,25 @@ describe('push', () => {
       displayName: 'Ana Ruiz',
     });
   });
+
+  test('a push keeps a plan that an operator set without changing updatedAt', async () => {
+    const member = await createMember();
+    const userReference = adminFirestore.doc(`users/${member.uid}`);
+    const phone = await createSyncDevice(member);
+    await phone.waitForFirstPull('users');
+    await phone.goOffline();
+    await userReference.update({plan: 'organization'});
+    const user = await phone.store.saveRecord('users', member.uid, {
+      displayName: 'Ana Ruiz',
+    });
+
+    await phone.remoteStore.pushRecord('users', user);
+
+    expect((await userReference.get()).data()).toMatchObject({
+      plan: 'organization',
+      displayName: 'Ana Ruiz',
+    });
+  });
 });
 
 describe('pull', () => {
