@@ -1,4 +1,5 @@
 import {listSchemas} from '@streamside/functions/domain/collections';
+import {replaceEqualDeep} from '@tanstack/react-query';
 
 import {createEmitter} from '../../logic/events/emitter';
 import {startPuller} from './puller';
@@ -25,16 +26,24 @@ export async function startSync({store, remoteStore, network}) {
   });
   const unsubscribeFromStore = store.subscribe(emitter.emit);
   const unsubscribeFromNetwork = network.subscribe(emitter.emit);
+  let pendingEntries = [];
+
+  /**
+   * Returns `{collection, id, isRefused}` for each record that the server lacks.
+   * An unchanged list keeps its identity.
+   */
+  function listPendingEntries() {
+    const entries = store.listQueueEntries().map((entry) => ({
+      ...entry,
+      isRefused: Boolean(pusher.getFailure(entry)?.isRefused),
+    }));
+    pendingEntries = replaceEqualDeep(pendingEntries, entries);
+    return pendingEntries;
+  }
 
   return {
     subscribe: emitter.subscribe,
-
-    /** Returns `{collection, id, isRefused}` for each record that the server lacks. */
-    listPendingEntries: () =>
-      store.listQueueEntries().map((entry) => ({
-        ...entry,
-        isRefused: Boolean(pusher.getFailure(entry)?.isRefused),
-      })),
+    listPendingEntries,
 
     /** Returns whether a record's push is held up, rather than merely under way. */
     isAwaitingRetry: (collection, id) =>

@@ -1,17 +1,11 @@
-import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useSyncExternalStore} from 'react';
 
 import {useSession} from '../session/SessionContext';
 
 /** Returns `{collection, id, isRefused}` for each record that the server lacks. */
 export function usePendingEntries() {
   const {sync} = useSession();
-  const [entries, setEntries] = useState(sync.listPendingEntries);
-  useEffect(() => {
-    const refreshEntries = () => setEntries(sync.listPendingEntries());
-    refreshEntries();
-    return sync.subscribe(refreshEntries);
-  }, [sync]);
-  return entries;
+  return useSyncExternalStore(sync.subscribe, sync.listPendingEntries);
 }
 
 /** Returns whether a record should carry the pending marker. */

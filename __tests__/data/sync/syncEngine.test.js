@@ -107,6 +107,17 @@ describe('push', () => {
     ]);
   });
 
+  test('listPendingEntries returns the same array while the queue is unchanged', async () => {
+    const phone = await createSyncDevice(await createMember());
+    await phone.goOffline();
+    await phone.store.saveRecord('habitLogs', LOG_ID, LOG_FIELDS);
+    const entries = phone.sync.listPendingEntries();
+
+    await phone.store.saveRecord('habitLogs', LOG_ID, {count: 2});
+
+    expect(phone.sync.listPendingEntries()).toBe(entries);
+  });
+
   test('a push keeps a plan that the server set while the device was offline', async () => {
     const member = await createMember();
     const userReference = adminFirestore.doc(`users/${member.uid}`);
