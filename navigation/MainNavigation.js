@@ -2,6 +2,12 @@ import {useDeviceTimeZoneSync} from '../data/localTime';
 import {RouteStack} from './RouteStack';
 import {LEGAL_ROUTES} from './routes/accountRoutes';
 import {HABIT_ROUTES} from './routes/habitRoutes';
+import {SCRIPTURE_ROUTES} from './routes/scriptureRoutes';
+import {READING_PLAN_ROUTES} from './routes/readingPlanRoutes';
+import {CONTENT_ROUTES} from './routes/contentRoutes';
+import {PRAYER_ROUTES} from './routes/prayerRoutes';
+import {REMINDER_ROUTES} from './routes/reminderRoutes';
+import {JOURNAL_ROUTES} from './routes/journalRoutes';
 import {SETTINGS_ROUTES} from './routes/settingsRoutes';
 import {SNAPSHOT_ROUTES} from './routes/snapshotRoutes';
 import {TabNavigation} from './TabNavigation';
@@ -13,6 +19,12 @@ const MAIN_ROUTES = [
   {name: 'Tabs', component: TabNavigation, routes: TABS},
   ...HABIT_ROUTES,
   ...SNAPSHOT_ROUTES,
+  ...SCRIPTURE_ROUTES,
+  ...READING_PLAN_ROUTES,
+  ...CONTENT_ROUTES,
+  ...PRAYER_ROUTES,
+  ...REMINDER_ROUTES,
+  ...JOURNAL_ROUTES,
   ...SETTINGS_ROUTES,
   ...LEGAL_ROUTES,
 ];

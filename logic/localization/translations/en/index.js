@@ -1,24 +1,46 @@
 import account from './account.json';
+import challenges from './challenges.json';
 import common from './common.json';
+import devotionals from './devotionals.json';
 import disciplines from './disciplines.json';
 import habits from './habits.json';
+import journal from './journal.json';
+import journalExport from './journalExport.json';
 import legal from './legal.json';
+import library from './library.json';
+import media from './media.json';
 import more from './more.json';
 import navigation from './navigation.json';
+import notifications from './notifications.json';
 import onboarding from './onboarding.json';
+import prayer from './prayer.json';
+import readingPlans from './readingPlans.json';
+import reminders from './reminders.json';
+import scripture from './scripture.json';
 import settings from './settings.json';
 import snapshot from './snapshot.json';
 import today from './today.json';
 
 export const en = {
   account,
+  challenges,
   common,
+  devotionals,
   disciplines,
   habits,
+  journal,
+  journalExport,
   legal,
+  library,
+  media,
   more,
   navigation,
+  notifications,
   onboarding,
+  prayer,
+  readingPlans,
+  reminders,
+  scripture,
   settings,
   snapshot,
   today,
