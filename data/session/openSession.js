@@ -15,7 +15,7 @@ export async function openSession({account, services, queryClient}) {
     userId,
     queryClient,
   });
-  const sync = await startSync({store, remoteStore, network});
+  const sync = await startSync({store, remoteStore, network, clock});
 
   return {
     ...account,

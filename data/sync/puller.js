@@ -1,15 +1,17 @@
 import {getRetryDelayMs} from './backoff';
-
-/** A write can commit after one that has a later `updatedAt`. */
-export const CURSOR_OVERLAP_MS = 5 * 60 * 1000;
-
-const INITIAL_CURSOR = {time: 0, isComplete: false};
+import {advanceCursor, getStartTime, INITIAL_CURSOR} from './cursor';
 
 /**
  * Keeps the device's copy of one collection current. The cursor advances only
  * on snapshots from the server, and only after their records are saved.
  */
-export async function startPuller({collection, store, remoteStore, onChange}) {
+export async function startPuller({
+  collection,
+  store,
+  remoteStore,
+  clock,
+  onChange,
+}) {
   let cursor = (await store.getCursor(collection)) ?? INITIAL_CURSOR;
   let failureCount = 0;
   let stopAttempt;
@@ -19,11 +21,10 @@ export async function startPuller({collection, store, remoteStore, onChange}) {
     if (!position) {
       return;
     }
-    const time = Math.max(cursor.time, position.time);
-    const isComplete = cursor.isComplete || position.isComplete;
-    if (time !== cursor.time || isComplete !== cursor.isComplete) {
-      await store.setCursor(collection, {time, isComplete});
-      cursor = {time, isComplete};
+    const nextCursor = advanceCursor(cursor, position, clock.getNow());
+    if (nextCursor !== cursor) {
+      await store.setCursor(collection, nextCursor);
+      cursor = nextCursor;
     }
     failureCount = 0;
     onChange();
@@ -47,7 +48,7 @@ export async function startPuller({collection, store, remoteStore, onChange}) {
 
     const unsubscribe = remoteStore.watchRecords({
       collection,
-      startTime: Math.max(0, cursor.time - CURSOR_OVERLAP_MS),
+      startTime: getStartTime(cursor),
       onRecords(records, position) {
         saveChain = saveChain.then(() => saveBatch(records, position));
         saveChain.catch(handleFailure);

@@ -6,12 +6,12 @@ import {startPuller} from './puller';
 import {startPusher} from './pusher';
 
 /** Starts pushing and pulling every synced collection. Never waits for the network. */
-export async function startSync({store, remoteStore, network}) {
+export async function startSync({store, remoteStore, network, clock}) {
   const emitter = createEmitter();
   const pullers = new Map();
   for (const {name, scope} of listSchemas()) {
     if (scope !== 'device') {
-      const options = {collection: name, store, remoteStore};
+      const options = {collection: name, store, remoteStore, clock};
       pullers.set(
         name,
         await startPuller({...options, onChange: emitter.emit}),
