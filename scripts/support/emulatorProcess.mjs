@@ -50,7 +50,7 @@ function checkReadiness(emulators) {
   }
   const isReady = log.includes('All emulators ready');
   if (isReady && log.includes('Failed to load function definition')) {
-    throw new Error(`dev/functions/index.js failed to load. See ${LOG_PATH}.`);
+    throw new Error(`dev/functions/index.cjs failed to load. See ${LOG_PATH}.`);
   }
   return isReady;
 }

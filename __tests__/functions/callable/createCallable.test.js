@@ -1,0 +1,36 @@
+import {z} from 'zod';
+
+import {createCallable} from '../../../functions/callable/createCallable';
+
+const auth = {uid: 'ana', token: {editor: true}};
+const callable = createCallable({
+  schema: z.object({name: z.string().trim()}),
+  handler: (context) => context,
+  dependencies: {firestore: 'firestore'},
+});
+
+test('passes the dependencies, the caller and the parsed input to the handler', async () => {
+  const context = await callable.run({auth, data: {name: ' Ana '}});
+
+  expect(context).toEqual({
+    firestore: 'firestore',
+    userId: 'ana',
+    claims: {editor: true},
+    input: {name: 'Ana'},
+    now: expect.any(Number),
+  });
+});
+
+test('rejects a signed-out caller', async () => {
+  await expect(callable.run({data: {name: 'Ana'}})).rejects.toMatchObject({
+    code: 'unauthenticated',
+    details: {reason: 'unauthenticated'},
+  });
+});
+
+test('rejects data that fails the schema', async () => {
+  await expect(callable.run({auth, data: {name: 7}})).rejects.toMatchObject({
+    code: 'invalid-argument',
+    details: {reason: 'invalid-input'},
+  });
+});

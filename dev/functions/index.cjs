@@ -1,0 +1,3 @@
+const {createFunctions} = require('../../functions/createFunctions.js');
+
+module.exports = createFunctions({});
