@@ -1,3 +1,0 @@
-import {createFunctions} from '../../functions/createFunctions.js';
-
-export const {clearDeletedRecords} = createFunctions();

@@ -1,3 +1,0 @@
-import {createFunctions} from './createFunctions.js';
-
-export const {clearDeletedRecords} = createFunctions();
