@@ -132,6 +132,30 @@ service cloud.firestore {
         allow create, update: if isUser(userId) && isValidHabitLog(request.resource.data);
       }
 
+      match /challengeEnrollments/{enrollmentId} {
+        function isValidEnrollment(enrollment) {
+          return isSyncedRecord(enrollment, [
+              'challengeId', 'attemptNumber', 'title', 'discipline', 'caution', 'tasks',
+              'startDate', 'status', 'completionDates'
+            ])
+            && isText(enrollment.challengeId, 1, 128)
+            && isIntegerBetween(enrollment.attemptNumber, 1, 10000)
+            && enrollmentId == enrollment.challengeId + '_' + string(enrollment.attemptNumber)
+            && isText(enrollment.title, 1, 120)
+            && enrollment.discipline in getDisciplines()
+            && isText(enrollment.caution, 0, 2000)
+            && enrollment.tasks is list
+            && isIntegerBetween(enrollment.tasks.size(), 1, 100)
+            && isText(enrollment.tasks.join(''), 1, 50000)
+            && isDate(enrollment.startDate)
+            && enrollment.status in ['active', 'completed', 'left']
+            && isMap(enrollment.get('completionDates', {}), 100);
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidEnrollment(request.resource.data);
+      }
+
       match /snapshotResults/{resultId} {
         function isValidScores(scores) {
           return scores.keys().hasOnly(getDisciplines())
@@ -160,6 +184,18 @@ service cloud.firestore {
 
     // Content collections hold published items and tombstones only.
     match /themes/{themeId} {
+      allow read: if isSignedIn();
+    }
+
+    match /devotionals/{devotionalId} {
+      allow read: if isSignedIn();
+    }
+
+    match /challenges/{challengeId} {
+      allow read: if isSignedIn();
+    }
+
+    match /libraryItems/{itemId} {
       allow read: if isSignedIn();
     }
   }

@@ -11,6 +11,7 @@ const SUMMARY_READERS = {
     name: habit.name,
   }),
   habitLogs: readHabitLogSummary,
+  challengeEnrollments: ({title}) => ({kind: 'challenge', name: title}),
   snapshotResults: () => ({kind: 'snapshotResult'}),
 };
 

@@ -25,6 +25,10 @@ const SCHEMAS = [
   {name: 'habitLogs', getPartition: (id) => id.slice(0, -'-MM-DD'.length)},
   {name: 'snapshotResults'},
   {name: 'themes', scope: 'shared', writer: 'server'},
+  {name: 'devotionals', scope: 'shared', writer: 'server'},
+  {name: 'libraryItems', scope: 'shared', writer: 'server'},
+  {name: 'challenges', scope: 'shared', writer: 'server'},
+  {name: 'challengeEnrollments', mapFields: ['completionDates']},
 ].map((schema) => ({...DEFAULT_SCHEMA, ...schema}));
 
 export function listSchemas() {
