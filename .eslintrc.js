@@ -2,7 +2,9 @@ const PHONE_ONLY_PACKAGES = [
   '@react-native-community/datetimepicker',
   '@react-native-google-signin/google-signin',
   'expo-splash-screen',
+  'react-native-background-fetch',
   'react-native-haptic-feedback',
+  'react-native-notify-kit',
 ];
 
 // Groups use .gitignore syntax: a leading slash matches a package name only.

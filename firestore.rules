@@ -61,6 +61,7 @@ service cloud.firestore {
         return [
           'versions', 'updatedAt', 'createdAt', 'consent', 'onboardedAt',
           'displayName', 'timeZone', 'isTimeZoneAutomatic', 'morningReminderTime',
+          'notifiesMorning', 'notifiesHabits', 'notifiesReminders', 'showsPrayerText',
           'appearance', 'hidesCompleted', 'hidesStreaks'
         ];
       }
@@ -82,6 +83,10 @@ service cloud.firestore {
           && isText(user.get('timeZone', ''), 0, 64)
           && user.get('isTimeZoneAutomatic', true) is bool
           && isTimeOfDay(user.get('morningReminderTime', '07:00'))
+          && user.get('notifiesMorning', true) is bool
+          && user.get('notifiesHabits', true) is bool
+          && user.get('notifiesReminders', true) is bool
+          && user.get('showsPrayerText', false) is bool
           && user.get('appearance', 'system') in ['system', 'light', 'dark']
           && user.get('hidesCompleted', false) is bool
           && user.get('hidesStreaks', false) is bool;
@@ -99,7 +104,8 @@ service cloud.firestore {
         function isValidHabit(habit) {
           return isSyncedRecord(habit, [
               'name', 'discipline', 'lifeArea', 'schedule', 'days', 'targetPerDay', 'archived',
-              'createdAt', 'startDate', 'scheduleHistory', 'targetHistory', 'pauseHistory'
+              'createdAt', 'startDate', 'scheduleHistory', 'targetHistory', 'pauseHistory',
+              'reminderTime'
             ])
             && isText(habit.name, 1, 60)
             && habit.discipline in getDisciplines().concat(['custom'])
@@ -107,6 +113,7 @@ service cloud.firestore {
             && habit.schedule in ['daily', 'weekdays', 'custom']
             && isWeekdayList(habit.days)
             && isIntegerBetween(habit.targetPerDay, 1, 10)
+            && (habit.get('reminderTime', null) == null || isTimeOfDay(habit.reminderTime))
             && habit.archived is bool
             && habit.createdAt is int
             && isDate(habit.startDate)
@@ -154,6 +161,30 @@ service cloud.firestore {
 
         allow read: if isUser(userId);
         allow create, update: if isUser(userId) && isValidEnrollment(request.resource.data);
+      }
+
+      match /reminders/{reminderId} {
+        function isValidReminder(reminder) {
+          return isSyncedRecord(reminder, [
+              'title', 'dueAt', 'repeat', 'days', 'priority', 'linkType', 'linkId',
+              'done', 'doneOn', 'doneThrough', 'snoozedUntil'
+            ])
+            && isText(reminder.title, 1, 120)
+            && reminder.dueAt.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}T([01][0-9]|2[0-3]):[0-5][0-9]')
+            && reminder.repeat in ['once', 'daily', 'weekly', 'monthly']
+            && isWeekdayList(reminder.days)
+            && (reminder.repeat != 'weekly' || reminder.days.size() > 0)
+            && reminder.priority in ['high', 'normal', 'low']
+            && reminder.linkType in ['none', 'prayer', 'group']
+            && (reminder.linkId == null || isText(reminder.linkId, 1, 200))
+            && reminder.done is bool
+            && (reminder.doneOn == null || isDate(reminder.doneOn))
+            && (reminder.doneThrough == null || isDate(reminder.doneThrough))
+            && isOptionalInstant(reminder, 'snoozedUntil');
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidReminder(request.resource.data);
       }
 
       match /snapshotResults/{resultId} {

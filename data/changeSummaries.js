@@ -12,6 +12,7 @@ const SUMMARY_READERS = {
   }),
   habitLogs: readHabitLogSummary,
   challengeEnrollments: ({title}) => ({kind: 'challenge', name: title}),
+  reminders: ({title}) => ({kind: 'reminder', name: title}),
   snapshotResults: () => ({kind: 'snapshotResult'}),
 };
 

@@ -23,6 +23,7 @@ const SCHEMAS = [
   },
   // IDs are `<habitId>_<YYYY-MM-DD>`: one partition per habit and year.
   {name: 'habitLogs', getPartition: (id) => id.slice(0, -'-MM-DD'.length)},
+  {name: 'reminders'},
   {name: 'snapshotResults'},
   {name: 'themes', scope: 'shared', writer: 'server'},
   {name: 'devotionals', scope: 'shared', writer: 'server'},
