@@ -2,6 +2,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {VersePreviewProvider} from './components/text/VersePreviewContext';
 import {SessionProvider} from './data/session/SessionContext';
 import {AppShell} from './navigation/AppShell';
 import {ServicesContext} from './services/ServicesContext';
@@ -14,7 +15,9 @@ export function App({services}) {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <SessionProvider>
-              <AppShell />
+              <VersePreviewProvider>
+                <AppShell />
+              </VersePreviewProvider>
             </SessionProvider>
           </ServicesContext>
         </KeyboardProvider>

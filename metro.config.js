@@ -1,3 +1,8 @@
 const {getDefaultConfig} = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// The books in assets/bible/ are assets, outside the JavaScript bundle.
+config.resolver.assetExts.push('bible');
+
+module.exports = config;

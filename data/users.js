@@ -6,6 +6,8 @@ const DEFAULT_FIELDS = {
   isTimeZoneAutomatic: true,
   morningReminderTime: '07:00',
   appearance: 'system',
+  bibleTranslation: 'web',
+  bibleApp: 'youVersion',
   hidesCompleted: false,
   hidesStreaks: false,
 };

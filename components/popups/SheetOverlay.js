@@ -11,6 +11,7 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, SPACING} from '../../styles/metrics';
 import {extendTestID} from '../extendTestID';
+import {IsInSheetContext} from './IsInSheetContext';
 import {useAndroidBack} from './useAndroidBack';
 
 const SLIDE_DISTANCE = 240;
@@ -71,7 +72,7 @@ export function SheetOverlay({label, isFullHeight, onClose, testID, children}) {
             panelStyle,
             slideStyle,
           ]}>
-          {children}
+          <IsInSheetContext value={true}>{children}</IsInSheetContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

@@ -1,0 +1,89 @@
+import {useQueries, useQuery} from '@tanstack/react-query';
+import {useCallback, useMemo} from 'react';
+
+import {formatReference, serializeRanges} from '../logic/scripture/osis';
+import {
+  describeOmission,
+  listBookIds,
+  listVerses,
+  resolvePassage,
+} from '../logic/scripture/passages';
+import {useServices} from '../services/ServicesContext';
+import {useUserField} from './users';
+
+export const BIBLE_QUERY_OPTIONS = {
+  staleTime: Infinity,
+  retry: false,
+  structuralSharing: false,
+  refetchOnReconnect: true,
+};
+
+function createBookQuery(bibleText, {translation, bookId}) {
+  return {
+    queryKey: ['bibleBook', translation, bookId],
+    queryFn: () => bibleText.readBook({translation, bookId}),
+    ...BIBLE_QUERY_OPTIONS,
+  };
+}
+
+/** Returns the member's translation: `web` or `kjv`. */
+export function useBibleTranslation() {
+  return useUserField('bibleTranslation');
+}
+
+/** Queries the chapters of one book in the member's translation. */
+export function useBook(bookId) {
+  const {bibleText} = useServices();
+  const translation = useBibleTranslation();
+  return useQuery(createBookQuery(bibleText, {translation, bookId}));
+}
+
+function combineBookQueries({ranges, missingMessage}, queries) {
+  if (missingMessage) {
+    return {status: 'missing', missingMessage};
+  }
+  if (queries.some(({isError}) => isError)) {
+    const retry = () => queries.forEach(({refetch}) => refetch());
+    return {status: 'failed', retry};
+  }
+  if (queries.some(({isPending}) => isPending)) {
+    return {status: 'loading'};
+  }
+  const chaptersByBookId = Object.fromEntries(
+    listBookIds(ranges).map((bookId, index) => [bookId, queries[index].data]),
+  );
+  const allVerses = listVerses(ranges, chaptersByBookId);
+  const verses = allVerses.filter(({text}) => text);
+  return verses.length > 0
+    ? {status: 'ready', verses, text: verses.map(({text}) => text).join(' ')}
+    : {status: 'missing', missingMessage: describeOmission(allVerses[0])};
+}
+
+/**
+ * Returns `{status, label, translation, verses, text}` for `osis`. `status` is
+ * `loading`, `ready`, `missing` (with `missingMessage`) or `failed` (with `retry`).
+ */
+export function usePassage(osis) {
+  const {bibleText} = useServices();
+  const translation = useBibleTranslation();
+  const passage = useMemo(
+    () => resolvePassage(osis, translation),
+    [osis, translation],
+  );
+
+  return useQueries({
+    queries: listBookIds(passage.ranges).map((bookId) =>
+      createBookQuery(bibleText, {translation, bookId}),
+    ),
+    combine: useCallback(
+      (queries) => ({
+        label: formatReference(serializeRanges(passage.ranges) || osis),
+        translation,
+        verses: [],
+        text: '',
+        ...combineBookQueries(passage, queries),
+      }),
+      [osis, passage, translation],
+    ),
+  });
+}

@@ -1,0 +1,16 @@
+import BOOKS from './books.json';
+
+/** `{id, name, usfm, testament}` in canonical order. `id` is the OSIS name. */
+export {BOOKS};
+
+export const TRANSLATIONS = ['web', 'kjv'];
+
+const BOOKS_BY_ID = new Map(BOOKS.map((book) => [book.id, book]));
+
+export function getBook(bookId) {
+  return BOOKS_BY_ID.get(bookId);
+}
+
+export function getBookIndex(bookId) {
+  return BOOKS.indexOf(getBook(bookId));
+}
