@@ -1,6 +1,7 @@
 const PHONE_ONLY_PACKAGES = [
   '@react-native-community/datetimepicker',
   '@react-native-google-signin/google-signin',
+  'expo-file-system',
   'expo-splash-screen',
   'react-native-background-fetch',
   'react-native-haptic-feedback',
@@ -77,6 +78,7 @@ module.exports = {
   ignorePatterns: [
     'dist/',
     '/android/',
+    '/assets/bible/',
     '/ios/',
     '/coverage/',
     '/test-results/',

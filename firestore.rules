@@ -62,6 +62,7 @@ service cloud.firestore {
           'versions', 'updatedAt', 'createdAt', 'consent', 'onboardedAt',
           'displayName', 'timeZone', 'isTimeZoneAutomatic', 'morningReminderTime',
           'notifiesMorning', 'notifiesHabits', 'notifiesReminders', 'showsPrayerText',
+          'bibleTranslation', 'bibleApp',
           'appearance', 'hidesCompleted', 'hidesStreaks'
         ];
       }
@@ -87,6 +88,8 @@ service cloud.firestore {
           && user.get('notifiesHabits', true) is bool
           && user.get('notifiesReminders', true) is bool
           && user.get('showsPrayerText', false) is bool
+          && user.get('bibleTranslation', 'web') in ['web', 'kjv']
+          && user.get('bibleApp', 'youVersion') in ['youVersion', 'oliveTree', 'bibleGateway']
           && user.get('appearance', 'system') in ['system', 'light', 'dark']
           && user.get('hidesCompleted', false) is bool
           && user.get('hidesStreaks', false) is bool;
@@ -185,6 +188,18 @@ service cloud.firestore {
 
         allow read: if isUser(userId);
         allow create, update: if isUser(userId) && isValidReminder(request.resource.data);
+      }
+
+      match /highlights/{verseId} {
+        function isValidHighlight(highlight) {
+          return isSyncedRecord(highlight, ['color', 'highlightedAt'])
+            && verseId.matches('[1-3]?[A-Za-z]{2,5}[.][1-9][0-9]{0,2}[.][1-9][0-9]{0,2}')
+            && highlight.color in ['yellow', 'green', 'blue', 'rose']
+            && highlight.highlightedAt is int;
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidHighlight(request.resource.data);
       }
 
       match /snapshotResults/{resultId} {

@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  'bible-passage-reference-parser',
   'expo',
   'is-port-reachable',
   'react-native',

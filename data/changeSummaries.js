@@ -1,3 +1,4 @@
+import {formatReference} from '../logic/scripture/osis';
 import {useStoreQuery} from './sync/storeHooks';
 
 /**
@@ -10,6 +11,7 @@ const SUMMARY_READERS = {
     kind: habit.deletedAt ? 'habitDeletion' : 'habit',
     name: habit.name,
   }),
+  highlights: ({id}) => ({kind: 'highlight', name: formatReference(id)}),
   habitLogs: readHabitLogSummary,
   challengeEnrollments: ({title}) => ({kind: 'challenge', name: title}),
   reminders: ({title}) => ({kind: 'reminder', name: title}),

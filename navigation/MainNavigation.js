@@ -1,4 +1,5 @@
 import {useDeviceTimeZoneSync} from '../data/localTime';
+import {VersePreviewHost} from '../pages/scripture/VersePreviewHost';
 import {RouteStack} from './RouteStack';
 import {LEGAL_ROUTES} from './routes/accountRoutes';
 import {HABIT_ROUTES} from './routes/habitRoutes';
@@ -39,6 +40,7 @@ export function MainNavigation({startRouteName}) {
   return (
     <ThemedNavigationContainer routes={MAIN_ROUTES} initialState={initialState}>
       <RouteStack routes={MAIN_ROUTES} />
+      <VersePreviewHost />
     </ThemedNavigationContainer>
   );
 }

@@ -7,11 +7,13 @@ import {createFakeNetwork} from '../../dev/fakes/network';
 import {createFakeStorageOpener} from '../../dev/fakes/storage';
 import {DEFAULT_TIME_ZONE} from '../../dev/seed/members.mjs';
 import {createTestBackend} from './backend';
+import {createTestBibleText} from './bibleText';
 
 /** Returns the services of one phone, at 07:12 on January 22, 2027 in Chicago. */
 export function createTestServices(overrides) {
   return {
     backend: createTestBackend(),
+    bibleText: createTestBibleText(),
     clock: createFakeClock(),
     crashReporter: createFakeCrashReporter(),
     // A test picks a value with fireEvent(picker, 'change', value).

@@ -24,6 +24,9 @@ const SCHEMAS = [
   // IDs are `<habitId>_<YYYY-MM-DD>`: one partition per habit and year.
   {name: 'habitLogs', getPartition: (id) => id.slice(0, -'-MM-DD'.length)},
   {name: 'reminders'},
+  // IDs are OSIS verses, such as `John.3.16`: one partition per book.
+  {name: 'highlights', getPartition: (id) => id.split('.')[0]},
+  {name: 'readerState', scope: 'device'},
   {name: 'snapshotResults'},
   {name: 'themes', scope: 'shared', writer: 'server'},
   {name: 'devotionals', scope: 'shared', writer: 'server'},

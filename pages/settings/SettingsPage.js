@@ -6,6 +6,7 @@ import {useGetTimeZoneFields, useSelectedTimeZone} from '../../data/localTime';
 import {useSession} from '../../data/session/SessionContext';
 import {useUpdateUser, useUserField} from '../../data/users';
 import {translate} from '../../logic/localization/translate';
+import {BibleSettingRow} from '../scripture/BibleSettingRow';
 import {AppearanceRow} from './AppearanceRow';
 import {ReminderTimeRow} from './ReminderTimeRow';
 import {SignOutRow} from './SignOutRow';
@@ -44,6 +45,13 @@ export function SettingsPage() {
         <AppearanceRow />
         <UserSwitchRow field="hidesCompleted" icon="check-all" />
         <UserSwitchRow field="hidesStreaks" icon="eye-off-outline" />
+      </ListSection>
+      <ListSection title={translate('scripture.title')}>
+        <BibleSettingRow
+          field="bibleTranslation"
+          icon="book-open-page-variant-outline"
+        />
+        <BibleSettingRow field="bibleApp" icon="open-in-new" />
       </ListSection>
       <ListSection title={translate('settings.sections.account')}>
         <ListRow

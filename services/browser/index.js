@@ -1,6 +1,7 @@
 import {openStorage} from '../storage';
 import {systemClock} from '../systemClock';
 import {unavailableGoogleSignIn} from '../unavailableGoogleSignIn';
+import {bibleText} from './bibleText';
 import {crashReporter} from './crashReporter';
 import {DateTimePicker} from './DateTimePicker';
 import {haptics} from './haptics';
@@ -11,6 +12,7 @@ import {splashScreen} from './splashScreen';
 /** Returns the device services of a browser, with the interface of `createNativeServices`. */
 export function createBrowserServices() {
   return {
+    bibleText,
     clock: systemClock,
     crashReporter,
     DateTimePicker,

@@ -1,5 +1,6 @@
 import {openStorage} from '../storage';
 import {systemClock} from '../systemClock';
+import {bibleText} from './bibleText';
 import {crashReporter} from './crashReporter';
 import {DateTimePicker} from './DateTimePicker';
 import {createGoogleSignIn} from './googleSignIn';
@@ -14,6 +15,7 @@ export function createNativeServices({
   googleIosClientId,
 } = {}) {
   return {
+    bibleText,
     clock: systemClock,
     crashReporter,
     DateTimePicker,
