@@ -60,6 +60,7 @@ service cloud.firestore {
       function getOwnerFields() {
         return [
           'versions', 'updatedAt', 'createdAt', 'consent', 'onboardedAt',
+          'guidedPrayerCount', 'guidedPrayerMinutes',
           'displayName', 'timeZone', 'isTimeZoneAutomatic', 'morningReminderTime',
           'notifiesMorning', 'notifiesHabits', 'notifiesReminders', 'showsPrayerText',
           'bibleTranslation', 'bibleApp',
@@ -80,6 +81,8 @@ service cloud.firestore {
           && isOptionalInstant(user, 'createdAt')
           && isOptionalInstant(user, 'onboardedAt')
           && (!('consent' in user) || isValidConsent(user.consent))
+          && isIntegerBetween(user.get('guidedPrayerCount', 5), 1, 50)
+          && isIntegerBetween(user.get('guidedPrayerMinutes', 0), 0, 60)
           && isText(user.get('displayName', ''), 0, 60)
           && isText(user.get('timeZone', ''), 0, 64)
           && user.get('isTimeZoneAutomatic', true) is bool
@@ -102,6 +105,47 @@ service cloud.firestore {
       allow update: if isUser(userId)
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(getOwnerFields())
         && isValidUser(request.resource.data);
+
+      match /prayerRequests/{requestId} {
+        function isValidPrayerRequest(prayer) {
+          return isSyncedRecord(prayer, [
+              'addedById', 'requestedForName', 'title', 'details', 'osis', 'visibility',
+              'audienceIds', 'status', 'answerNote', 'answeredAt', 'createdAt', 'updates'
+            ])
+            && prayer.addedById == userId
+            && isText(prayer.requestedForName, 0, 60)
+            && isText(prayer.title, 1, 120)
+            && prayer.title.trim() != ''
+            && isText(prayer.details, 0, 5000)
+            && isText(prayer.osis, 0, 2000)
+            && prayer.visibility in ['private', 'groups', 'friends']
+            && prayer.audienceIds is list
+            && prayer.audienceIds.size() <= 100
+            && prayer.status in ['open', 'answered', 'archived']
+            && isText(prayer.get('answerNote', ''), 0, 1000)
+            && isOptionalInstant(prayer, 'answeredAt')
+            && prayer.createdAt is int
+            && isMap(prayer.get('updates', {}), 1000);
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidPrayerRequest(request.resource.data);
+      }
+
+      match /prayerCommits/{commitId} {
+        function isValidPrayerCommit(commit) {
+          return isSyncedRecord(commit, ['requestOwnerId', 'requestId', 'userId', 'lastPrayedAt', 'steppedBack'])
+            && isText(commit.requestOwnerId, 1, 128)
+            && isText(commit.requestId, 1, 64)
+            && commitId == commit.requestOwnerId + '_' + commit.requestId
+            && commit.userId == userId
+            && commit.lastPrayedAt is int
+            && commit.steppedBack is bool;
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidPrayerCommit(request.resource.data);
+      }
 
       match /habits/{habitId} {
         function isValidHabit(habit) {

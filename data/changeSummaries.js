@@ -15,6 +15,8 @@ const SUMMARY_READERS = {
   habitLogs: readHabitLogSummary,
   challengeEnrollments: ({title}) => ({kind: 'challenge', name: title}),
   reminders: ({title}) => ({kind: 'reminder', name: title}),
+  prayerRequests: ({title}) => ({kind: 'prayerRequest', name: title}),
+  prayerCommits: () => ({kind: 'prayerCommit'}),
   snapshotResults: () => ({kind: 'snapshotResult'}),
 };
 

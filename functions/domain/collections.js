@@ -17,6 +17,12 @@ const DEFAULT_SCHEMA = {
 const SCHEMAS = [
   {name: 'users', scope: 'user'},
   {name: 'drafts', scope: 'device'},
+  {name: 'prayerRequests', mapFields: ['updates']},
+  // IDs are `<ownerId>_<requestId>`: one partition per owner and first character.
+  {
+    name: 'prayerCommits',
+    getPartition: (id) => id.slice(0, id.indexOf('_') + 2),
+  },
   {
     name: 'habits',
     mapFields: ['scheduleHistory', 'targetHistory', 'pauseHistory'],
