@@ -4,6 +4,7 @@ import {
   hasNewerFields,
   mergeRecords,
 } from '@streamside/functions/domain/records';
+import {createRevision} from '@streamside/functions/domain/revisions';
 import {Mutex} from 'async-mutex';
 
 import {createEmitter} from '../../logic/events/emitter';
@@ -48,9 +49,28 @@ export async function openLocalStore({storage, clock}) {
     });
   }
 
+  /** Saves `writes` and queues `queuedWrites`, lists of `{collection, record}`, atomically. */
+  async function commitWrites(writes, queuedWrites = []) {
+    const keys = queuedWrites.map(({collection, record}) =>
+      getQueueKey(collection, record.id),
+    );
+    await recordStorage.writeRecords(
+      writes,
+      Object.fromEntries(keys.map((key) => [key, '1'])),
+    );
+    keys.forEach((key) => queueKeys.add(key));
+    for (const collection of new Set(writes.map((write) => write.collection))) {
+      const ids = writes
+        .filter((write) => write.collection === collection)
+        .map(({record}) => record.id);
+      emitter.emit({collection, ids});
+    }
+  }
+
   /**
    * Applies `getChanges(record)` to the stored record, which is `{id}` when
-   * there is none. The record and its queue entry are one atomic write.
+   * there is none. The record, any revision and their queue entries are one
+   * atomic write.
    */
   function updateRecord(collection, id, getChanges) {
     return runExclusive(async () => {
@@ -65,14 +85,15 @@ export async function openLocalStore({storage, clock}) {
         return record;
       }
       const isSynced = getSchema(collection).scope !== 'device';
-      const queueEntries = isSynced ? {[getQueueKey(collection, id)]: '1'} : {};
-      await recordStorage.writeRecords(
+      const revision = createRevision({
         collection,
-        [updatedRecord],
-        queueEntries,
+        record,
+        replacement: updatedRecord,
+      });
+      const writes = [{collection, record: updatedRecord}, revision].filter(
+        Boolean,
       );
-      Object.keys(queueEntries).forEach((key) => queueKeys.add(key));
-      emitter.emit({collection, ids: [id]});
+      await commitWrites(writes, isSynced ? writes : []);
       return updatedRecord;
     });
   }
@@ -88,34 +109,50 @@ export async function openLocalStore({storage, clock}) {
     if (getSchema(collection).scope !== 'device') {
       return saveRecord(collection, id, {deletedAt: now});
     }
-    return runExclusive(async () => {
-      await recordStorage.writeRecords(collection, [{id, clearedAt: now}]);
-      emitter.emit({collection, ids: [id]});
+    return runExclusive(() =>
+      commitWrites([{collection, record: {id, clearedAt: now}}]),
+    );
+  }
+
+  /** A pull repeats the records near its cursor; this avoids reading their details. */
+  async function omitMergedRecords(collection, remoteRecords) {
+    const ids = remoteRecords.map(({id}) => id);
+    const summaries = await recordStorage.readSummaries(collection, ids);
+    return remoteRecords.filter(({id, updatedAt}, index) => {
+      const isMerged = updatedAt && updatedAt === summaries[index]?.updatedAt;
+      return !isMerged || queueKeys.has(getQueueKey(collection, id));
     });
   }
 
   /** Merges the server's copies, then dequeues the records that it has in full. */
-  function mergeRemoteRecords(collection, remoteRecords) {
+  function mergeRemoteRecords(collection, records) {
     return runExclusive(async () => {
+      const remoteRecords = await omitMergedRecords(collection, records);
       const ids = remoteRecords.map(({id}) => id);
       const localRecords = await recordStorage.readRecords(collection, ids);
-      const changedRecords = [];
+      const writes = [];
+      const revisions = [];
       const acknowledgedKeys = [];
       remoteRecords.forEach((remote, index) => {
         const local = localRecords[index];
         const merged = local ? mergeRecords(local, remote) : remote;
         const queueKey = getQueueKey(collection, remote.id);
         if (merged !== local) {
-          changedRecords.push(merged);
+          writes.push({collection, record: merged});
+        }
+        const revision =
+          local &&
+          createRevision({collection, record: local, replacement: merged});
+        if (revision) {
+          revisions.push(revision);
         }
         if (queueKeys.has(queueKey) && !hasNewerFields(merged, remote)) {
           acknowledgedKeys.push(queueKey);
         }
       });
 
-      if (changedRecords.length > 0) {
-        await recordStorage.writeRecords(collection, changedRecords);
-        emitter.emit({collection, ids: changedRecords.map(({id}) => id)});
+      if (writes.length > 0) {
+        await commitWrites([...writes, ...revisions], revisions);
       }
       if (acknowledgedKeys.length > 0) {
         await storage.removeMany(acknowledgedKeys);
@@ -132,9 +169,13 @@ export async function openLocalStore({storage, clock}) {
         const [record] = await recordStorage.readRecords(collection, [id]);
         return record ?? null;
       }),
+    /** Resolves with the whole record, or undefined, for each of `ids`. */
+    getRecords: (collection, ids) =>
+      runExclusive(() => recordStorage.readRecords(collection, ids)),
+    /** Resolves with records that lack their schema's `detailFields`. */
     listRecords: (collection, idPrefix = '') =>
       runExclusive(() =>
-        recordStorage.readRecordsByPrefix(collection, idPrefix),
+        recordStorage.readSummariesByPrefix(collection, idPrefix),
       ),
     updateRecord,
     saveRecord,

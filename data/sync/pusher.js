@@ -1,3 +1,4 @@
+import {getSchema} from '@streamside/functions/domain/collections';
 import {Semaphore} from 'async-mutex';
 
 import {getRetryDelayMs} from './backoff';
@@ -17,6 +18,8 @@ export function startPusher({store, remoteStore, network, onFailure}) {
   const semaphore = new Semaphore(MAX_CONCURRENT_PUSHES);
   const timers = new Map();
   const activeKeys = new Set();
+  // The records that were flushed while their push was under way.
+  const flushedKeys = new Set();
   const failures = new Map();
   let isStopped = false;
 
@@ -36,12 +39,15 @@ export function startPusher({store, remoteStore, network, onFailure}) {
 
   async function attemptPush(entry) {
     const key = getEntryKey(entry);
-    let delayMs = 0;
+    let delayMs;
     timers.delete(key);
     activeKeys.add(key);
     try {
       await semaphore.runExclusive(() => pushEntry(entry));
       failures.delete(key);
+      delayMs = flushedKeys.has(key)
+        ? 0
+        : getSchema(entry.collection).pushDelayMs;
     } catch (error) {
       const count = (failures.get(key)?.count ?? 0) + 1;
       failures.set(key, {count, isRefused: REFUSAL_CODES.includes(error.code)});
@@ -49,6 +55,7 @@ export function startPusher({store, remoteStore, network, onFailure}) {
       onFailure();
     }
     activeKeys.delete(key);
+    flushedKeys.delete(key);
     // The record is still queued if it failed or changed during the push.
     schedulePush(entry, delayMs);
   }
@@ -68,15 +75,18 @@ export function startPusher({store, remoteStore, network, onFailure}) {
     timers.clear();
   }
 
-  /** Pushes the whole queue without waiting for any backoff. */
+  /** Pushes the whole queue without waiting for any backoff or `pushDelayMs`. */
   function flushQueue() {
     clearTimers();
+    activeKeys.forEach((key) => flushedKeys.add(key));
     store.listQueueEntries().forEach((entry) => schedulePush(entry, 0));
   }
 
   const unsubscribeFromNetwork = network.subscribe(flushQueue);
   const unsubscribeFromStore = store.subscribe(({collection, ids}) =>
-    ids.forEach((id) => schedulePush({collection, id}, 0)),
+    ids.forEach((id) =>
+      schedulePush({collection, id}, getSchema(collection).pushDelayMs),
+    ),
   );
   flushQueue();
 

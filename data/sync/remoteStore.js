@@ -3,6 +3,7 @@ import {
   hasNewerFields,
   mergeRecords,
 } from '@streamside/functions/domain/records';
+import {createRevision} from '@streamside/functions/domain/revisions';
 import {
   collection as getCollection,
   doc,
@@ -33,24 +34,35 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
       : getCollection(firestore, collection);
   }
 
+  async function mergeDocument(transaction, {collection, record}) {
+    const reference = doc(getCollectionReference(collection), record.id);
+    const snapshot = await transaction.get(reference);
+    const remote = snapshot.exists() ? convertSnapshot(snapshot) : null;
+    if (remote && !hasNewerFields(record, remote)) {
+      return remote;
+    }
+    // With an equal updatedAt, server-written fields come from the first argument.
+    const merged = remote ? mergeRecords(remote, record) : record;
+    const revision =
+      remote &&
+      createRevision({collection, record: remote, replacement: merged});
+    // The revision goes first, because a transaction's reads must precede its writes.
+    if (revision) {
+      await mergeDocument(transaction, revision);
+    }
+    transaction.set(reference, {
+      ...merged,
+      id: undefined,
+      updatedAt: serverTimestamp(),
+    });
+    return merged;
+  }
+
   /** Merges `record` into its document and returns the result. Safe to repeat. */
   function pushRecord(collection, record) {
-    const reference = doc(getCollectionReference(collection), record.id);
-    return runTransaction(firestore, async (transaction) => {
-      const snapshot = await transaction.get(reference);
-      const remote = snapshot.exists() ? convertSnapshot(snapshot) : null;
-      if (remote && !hasNewerFields(record, remote)) {
-        return remote;
-      }
-      // With an equal updatedAt, server-written fields come from the first argument.
-      const merged = remote ? mergeRecords(remote, record) : record;
-      transaction.set(reference, {
-        ...merged,
-        id: undefined,
-        updatedAt: serverTimestamp(),
-      });
-      return merged;
-    });
+    return runTransaction(firestore, (transaction) =>
+      mergeDocument(transaction, {collection, record}),
+    );
   }
 
   function watchUser({onRecords, onError}) {

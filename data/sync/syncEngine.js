@@ -53,6 +53,8 @@ export async function startSync({store, remoteStore, network, clock}) {
     /** Returns `loading`, `failed` or `complete` for this device's first pull. */
     getFirstPullStatus: (collection) => pullers.get(collection).getStatus(),
 
+    flushQueue: pusher.flushQueue,
+
     retryNow() {
       pusher.flushQueue();
       pullers.forEach((puller) => puller.retryIfFailed());

@@ -3,6 +3,7 @@
  * version. A path is a field name, or `<mapField>.<key>` for one map entry.
  */
 import {getSchema} from './collections.js';
+import {hasUnseenText} from './lineage.js';
 
 const TIME_DIGIT_COUNT = 14;
 const SEQUENCE_DIGIT_COUNT = 6;
@@ -19,7 +20,7 @@ export function createVersion({time, deviceId, sequence}) {
   ].join('-');
 }
 
-function getVersionTime(version = '') {
+export function getVersionTime(version = '') {
   return Number(version.slice(0, TIME_DIGIT_COUNT));
 }
 
@@ -65,6 +66,19 @@ export function stampRecord(collection, fields, version) {
   );
 }
 
+function listChangedEntries({collection, record, fields}) {
+  const {text} = getSchema(collection);
+  return listEntries(collection, fields).filter(({path}) => {
+    const comparedPath = text?.companionFields.includes(path)
+      ? text.field
+      : path;
+    return (
+      JSON.stringify(getValue(fields, comparedPath)) !==
+      JSON.stringify(getValue(record, comparedPath))
+    );
+  });
+}
+
 /**
  * Returns `record` with `changes` applied, or `record` itself if no value
  * differs. A changed path always gets a later version than it had, even when
@@ -73,16 +87,13 @@ export function stampRecord(collection, fields, version) {
 export function applyChanges({collection, record, changes, stamp}) {
   const {clearedAt, ...content} = record;
   const fields = clearedAt ? {deletedAt: null, ...changes} : changes;
-  const entries = listEntries(collection, fields)
-    .filter(
-      ({path, value}) =>
-        JSON.stringify(value) !== JSON.stringify(getValue(record, path)),
-    )
-    .map((entry) => {
+  const entries = listChangedEntries({collection, record, fields}).map(
+    (entry) => {
       const previousTime = getVersionTime(record.versions?.[entry.path]);
       const time = Math.max(stamp.time, previousTime + 1);
       return {...entry, version: createVersion({...stamp, time})};
-    });
+    },
+  );
   return entries.length > 0 ? setEntries(content, entries) : record;
 }
 
@@ -94,7 +105,12 @@ function listNewerEntries(record, otherRecord) {
 
 /** Returns whether `record` holds a change that `otherRecord` lacks. */
 export function hasNewerFields(record, otherRecord) {
-  return listNewerEntries(record, otherRecord).length > 0;
+  return (
+    listNewerEntries(record, otherRecord).length > 0 ||
+    (Boolean(otherRecord.clearedAt) &&
+      !record.clearedAt &&
+      hasUnseenText(record, otherRecord))
+  );
 }
 
 /**
@@ -102,10 +118,10 @@ export function hasNewerFields(record, otherRecord) {
  * Recently deleted unless the edit itself restored the record.
  */
 function mergeWithTombstone(tombstone, record) {
-  const newerEntries = listNewerEntries(record, tombstone);
-  if (newerEntries.length === 0) {
+  if (!hasNewerFields(record, tombstone)) {
     return tombstone;
   }
+  const newerEntries = listNewerEntries(record, tombstone);
   if (newerEntries.some(({path}) => path === 'deletedAt')) {
     return record;
   }

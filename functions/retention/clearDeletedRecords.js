@@ -5,13 +5,21 @@ import {DELETED_RETENTION_DAYS} from '../domain/records.js';
 
 const RETENTION_MS = DELETED_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
+/** The records that are cleared with a parent, whose ID is in their `parentField`. */
+const DEPENDENTS = {
+  habits: {collection: 'habitLogs', parentField: 'habitId'},
+  journalEntries: {collection: 'journalRevisions', parentField: 'recordId'},
+};
+
 /** Replaces a document with a tombstone, unless it changed after `snapshot`. */
 function clearDocument(firestore, snapshot) {
   return firestore.runTransaction(async (transaction) => {
     const current = await transaction.get(snapshot.ref);
     if (current.updateTime?.isEqual(snapshot.updateTime)) {
+      const lineage = current.get('lineage');
       transaction.set(snapshot.ref, {
         versions: current.get('versions'),
+        ...(lineage && {lineage}),
         clearedAt: current.readTime.toMillis(),
         updatedAt: FieldValue.serverTimestamp(),
       });
@@ -19,13 +27,17 @@ function clearDocument(firestore, snapshot) {
   });
 }
 
-async function clearHabitLogs(firestore, habitSnapshot) {
-  const logs = await habitSnapshot.ref.parent.parent
-    .collection('habitLogs')
-    .where('habitId', '==', habitSnapshot.id)
+async function clearDependents(
+  firestore,
+  parentSnapshot,
+  {collection, parentField},
+) {
+  const dependents = await parentSnapshot.ref.parent.parent
+    .collection(collection)
+    .where(parentField, '==', parentSnapshot.id)
     .get();
-  for (const logSnapshot of logs.docs) {
-    await clearDocument(firestore, logSnapshot);
+  for (const snapshot of dependents.docs) {
+    await clearDocument(firestore, snapshot);
   }
 }
 
@@ -41,8 +53,8 @@ export async function clearDeletedRecords({firestore, now}) {
       .select()
       .get();
     for (const snapshot of expired.docs) {
-      if (name === 'habits') {
-        await clearHabitLogs(firestore, snapshot);
+      if (name in DEPENDENTS) {
+        await clearDependents(firestore, snapshot, DEPENDENTS[name]);
       }
       await clearDocument(firestore, snapshot);
     }

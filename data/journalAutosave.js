@@ -1,0 +1,135 @@
+import {extendLineage} from '@streamside/functions/domain/lineage';
+import {Mutex} from 'async-mutex';
+import {useEffect, useState, useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
+
+import {createEmitter} from '../logic/events/emitter';
+import {buildTextFields} from '../logic/journal/entries';
+import {useSession} from './session/SessionContext';
+
+const SAVE_INTERVAL_MS = 300;
+
+/**
+ * Holds an entry that is being edited, and saves its changes to `store`. A new
+ * entry, one without `versions`, is created by its first change.
+ *
+ * The state is `{entry, isStored, hasUnsavedChanges, hasFailed, reloadCount}`.
+ * `reloadCount` increases when a text written elsewhere replaces the entry's.
+ */
+export function createAutosave(store, initialEntry) {
+  const {id, ...initialFields} = initialEntry;
+  const emitter = createEmitter();
+  const mutex = new Mutex();
+  let storedEntry = initialEntry;
+  // The copy whose text the editor shows, or the member's changes started from.
+  let baseEntry = initialEntry;
+  let unsavedChanges = {};
+  let timer = null;
+  let state = {hasFailed: false, reloadCount: 0};
+
+  function publishState(changes) {
+    state = {
+      ...state,
+      entry: {...storedEntry, bodyHtml: baseEntry.bodyHtml, ...unsavedChanges},
+      isStored: Boolean(storedEntry.versions),
+      hasUnsavedChanges: Object.keys(unsavedChanges).length > 0,
+      ...changes,
+    };
+    emitter.emit();
+  }
+
+  async function writeChanges(changes) {
+    const hasText = 'bodyHtml' in changes;
+    storedEntry = await store.saveRecord('journalEntries', id, {
+      ...(!state.isStored && initialFields),
+      ...changes,
+      ...(hasText &&
+        buildTextFields(changes.bodyHtml, extendLineage(baseEntry))),
+    });
+    if (hasText || !state.isStored) {
+      baseEntry = storedEntry;
+    }
+    unsavedChanges = Object.fromEntries(
+      Object.entries(unsavedChanges).filter(
+        ([field, value]) => value !== changes[field],
+      ),
+    );
+    publishState({hasFailed: false});
+  }
+
+  /** Saves now. After a failure, the changes are kept for the next attempt. */
+  function flushChanges() {
+    clearTimeout(timer);
+    timer = null;
+    return mutex.runExclusive(async () => {
+      if (state.hasUnsavedChanges) {
+        await writeChanges(unsavedChanges).catch(() =>
+          publishState({hasFailed: true}),
+        );
+      }
+    });
+  }
+
+  /** Unsaved text stays; saving it then keeps the stored text as a revision. */
+  async function reloadEntry() {
+    storedEntry = await store.getRecord('journalEntries', id);
+    let {reloadCount} = state;
+    if (!('bodyHtml' in unsavedChanges)) {
+      reloadCount += storedEntry.bodyHtml === baseEntry.bodyHtml ? 0 : 1;
+      baseEntry = storedEntry;
+    }
+    publishState({reloadCount});
+  }
+
+  publishState();
+
+  return {
+    subscribe: emitter.subscribe,
+    getState: () => state,
+    flushChanges,
+
+    /** Shows `changes` at once, and saves them within `SAVE_INTERVAL_MS`. */
+    changeFields(changes) {
+      unsavedChanges = {...unsavedChanges, ...changes};
+      timer ??= setTimeout(flushChanges, SAVE_INTERVAL_MS);
+      publishState();
+    },
+
+    /** Saves `attachment`, or null for a removed one. Rejects if the write fails. */
+    saveAttachment: (attachmentId, attachment) =>
+      mutex.runExclusive(() =>
+        writeChanges({
+          ...unsavedChanges,
+          attachments: {[attachmentId]: attachment},
+        }),
+      ),
+
+    /** Follows changes from elsewhere until the returned function is called. */
+    watchStore: () =>
+      store.subscribe(({collection, ids}) => {
+        if (collection === 'journalEntries' && ids.includes(id)) {
+          mutex.runExclusive(reloadEntry);
+        }
+      }),
+  };
+}
+
+/** Returns `{autosave, ...state}`. Unmounting, or leaving the app, saves and pushes at once. */
+export function useAutosave(initialEntry) {
+  const {store, sync} = useSession();
+  const [autosave] = useState(() => createAutosave(store, initialEntry));
+  const state = useSyncExternalStore(autosave.subscribe, autosave.getState);
+
+  useEffect(() => {
+    const pushChanges = () => autosave.flushChanges().then(sync.flushQueue);
+    const stopWatching = autosave.watchStore();
+    const subscription = AppState.addEventListener('change', pushChanges);
+    return () => {
+      subscription.remove();
+      stopWatching();
+      pushChanges();
+    };
+  }, [autosave, sync]);
+
+  return {autosave, ...state};
+}

@@ -1,0 +1,52 @@
+import {getPlainText, sanitizeHtml} from './richText';
+
+// Lengths are in UTF-16 code units, as firestore.rules counts them.
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_BODY_LENGTH = 300_000;
+const MAX_PROMPT_LENGTH = 2000;
+const MAX_EXCERPT_LENGTH = 160;
+
+/** Shortens `text` to `maxLength` with an ellipsis, without splitting a surrogate pair. */
+function truncateText(text, maxLength) {
+  if (text.length <= maxLength) {
+    return text;
+  }
+  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
+/** Returns the beginning of `text` without its empty lines. */
+export function createExcerpt(text) {
+  const lines = text.split('\n').map((line) => line.trim());
+  return truncateText(lines.filter(Boolean).join('\n'), MAX_EXCERPT_LENGTH);
+}
+
+/** Returns the fields that store `html`, edited from the text that `lineage` describes. */
+export function buildTextFields(html, lineage) {
+  const bodyHtml = sanitizeHtml(html);
+  if (bodyHtml.length > MAX_BODY_LENGTH) {
+    throw new RangeError(
+      `bodyHtml.length must be at most ${MAX_BODY_LENGTH}, received ${bodyHtml.length}`,
+    );
+  }
+  return {bodyHtml, excerpt: createExcerpt(getPlainText(bodyHtml)), lineage};
+}
+
+/** The entry keeps the prompt's wording, which an editor or an update can change. */
+export function buildPromptFields(prompt) {
+  return {
+    promptId: prompt?.id ?? null,
+    promptText: truncateText(prompt?.text ?? '', MAX_PROMPT_LENGTH),
+  };
+}
+
+export function buildNewEntry({date, createdAt, html = '', prompt}) {
+  return {
+    date,
+    createdAt,
+    title: '',
+    templateId: null,
+    bookmarked: false,
+    ...buildPromptFields(prompt),
+    ...buildTextFields(html, {}),
+  };
+}
