@@ -246,6 +246,46 @@ service cloud.firestore {
         allow create, update: if isUser(userId) && isValidHighlight(request.resource.data);
       }
 
+      // At three bytes per UTF-16 code unit, this leaves a document under 1 MiB.
+      function isJournalBody(value) {
+        return isText(value, 0, 300000);
+      }
+
+      match /journalEntries/{entryId} {
+        function isValidJournalEntry(entry) {
+          return isSyncedRecord(entry, [
+              'date', 'title', 'bodyHtml', 'excerpt', 'lineage', 'promptId', 'promptText',
+              'templateId', 'bookmarked', 'attachments', 'createdAt'
+            ])
+            && isDate(entry.date)
+            && isText(entry.title, 0, 120)
+            && isJournalBody(entry.bodyHtml)
+            && isText(entry.excerpt, 0, 400)
+            && isMap(entry.lineage, 1000)
+            && (entry.promptId == null || isText(entry.promptId, 1, 64))
+            && isText(entry.promptText, 0, 2000)
+            && (entry.templateId == null || isText(entry.templateId, 1, 64))
+            && entry.bookmarked is bool
+            && isMap(entry.get('attachments', {}), 1000)
+            && entry.createdAt is int;
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidJournalEntry(request.resource.data);
+      }
+
+      match /journalRevisions/{revisionId} {
+        function isValidJournalRevision(revision) {
+          return isSyncedRecord(revision, ['recordId', 'bodyHtml', 'writtenAt'])
+            && isText(revision.recordId, 1, 64)
+            && isJournalBody(revision.bodyHtml)
+            && revision.writtenAt is int;
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidJournalRevision(request.resource.data);
+      }
+
       match /snapshotResults/{resultId} {
         function isValidScores(scores) {
           return scores.keys().hasOnly(getDisciplines())

@@ -13,6 +13,8 @@ const SUMMARY_READERS = {
   }),
   highlights: ({id}) => ({kind: 'highlight', name: formatReference(id)}),
   habitLogs: readHabitLogSummary,
+  journalEntries: ({date}) => ({kind: 'journalEntry', date}),
+  journalRevisions: () => ({kind: 'journalRevision'}),
   challengeEnrollments: ({title}) => ({kind: 'challenge', name: title}),
   reminders: ({title}) => ({kind: 'reminder', name: title}),
   prayerRequests: ({title}) => ({kind: 'prayerRequest', name: title}),

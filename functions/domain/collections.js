@@ -6,11 +6,18 @@
  * - `writer`: `owner` records are pushed and pulled, `server` records only pulled.
  * - `mapFields`: maps whose keys are versioned and merged one by one.
  * - `getPartition`: the prefix of a record ID that names its storage partition.
+ * - `detailFields`: stored under one key per record, and absent from lists.
+ * - `pushDelayMs`: how long changes accumulate before they are pushed.
+ * - `text`: a `field` whose losing value is kept in `revisionCollection`. Its
+ *   `companionFields` are written exactly when it is, so they win or lose with it.
  */
 const DEFAULT_SCHEMA = {
   scope: 'account',
   writer: 'owner',
   mapFields: [],
+  detailFields: [],
+  pushDelayMs: 0,
+  text: null,
   getPartition: (id) => id.slice(0, 1),
 };
 
@@ -33,6 +40,19 @@ const SCHEMAS = [
   // IDs are OSIS verses, such as `John.3.16`: one partition per book.
   {name: 'highlights', getPartition: (id) => id.split('.')[0]},
   {name: 'readerState', scope: 'device'},
+  {
+    name: 'journalEntries',
+    mapFields: ['attachments'],
+    detailFields: ['bodyHtml', 'lineage', 'versions'],
+    pushDelayMs: 15_000,
+    text: {
+      field: 'bodyHtml',
+      companionFields: ['excerpt', 'lineage'],
+      revisionCollection: 'journalRevisions',
+    },
+  },
+  // IDs are `<entryId>_<version of the text>`.
+  {name: 'journalRevisions', detailFields: ['bodyHtml']},
   {name: 'snapshotResults'},
   {name: 'themes', scope: 'shared', writer: 'server'},
   {name: 'devotionals', scope: 'shared', writer: 'server'},

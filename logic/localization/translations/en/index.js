@@ -6,6 +6,7 @@ import disciplines from './disciplines.json';
 import habits from './habits.json';
 import journal from './journal.json';
 import journalExport from './journalExport.json';
+import journalPrompts from './journalPrompts.json';
 import legal from './legal.json';
 import library from './library.json';
 import media from './media.json';
@@ -30,6 +31,7 @@ export const en = {
   habits,
   journal,
   journalExport,
+  journalPrompts,
   legal,
   library,
   media,
