@@ -1,4 +1,5 @@
 import firebaseConfig from '../firebase.dev.json' with {type: 'json'};
+import {BUCKET_PORT} from './bucket/settings.mjs';
 
 const {auth, firestore, functions} = firebaseConfig.emulators;
 
@@ -8,6 +9,7 @@ export const EMULATOR_PORTS = {
   'the Auth emulator': auth.port,
   'the Firestore emulator': firestore.port,
   'the Functions emulator': functions.port,
+  'the fake bucket': BUCKET_PORT,
 };
 
 /** The environment variables that direct Firebase's server SDKs to the emulators. */

@@ -1,6 +1,7 @@
 import {openSync, readFileSync} from 'node:fs';
 import {execa} from 'execa';
 import waitUntil from 'p-wait-for';
+import {startBucketServer} from '../../dev/bucket/bucketServer.mjs';
 import {EMULATOR_PORTS, PROJECT_ID} from '../../dev/emulatorSettings.mjs';
 import {adminFirestore} from '../../dev/seed/admin.mjs';
 import {publishContent} from '../content/publishContent.mjs';
@@ -56,8 +57,8 @@ function checkReadiness(emulators) {
 }
 
 /**
- * Starts the emulators, loads the starter content, awaits `task` and stops them.
- * With `isPersistent`, their data is restored at start and saved at exit.
+ * Starts the emulators and the fake bucket, loads the starter content, awaits
+ * `task` and stops them. With `isPersistent`, their data outlasts the run.
  */
 export async function runWithEmulators(task, {isPersistent = false} = {}) {
   requireCommand('firebase', 'Firebase CLI 14.27');
@@ -66,6 +67,7 @@ export async function runWithEmulators(task, {isPersistent = false} = {}) {
 
   console.log(`Starting the emulators (log: ${LOG_PATH})`);
   trapInterrupts();
+  const bucketServer = await startBucketServer({isPersistent});
   const emulators = spawnEmulators({isPersistent});
   try {
     // Not interruptible: a CLI that is stopped while it imports the saved data
@@ -84,5 +86,6 @@ export async function runWithEmulators(task, {isPersistent = false} = {}) {
     emulators.kill('SIGINT');
     console.log('Stopping the emulators');
     await emulators;
+    await bucketServer.stop();
   }
 }

@@ -1,0 +1,35 @@
+import {UPLOAD_TIMEOUT_MS} from './mediaRecords.js';
+
+async function deleteMedia(mediaBucket, snapshot) {
+  // The precondition fails if the upload was resumed after the query.
+  await snapshot.ref.update(
+    {status: 'removed'},
+    {lastUpdateTime: snapshot.updateTime},
+  );
+  await mediaBucket.deleteObject(snapshot.get('storagePath'));
+  await snapshot.ref.delete();
+}
+
+/** Deletes abandoned uploads and removed files. One failure does not stop the others. */
+export async function deleteUnusedMedia({firestore, mediaBucket, now}) {
+  if (!mediaBucket) {
+    return;
+  }
+  const unused = await firestore
+    .collection('media')
+    .where('status', 'in', ['pending', 'removed'])
+    .where('signedAt', '<=', now - UPLOAD_TIMEOUT_MS)
+    .get();
+  const errors = [];
+  for (const snapshot of unused.docs) {
+    await deleteMedia(mediaBucket, snapshot).catch((error) =>
+      errors.push(error),
+    );
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(
+      errors,
+      `${errors.length} of ${unused.size} deletions failed`,
+    );
+  }
+}
