@@ -208,7 +208,7 @@ describe('removeMedia', () => {
 describe('deleteUnusedMedia', () => {
   function clearRecord({userId, attachment}) {
     return firestore
-      .doc(`users/${userId}/habits/deleted`)
+      .doc(`users/${userId}/journalEntries/deleted`)
       .set({versions: {}, deletedAt: 1, attachments: {a: attachment, b: null}})
       .then(() => runHandler(clearDeletedRecords));
   }
