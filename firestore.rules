@@ -61,7 +61,7 @@ service cloud.firestore {
         return [
           'versions', 'updatedAt', 'createdAt', 'consent', 'onboardedAt',
           'guidedPrayerCount', 'guidedPrayerMinutes',
-          'displayName', 'timeZone', 'isTimeZoneAutomatic', 'morningReminderTime',
+          'displayName', 'avatarUrl', 'timeZone', 'isTimeZoneAutomatic', 'morningReminderTime',
           'notifiesMorning', 'notifiesHabits', 'notifiesReminders', 'showsPrayerText',
           'bibleTranslation', 'bibleApp',
           'appearance', 'hidesCompleted', 'hidesStreaks'
@@ -84,6 +84,7 @@ service cloud.firestore {
           && isIntegerBetween(user.get('guidedPrayerCount', 5), 1, 50)
           && isIntegerBetween(user.get('guidedPrayerMinutes', 0), 0, 60)
           && isText(user.get('displayName', ''), 0, 60)
+          && (user.get('avatarUrl', null) == null || user.avatarUrl.matches(userId + '/[A-Za-z0-9]{1,64}[.]jpg'))
           && isText(user.get('timeZone', ''), 0, 64)
           && user.get('isTimeZoneAutomatic', true) is bool
           && isTimeOfDay(user.get('morningReminderTime', '07:00'))

@@ -1,6 +1,7 @@
 import {initializeApp} from 'firebase-admin/app';
 import {getFirestore} from 'firebase-admin/firestore';
 
+import {createMediaFunctions} from './media/createMediaFunctions.js';
 import {createRetentionFunctions} from './retention/createRetentionFunctions.js';
 
 /**
@@ -10,6 +11,7 @@ import {createRetentionFunctions} from './retention/createRetentionFunctions.js'
 export function createFunctions(services) {
   const dependencies = {...services, firestore: getFirestore(initializeApp())};
   return {
+    ...createMediaFunctions(dependencies),
     ...createRetentionFunctions(dependencies),
   };
 }

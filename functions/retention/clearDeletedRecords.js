@@ -2,6 +2,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 
 import {listSchemas} from '../domain/collections.js';
 import {DELETED_RETENTION_DAYS} from '../domain/records.js';
+import {markAttachmentsRemoved} from '../media/markAttachmentsRemoved.js';
 
 const RETENTION_MS = DELETED_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
@@ -17,6 +18,7 @@ function clearDocument(firestore, snapshot) {
     const current = await transaction.get(snapshot.ref);
     if (current.updateTime?.isEqual(snapshot.updateTime)) {
       const lineage = current.get('lineage');
+      await markAttachmentsRemoved(transaction, current);
       transaction.set(snapshot.ref, {
         versions: current.get('versions'),
         ...(lineage && {lineage}),
