@@ -27,14 +27,19 @@ export function createOnboardedUser(overrides) {
 
 /**
  * Creates an account, its onboarded user document with the overrides in `user`,
- * and its `records`. `email` defaults to a unique address.
+ * and its `records`. `userId` and `email` default to unique values.
  */
 export async function createMember({
+  userId,
   email = `member-${randomUUID()}@example.com`,
   user,
   records = {},
 } = {}) {
-  const {uid} = await adminAuth.createUser({email, password: TEST_PASSWORD});
+  const {uid} = await adminAuth.createUser({
+    uid: userId,
+    email,
+    password: TEST_PASSWORD,
+  });
   await writeUser(uid, createOnboardedUser(user));
   await writeRecords(uid, records);
   return {uid, email, password: TEST_PASSWORD};

@@ -2,7 +2,7 @@ import {readdir} from 'node:fs/promises';
 
 /**
  * Merges the records of every `<feature>.sample.mjs` in this directory. Each
- * exports `createSampleRecords({now, today, timeZone})`, which returns
+ * exports `createSampleRecords({userId, now, today, timeZone})`, which returns
  * `{<collection>: [{id, ...fields}]}`.
  */
 export async function loadSampleRecords(context) {

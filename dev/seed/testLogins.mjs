@@ -5,6 +5,7 @@ import {loadSampleRecords} from './sampleRecords.mjs';
 
 const NEW_MEMBER_EMAIL = 'new@example.com';
 const SAMPLE_MEMBER_EMAIL = 'sample@example.com';
+const SAMPLE_MEMBER_ID = 'sampleMember';
 
 async function createMemberIfMissing(member) {
   const {users} = await adminAuth.getUsers([{email: member.email}]);
@@ -24,9 +25,15 @@ export async function seedTestLogins() {
     user: {displayName: 'Noah', timeZone},
   });
   await createMemberIfMissing({
+    userId: SAMPLE_MEMBER_ID,
     email: SAMPLE_MEMBER_EMAIL,
     user: {displayName: 'Ana', timeZone},
-    records: await loadSampleRecords({now, today, timeZone}),
+    records: await loadSampleRecords({
+      userId: SAMPLE_MEMBER_ID,
+      now,
+      today,
+      timeZone,
+    }),
   });
 }
 

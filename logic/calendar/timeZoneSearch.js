@@ -1,6 +1,7 @@
 import {rawTimeZones} from '@vvo/tzdb';
 
 import {formatUtcOffset} from './timeZones';
+import {normalizeSearchText} from '../search/normalizeSearchText';
 
 const UTC_ZONE = {
   name: 'UTC',
@@ -17,16 +18,6 @@ const COUNTRY_ALIASES = {
   US: 'USA America',
 };
 
-/** Returns `text` in lower case, without diacritics, with one space between words. */
-function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f.'’]/g, '')
-    .replace(/[\s_/,-]+/g, ' ')
-    .trim()
-    .toLowerCase();
-}
-
 function getCityName(timeZone) {
   return timeZone.split('/').pop().replaceAll('_', ' ');
 }
@@ -36,7 +27,7 @@ function getPrimaryCity({name, mainCities}) {
   const cityName = getCityName(name);
   return (
     mainCities.find(
-      (city) => normalizeText(city) === normalizeText(cityName),
+      (city) => normalizeSearchText(city) === normalizeSearchText(cityName),
     ) ?? cityName
   );
 }
@@ -54,7 +45,7 @@ function createIndexEntry(zone) {
   return {
     zone,
     cities: [getPrimaryCity(zone), ...zone.mainCities],
-    words: normalizeText(searchText).split(' '),
+    words: normalizeSearchText(searchText).split(' '),
   };
 }
 
@@ -70,11 +61,12 @@ export function createTimeZoneIndex() {
 /** `score` counts the ways in which an entry matches more closely than by prefix. */
 function createResult({zone, cities, words}, normalizedQuery) {
   const matchingCity = cities.find((city) =>
-    normalizeText(city).startsWith(normalizedQuery),
+    normalizeSearchText(city).startsWith(normalizedQuery),
   );
   const criteria = [
     normalizedQuery.split(' ').every((word) => words.includes(word)),
-    zone.countryName && normalizeText(zone.countryName) === normalizedQuery,
+    zone.countryName &&
+      normalizeSearchText(zone.countryName) === normalizedQuery,
     matchingCity,
     matchingCity === cities[0],
   ];
@@ -92,7 +84,7 @@ function createResult({zone, cities, words}, normalizedQuery) {
  * word of `query` starts a word, best match first.
  */
 export function searchTimeZones(index, query) {
-  const normalizedQuery = normalizeText(query);
+  const normalizedQuery = normalizeSearchText(query);
   const prefixes = normalizedQuery.split(' ');
   return index
     .filter(({words}) =>

@@ -1,1 +1,40 @@
-export const PRAYER_ROUTES = [];
+export const PRAYER_ROUTES = [
+  {
+    name: 'PrayerEditor',
+    path: 'prayer/edit',
+    getComponent: () =>
+      require('../../pages/prayer/editor/PrayerEditorPage').PrayerEditorPage,
+  },
+  {
+    name: 'PrayerArchive',
+    path: 'prayer/archive',
+    getComponent: () =>
+      require('../../pages/prayer/archive/PrayerArchivePage').PrayerArchivePage,
+  },
+  {
+    name: 'GuidedPrayer',
+    path: 'prayer/guided',
+    getComponent: () =>
+      require('../../pages/prayer/guided/GuidedPrayerPage').GuidedPrayerPage,
+  },
+  {
+    name: 'PrayerDetail',
+    path: 'prayer/:requestId',
+    getComponent: () =>
+      require('../../pages/prayer/detail/PrayerDetailPage').PrayerDetailPage,
+  },
+  {
+    name: 'PrayerUpdateEditor',
+    path: 'prayer/:requestId/update',
+    getComponent: () =>
+      require('../../pages/prayer/editor/PrayerUpdateEditorPage')
+        .PrayerUpdateEditorPage,
+  },
+  {
+    name: 'PrayerAnswerEditor',
+    path: 'prayer/:requestId/answer',
+    getComponent: () =>
+      require('../../pages/prayer/editor/PrayerAnswerEditorPage')
+        .PrayerAnswerEditorPage,
+  },
+];

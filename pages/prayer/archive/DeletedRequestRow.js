@@ -1,0 +1,42 @@
+import {DELETED_RETENTION_DAYS} from '@streamside/functions/domain/records';
+
+import {Button} from '../../../components/buttons/Button';
+import {ListCard} from '../../../components/lists/ListCard';
+import {ListRow} from '../../../components/lists/ListRow';
+import {useTimeZone} from '../../../data/localTime';
+import {addDays} from '../../../logic/calendar/dates';
+import {getLocalDate} from '../../../logic/calendar/timeZones';
+import {translate} from '../../../logic/localization/translate';
+import {useFormatters} from '../../../services/useFormatters';
+import {RequestPendingMarker} from '../RequestPendingMarker';
+
+export function DeletedRequestRow({request, onRestore}) {
+  const {formatDate} = useFormatters();
+  const deletionDate = getLocalDate(request.deletedAt, useTimeZone());
+  const expiryDate = addDays(deletionDate, DELETED_RETENTION_DAYS);
+
+  return (
+    <ListCard>
+      <ListRow
+        title={request.title}
+        titleVariant="title"
+        subtitle={translate('prayer.archive.keptUntil', {
+          date: formatDate(expiryDate, 'monthDay'),
+        })}
+        trailing={
+          <Button
+            label={translate('prayer.archive.restore')}
+            aria-label={translate('prayer.archive.restoreLabel', {
+              title: request.title,
+            })}
+            variant="text"
+            isCompact
+            onPress={() => onRestore(request.id)}
+            testID={`prayerArchive.request.${request.id}.restoreButton`}
+          />
+        }>
+        <RequestPendingMarker request={request} />
+      </ListRow>
+    </ListCard>
+  );
+}

@@ -1,0 +1,20 @@
+import {FormTextField} from '../../../components/inputs/FormTextField';
+import {AppText} from '../../../components/text/AppText';
+import {MAX_NOTE_LENGTH} from '../../../logic/prayer/requestForm';
+
+/** Renders the title of `request` and the `text` field of its update or answer. */
+export function NoteFields({request, ...fieldProps}) {
+  return (
+    <>
+      <AppText variant="headline">{request.title}</AppText>
+      <FormTextField
+        name="text"
+        errorValues={{max: MAX_NOTE_LENGTH}}
+        variant="writing"
+        multiline
+        autoFocus
+        {...fieldProps}
+      />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import {usePrayerRequest} from '../../../data/prayerRequests';
+import {getRequestValues} from '../../../logic/prayer/requestForm';
+import {MissingRequestPage} from '../MissingRequestPage';
+import {RequestForm} from './RequestForm';
+
+/** Edits the request `requestId`, or creates one prefilled with `osis`, `title` and `details`. */
+export function PrayerEditorPage({route}) {
+  const {requestId, osis, title, details} = route.params ?? {};
+  const {data: request, isPending} = usePrayerRequest(requestId);
+
+  if (!requestId) {
+    return (
+      <RequestForm defaultValues={getRequestValues({osis, title, details})} />
+    );
+  }
+  if (!request) {
+    return <MissingRequestPage isLoading={isPending} />;
+  }
+  return (
+    <RequestForm
+      key={requestId}
+      requestId={requestId}
+      defaultValues={getRequestValues(request)}
+    />
+  );
+}

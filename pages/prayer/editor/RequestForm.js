@@ -1,0 +1,83 @@
+import {useRef} from 'react';
+
+import {FormTextField} from '../../../components/inputs/FormTextField';
+import {useSnackbar} from '../../../components/popups/useSnackbar';
+import {useSavePrayerRequest} from '../../../data/prayerRequests';
+import {translate} from '../../../logic/localization/translate';
+import {
+  MAX_DETAILS_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
+  requestSchema,
+} from '../../../logic/prayer/requestForm';
+import {EditorPage} from './EditorPage';
+import {PassageField} from './PassageField';
+import {useEditorForm} from './useEditorForm';
+
+export function RequestForm({requestId, defaultValues}) {
+  const {showSnackbar} = useSnackbar();
+  const detailsRef = useRef(null);
+  const isNew = !requestId;
+  const form = useEditorForm({
+    schema: requestSchema,
+    defaultValues,
+    mutation: useSavePrayerRequest(),
+    getVariables: ({values, initialValues}) => ({
+      requestId,
+      values,
+      initialValues,
+    }),
+    onSaved() {
+      if (isNew) {
+        showSnackbar({message: translate('prayer.editor.created')});
+      }
+    },
+  });
+
+  return (
+    <EditorPage
+      form={form}
+      title={translate(
+        isNew ? 'prayer.editor.newTitle' : 'prayer.editor.editTitle',
+      )}
+      saveLabel={translate(isNew ? 'prayer.editor.create' : 'common.save')}
+      testID="prayerEditor">
+      <PassageField control={form.control} />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={translate('prayer.editor.title')}
+        placeholder={translate('prayer.editor.titlePlaceholder')}
+        errorValues={{max: MAX_TITLE_LENGTH}}
+        autoFocus={!defaultValues.title}
+        autoComplete="off"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => detailsRef.current.focus()}
+        testID="prayerEditor.title"
+      />
+      <FormTextField
+        ref={detailsRef}
+        control={form.control}
+        name="details"
+        label={translate('prayer.editor.details')}
+        placeholder={translate('prayer.editor.detailsPlaceholder')}
+        errorValues={{max: MAX_DETAILS_LENGTH}}
+        variant="writing"
+        multiline
+        testID="prayerEditor.details"
+      />
+      <FormTextField
+        control={form.control}
+        name="requestedForName"
+        label={translate('prayer.editor.forWhom')}
+        helper={translate('prayer.editor.forWhomHelper')}
+        errorValues={{max: MAX_NAME_LENGTH}}
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="done"
+        testID="prayerEditor.forWhom"
+      />
+    </EditorPage>
+  );
+}

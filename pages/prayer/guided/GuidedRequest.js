@@ -1,0 +1,51 @@
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
+import {translate} from '../../../logic/localization/translate';
+import {listUpdates} from '../../../logic/prayer/requestUpdates';
+import {SPACING} from '../../../styles/metrics';
+import {ForNameOverline} from '../ForNameOverline';
+import {RequestPassage} from '../RequestPassage';
+import {useFormatInstant} from '../useFormatInstant';
+
+export function GuidedRequest({request}) {
+  const formatInstant = useFormatInstant();
+  const [latestUpdate] = listUpdates(request);
+
+  return (
+    <View style={styles.request}>
+      <ForNameOverline request={request} color="accent" align="center" />
+      <AppText
+        variant="display"
+        align="center"
+        role="heading"
+        testID="guidedPrayer.title">
+        {request.title}
+      </AppText>
+      {Boolean(request.details) && (
+        <LinkedText variant="scripture" color="onSurfaceVariant" align="center">
+          {request.details}
+        </LinkedText>
+      )}
+      {latestUpdate && (
+        <View style={styles.update}>
+          <AppText variant="overline" align="center">
+            {translate('prayer.guided.latestUpdate', {
+              date: formatInstant(latestUpdate.createdAt),
+            })}
+          </AppText>
+          <LinkedText variant="writing" align="center">
+            {latestUpdate.text}
+          </LinkedText>
+        </View>
+      )}
+      {Boolean(request.osis) && <RequestPassage osis={request.osis} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  request: {gap: SPACING.lg, paddingHorizontal: SPACING.sm},
+  update: {gap: SPACING.xs, marginTop: SPACING.sm},
+});
