@@ -1,5 +1,5 @@
 import {createHabitRecords} from '../dev/seed/habitRecords.mjs';
-import {expect, goOffline, goOnline, test} from './support';
+import {adminFirestore, expect, goOffline, goOnline, test} from './support';
 import {tapButton} from './support/account';
 import {NOW, TODAY} from './support/habits';
 import {openPrayerList, openPrayTab, tapOption} from './support/prayer';
@@ -15,6 +15,11 @@ async function addUpdate(page, text) {
   await tapButton(page, 'Add an update');
   await page.getByRole('textbox', {name: 'Update'}).fill(text);
   await tapButton(page, 'Save');
+}
+
+async function readServerUpdates(member) {
+  const path = `users/${member.uid}/prayerRequests/request1`;
+  return (await adminFirestore.doc(path).get()).get('updates');
 }
 
 function getDetail(page) {
@@ -64,6 +69,7 @@ test('updates added on two devices, one of them offline, are both kept', async (
   await goOffline(page);
   await addUpdate(page, 'Written offline');
   await addUpdate(secondPage, 'Written online');
+  await expect.poll(() => readServerUpdates(member)).toBeDefined();
   await goOnline(page);
 
   await expect(getDetail(page).getByText(/^Written o/)).toHaveCount(2);

@@ -1,5 +1,5 @@
 import {Button} from '../../components/buttons/Button';
-import {recordPrayer, useRecordPrayer} from '../../data/prayerCommits';
+import {useRecordPrayer} from '../../data/prayerCommits';
 import {translate} from '../../logic/localization/translate';
 import {useServices} from '../../services/ServicesContext';
 

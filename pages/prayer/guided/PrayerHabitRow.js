@@ -1,6 +1,6 @@
 import {ListRow} from '../../../components/lists/ListRow';
 import {IconTile} from '../../../components/media/IconTile';
-import {stepHabitCount, useStepHabitCount} from '../../../data/habitLogs';
+import {useStepHabitCount} from '../../../data/habitLogs';
 import {translate} from '../../../logic/localization/translate';
 import {CheckOffControl} from '../../habits/today/CheckOffControl';
 
