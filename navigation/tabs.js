@@ -13,6 +13,18 @@ export const TABS = [
     ],
   },
   {
+    name: 'PrayTab',
+    labelKey: 'prayer.title',
+    icon: 'hands-pray',
+    routes: [
+      {
+        name: 'Pray',
+        path: 'pray',
+        getComponent: () => require('../pages/prayer/list/PrayPage').PrayPage,
+      },
+    ],
+  },
+  {
     name: 'MoreTab',
     labelKey: 'navigation.tabs.more',
     icon: 'dots-horizontal',
