@@ -1,7 +1,7 @@
 import {DISCIPLINES} from '@streamside/functions/domain/disciplines';
 
 import {formatReference} from '../../logic/scripture/osis';
-import {countWords, readCollection, stripTags} from '../support/content';
+import {countWords, readCollection, stripTags} from '../support/starterContent';
 
 const NON_BLANK_TEXT = expect.stringMatching(/\S/);
 const ARTICLE_TAG_PATTERN = /<\/?(?:p|h2|ul|ol|li|blockquote|em|strong)>/g;

@@ -4,7 +4,7 @@ import {
   readPassageText,
   readVerses,
   stripTags,
-} from '../support/content';
+} from '../support/starterContent';
 
 const COLLECTIONS = ['devotionals', 'challenges', 'libraryItems', 'themes'];
 const TEXT_FIELDS = [
