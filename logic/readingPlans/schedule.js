@@ -1,0 +1,27 @@
+import {getWeekday, listDates} from '../calendar/dates';
+import {encodeReading, joinRanges} from './ranges';
+import {splitSentences} from './splitSentences';
+
+export function listReadingDates({startDate, endDate, weekdays}) {
+  return listDates(startDate, endDate).filter((date) =>
+    weekdays.includes(getWeekday(date)),
+  );
+}
+
+/**
+ * Returns `{date, reading}` for `dates`. `tracks` are lists of sentences that
+ * are read side by side, so each day has a part of every track.
+ */
+export function buildDays(tracks, dates) {
+  const splitTracks = tracks.map((track) =>
+    splitSentences(track, dates.length),
+  );
+  return dates
+    .map((date, index) => ({
+      date,
+      reading: encodeReading(
+        splitTracks.flatMap((groups) => joinRanges(groups[index] ?? [])),
+      ),
+    }))
+    .filter(({reading}) => reading !== '');
+}
