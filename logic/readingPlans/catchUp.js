@@ -34,23 +34,20 @@ function listUnreadTracks({plan, days}) {
   );
 }
 
-/**
- * Returns the `{endDate, minutes}` that the `method` of `request` leads to, or
- * null if the unread text does not fit. `request` is `{plan, days, method, today}`.
- */
-export function previewCatchUp(request) {
-  const dates = listNewDates(request);
-  const dayLength = sumLengths(listUnreadTracks(request).flat()) / dates.length;
-  if (
-    dates.length === 0 ||
-    (request.method === 'spread' && dayLength > MAX_DAY_LENGTH)
-  ) {
-    return null;
-  }
-  return {
-    endDate: dates[dates.length - 1],
-    minutes: estimateMinutes(dayLength),
-  };
+/** Returns `{method, endDate, minutes}` for each method that the unread text fits. */
+export function previewCatchUp({plan, days, today}) {
+  const unreadLength = sumLengths(listUnreadTracks({plan, days}).flat());
+  return ['move', 'spread'].flatMap((method) => {
+    const dates = listNewDates({plan, days, method, today});
+    const dayLength = unreadLength / dates.length;
+    return method === 'move' || dayLength <= MAX_DAY_LENGTH
+      ? {
+          method,
+          endDate: dates[dates.length - 1],
+          minutes: estimateMinutes(dayLength),
+        }
+      : [];
+  });
 }
 
 /**

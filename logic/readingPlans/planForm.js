@@ -10,6 +10,7 @@ import {getBooksLength, listSentences} from './sentences';
 export const MAX_NAME_LENGTH = 60;
 export const MAX_DURATION_DAYS = 1095;
 export const MAX_START_OFFSET_DAYS = 365;
+const SUGGESTED_DAY_MINUTES = 5;
 
 export const nameSchema = z.object({
   name: createTextSchema({
@@ -105,4 +106,11 @@ export function buildNewPlan(values) {
   const tracks = listTracks(values).map(listSentences);
   const days = buildDays(tracks, listPlanDates(values));
   return {name, kind, bookIds, weekdays, days};
+}
+
+/** Returns the day count at which `bookIds` take `SUGGESTED_DAY_MINUTES` a day. */
+export function suggestDuration(bookIds) {
+  return Math.ceil(
+    estimateMinutes(getBooksLength(bookIds)) / SUGGESTED_DAY_MINUTES,
+  );
 }
