@@ -235,6 +235,28 @@ service cloud.firestore {
         allow create, update: if isUser(userId) && isValidReminder(request.resource.data);
       }
 
+      match /readingPlans/{planId} {
+        function isValidReadingPlan(plan) {
+          return isSyncedRecord(plan, [
+              'name', 'kind', 'bookIds', 'weekdays', 'days', 'readDates', 'hidesCompleted', 'createdAt'
+            ])
+            && isText(plan.name, 1, 60)
+            && plan.kind in ['wholeBible', 'newTestament', 'gospels', 'psalmsAndProverbs', 'oldAndNew', 'custom']
+            && plan.bookIds is list
+            && isIntegerBetween(plan.bookIds.size(), 1, 66)
+            && isWeekdayList(plan.weekdays)
+            && plan.weekdays.size() > 0
+            && plan.days is list
+            && isIntegerBetween(plan.days.size(), 1, 2200)
+            && isMap(plan.get('readDates', {}), 4900)
+            && plan.get('hidesCompleted', false) is bool
+            && plan.createdAt is int;
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidReadingPlan(request.resource.data);
+      }
+
       match /highlights/{verseId} {
         function isValidHighlight(highlight) {
           return isSyncedRecord(highlight, ['color', 'highlightedAt'])

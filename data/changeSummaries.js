@@ -11,6 +11,7 @@ const SUMMARY_READERS = {
     kind: habit.deletedAt ? 'habitDeletion' : 'habit',
     name: habit.name,
   }),
+  readingPlans: ({name}) => ({kind: 'readingPlan', name}),
   highlights: ({id}) => ({kind: 'highlight', name: formatReference(id)}),
   habitLogs: readHabitLogSummary,
   journalEntries: ({date}) => ({kind: 'journalEntry', date}),

@@ -1,6 +1,7 @@
 /** Writes assets/bible/ from the Bible data packages. docs/scripture.md has the formats. */
 import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 
+import {encodeSentences} from './bible/encodeSentences.mjs';
 import {readKjvBook} from './bible/readKjv.mjs';
 import {readWebBook} from './bible/readWeb.mjs';
 
@@ -21,12 +22,14 @@ function createIndexEntry(chapters) {
 }
 
 const index = {web: {}, kjv: {}};
+const sentenceIndex = {};
 const moduleEntries = [];
 
 mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
 for (const book of JSON.parse(readFileSync(BOOKS_FILE, 'utf8'))) {
   const kjv = readKjvBook(book);
   const web = readWebBook(book, kjv);
+  sentenceIndex[book.id] = encodeSentences({web, kjv});
   for (const [translation, chapters] of Object.entries({web, kjv})) {
     const assetName = `${translation}_${book.id}`;
     writeOutput(`${assetName}.bible`, JSON.stringify(chapters));
@@ -36,6 +39,7 @@ for (const book of JSON.parse(readFileSync(BOOKS_FILE, 'utf8'))) {
     );
   }
 }
+writeOutput('sentenceIndex.json', JSON.stringify(sentenceIndex));
 writeOutput('chapterIndex.json', JSON.stringify(index));
 writeOutput(
   'bookModules.js',

@@ -24,6 +24,7 @@ const DEFAULT_SCHEMA = {
 const SCHEMAS = [
   {name: 'users', scope: 'user'},
   {name: 'drafts', scope: 'device'},
+  {name: 'readingPlans', mapFields: ['readDates']},
   {name: 'prayerRequests', mapFields: ['updates']},
   // IDs are `<ownerId>_<requestId>`: one partition per owner and first character.
   {
