@@ -1,6 +1,7 @@
 import {useQueries, useQuery} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 
+import {BOOKS} from '../logic/scripture/books';
 import {formatReference, serializeRanges} from '../logic/scripture/osis';
 import {
   describeOmission,
@@ -8,10 +9,11 @@ import {
   listVerses,
   resolvePassage,
 } from '../logic/scripture/passages';
+import {prepareBook} from '../logic/scripture/search';
 import {useServices} from '../services/ServicesContext';
 import {useUserField} from './users';
 
-export const BIBLE_QUERY_OPTIONS = {
+const BIBLE_QUERY_OPTIONS = {
   staleTime: Infinity,
   retry: false,
   structuralSharing: false,
@@ -36,6 +38,26 @@ export function useBook(bookId) {
   const {bibleText} = useServices();
   const translation = useBibleTranslation();
   return useQuery(createBookQuery(bibleText, {translation, bookId}));
+}
+
+/** Queries every book of the member's translation, prepared for `searchVerses`. */
+export function useSearchableBooks({enabled}) {
+  const {bibleText} = useServices();
+  const translation = useBibleTranslation();
+  return useQuery({
+    queryKey: ['searchableBooks', translation],
+    queryFn: () =>
+      Promise.all(
+        BOOKS.map(async (book) =>
+          prepareBook(
+            book,
+            await bibleText.readBook({translation, bookId: book.id}),
+          ),
+        ),
+      ),
+    enabled,
+    ...BIBLE_QUERY_OPTIONS,
+  });
 }
 
 function combineBookQueries({ranges, missingMessage}, queries) {

@@ -14,3 +14,15 @@ export function getBook(bookId) {
 export function getBookIndex(bookId) {
   return BOOKS.indexOf(getBook(bookId));
 }
+
+function normalizeName(name) {
+  return name.toLowerCase().replace(/[\s.]/g, '');
+}
+
+/** Returns the books whose name or abbreviation contains `query`. */
+export function filterBooks(query) {
+  const normalizedQuery = normalizeName(query);
+  return BOOKS.filter(({id, name}) =>
+    [id, name].some((text) => normalizeName(text).includes(normalizedQuery)),
+  );
+}

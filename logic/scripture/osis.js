@@ -59,13 +59,14 @@ export function containsPosition(ranges, position) {
 }
 
 /** Returns `osis` as display text, such as "John 3:16–18", or '' if it is malformed. */
-export function formatReference(osis) {
+export function formatReference(osis, {isAbbreviated = false} = {}) {
+  const style = isAbbreviated ? 'esv-short' : 'esv-long';
   const ranges = parseOsis(osis);
   return ranges.length > 0
-    ? formatOsisAsText('esv-long', serializeRanges(ranges)).replaceAll('—', '–')
+    ? formatOsisAsText(style, serializeRanges(ranges)).replaceAll('—', '–')
     : '';
 }
 
-export function formatChapter({bookId, chapter}) {
-  return formatReference(serializePosition({bookId, chapter}));
+export function formatChapter({bookId, chapter}, options) {
+  return formatReference(serializePosition({bookId, chapter}), options);
 }

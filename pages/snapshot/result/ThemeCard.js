@@ -1,5 +1,6 @@
 import {Card} from '../../../components/layout/Card';
 import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {translate} from '../../../logic/localization/translate';
 import {listLowestDisciplines} from '../../../logic/snapshot/scores';
 
@@ -44,9 +45,12 @@ export function ThemeCard({theme, result, previousResult, isLatest}) {
               verseText: theme.verseText,
             })}
           </AppText>
-          <AppText variant="caption" color="onHeroVariant">
+          <LinkedText
+            variant="caption"
+            color="onHeroVariant"
+            linkColor="heroAccent">
             {theme.verseRef}
-          </AppText>
+          </LinkedText>
         </>
       )}
       {isLatest && (
@@ -55,9 +59,12 @@ export function ThemeCard({theme, result, previousResult, isLatest}) {
         </AppText>
       )}
       {theme && (
-        <AppText variant="bodySmall" color="onHeroVariant">
+        <LinkedText
+          variant="bodySmall"
+          color="onHeroVariant"
+          linkColor="heroAccent">
           {theme.summary}
-        </AppText>
+        </LinkedText>
       )}
     </Card>
   );

@@ -1,0 +1,130 @@
+export const MAX_QUERY_LENGTH = 200;
+export const SEARCH_PAGE_SIZE = 100;
+
+const WORD_PATTERN = /(?:the )?lord(?:’?s)?\b|[a-z0-9]+(?:’[a-z]+)?/g;
+const DIVINE_NAME_PATTERN = /^(?:the )?lord(’?s)?$/;
+// The "s" and "t" of "gods" and "dont", with or without an apostrophe.
+const SUFFIX_PATTERN = /^([a-z]{2,})’?(s)$|^([a-z]{2,}n)’?(t)$/;
+const MIN_PREFIX_LENGTH = 3;
+
+/** Returns one book in the form that `searchVerses` scans. */
+export function prepareBook({id: bookId, testament}, chapters) {
+  const verses = chapters.flatMap((chapterVerses, chapterIndex) =>
+    chapterVerses.map(({text}, verseIndex) => ({
+      bookId,
+      chapter: chapterIndex + 1,
+      verse: verseIndex + 1,
+      text,
+      lowerCaseText: text.toLowerCase(),
+    })),
+  );
+  return {testament, verses};
+}
+
+/** Returns a word's regular expression `source`, and a `stem` that every match contains. */
+function createTerm(word) {
+  const divineName = DIVINE_NAME_PATTERN.exec(word);
+  if (divineName) {
+    // The WEB has "Yahweh" where most translations have "the LORD".
+    const suffix = divineName[1] ? '’?s' : '';
+    return {stem: '', source: `(?:the lord|lord|yahweh)${suffix}`};
+  }
+  const [, stem, suffix] = SUFFIX_PATTERN.exec(word)?.filter(Boolean) ?? [];
+  return stem
+    ? {stem, source: `${stem}’?${suffix}`}
+    : {stem: word, source: word};
+}
+
+function parseQuery(query) {
+  const words = query
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/['‘`ʼ]/g, '’')
+    .replace(/\s+/g, ' ')
+    .match(WORD_PATTERN);
+  return (words ?? []).map(createTerm).map(({stem, source}) => ({
+    stem,
+    source,
+    wordPattern: new RegExp(`\\b${source}\\b`),
+    prefixPattern: new RegExp(
+      source.length < MIN_PREFIX_LENGTH ? `\\b${source}\\b` : `\\b${source}`,
+    ),
+  }));
+}
+
+function getPhraseSource(terms) {
+  return `\\b${terms.map(({source}) => source).join('\\W+')}\\b`;
+}
+
+/** Discards most verses with `includes`, which is far faster than an interpreted pattern. */
+function filterByStems(verses, stems) {
+  return stems.reduce(
+    (candidates, stem) =>
+      candidates.filter((verse) => verse.lowerCaseText.includes(stem)),
+    verses,
+  );
+}
+
+/**
+ * Returns the best `limit` matching `verses` of the prepared `books`, and
+ * `hasMore`. The exact phrase ranks first, then all the words, then words that
+ * start with them; equal ranks keep canonical order.
+ */
+export function searchVerses(books, {query, testament = 'all', limit}) {
+  const terms = parseQuery(query);
+  if (terms.length === 0) {
+    return {verses: [], hasMore: false};
+  }
+  const phrasePattern = new RegExp(getPhraseSource(terms));
+  const stems = terms
+    .map(({stem}) => stem)
+    .filter(Boolean)
+    .sort((first, second) => second.length - first.length);
+  const phraseMatches = [];
+  const wordMatches = [];
+  const prefixMatches = [];
+
+  function rankVerse(verse) {
+    const text = verse.lowerCaseText;
+    const matchCount = phraseMatches.length + wordMatches.length;
+    if (phrasePattern.test(text)) {
+      phraseMatches.push(verse);
+    } else if (
+      matchCount <= limit &&
+      terms.every(({prefixPattern}) => prefixPattern.test(text))
+    ) {
+      const hasAllWords = terms.every(({wordPattern}) =>
+        wordPattern.test(text),
+      );
+      (hasAllWords ? wordMatches : prefixMatches).push(verse);
+    }
+  }
+
+  for (const book of books) {
+    const isInScope = testament === 'all' || book.testament === testament;
+    if (isInScope && phraseMatches.length <= limit) {
+      filterByStems(book.verses, stems).forEach(rankVerse);
+    }
+  }
+  const matches = [...phraseMatches, ...wordMatches, ...prefixMatches];
+  return {verses: matches.slice(0, limit), hasMore: matches.length > limit};
+}
+
+/** Returns `{startIndex, endIndex}` for the phrase of `query` in `text`, or else for its words. */
+export function findMatchSpans(text, query) {
+  const terms = parseQuery(query);
+  const phraseMatches = [
+    ...text.matchAll(new RegExp(getPhraseSource(terms), 'gi')),
+  ];
+  const wordSource = terms
+    .map(({prefixPattern}) => `${prefixPattern.source}[a-z]*`)
+    .join('|');
+  const matches =
+    phraseMatches.length > 0
+      ? phraseMatches
+      : [...text.matchAll(new RegExp(wordSource, 'gi'))];
+  return matches.map((match) => ({
+    startIndex: match.index,
+    endIndex: match.index + match[0].length,
+  }));
+}

@@ -1,0 +1,16 @@
+import {useReaderState} from '../../../data/readerState';
+import {ReaderView} from './ReaderView';
+
+/** Renders the reader at `osis`, or else where the member left off, above an optional `footer`. */
+export function Reader({osis, footer}) {
+  const {data: savedState, isPending} = useReaderState();
+
+  return isPending ? null : (
+    <ReaderView
+      key={osis}
+      osis={osis}
+      savedState={savedState}
+      footer={footer}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import {setStringAsync} from 'expo-clipboard';
+import {Share} from 'react-native';
+
+import {useSnackbar} from '../../../components/popups/useSnackbar';
+import {usePassage} from '../../../data/bible';
+import {translate} from '../../../logic/localization/translate';
+import {useOpenInBibleApp} from '../useOpenInBibleApp';
+
+/** Returns the selection bar's actions for `osis`. `name` is a key under `scripture.selection`. */
+export function useVerseActions(osis) {
+  const {showSnackbar} = useSnackbar();
+  const openInBibleApp = useOpenInBibleApp();
+  const {text, label, translation} = usePassage(osis);
+  const quotation = translate('scripture.selection.quotation', {
+    text,
+    label,
+    translation: translate(
+      `scripture.bibleTranslation.${translation}.abbreviation`,
+    ),
+  });
+
+  async function copyQuotation() {
+    const isCopied = await setStringAsync(quotation);
+    showSnackbar({
+      message: isCopied
+        ? translate('scripture.selection.copied', {label})
+        : translate('scripture.selection.copyFailed'),
+    });
+  }
+
+  async function shareQuotation() {
+    try {
+      await Share.share({message: quotation});
+    } catch (error) {
+      // AbortError means that the member dismissed the share sheet.
+      if (error.name !== 'AbortError') {
+        showSnackbar({message: translate('scripture.selection.shareFailed')});
+      }
+    }
+  }
+
+  return [
+    {name: 'copy', icon: 'content-copy', onPress: copyQuotation},
+    {name: 'share', icon: 'share-variant-outline', onPress: shareQuotation},
+    {
+      name: 'bibleApp',
+      icon: 'open-in-new',
+      onPress: () => openInBibleApp(osis),
+    },
+  ];
+}
