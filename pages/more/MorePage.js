@@ -25,6 +25,11 @@ export function MorePage({navigation}) {
       <RefusedChangesNotice />
       <ListSection title={translate('more.sections.grow')}>
         <LinkRow
+          routeName="Reader"
+          icon="book-open-page-variant-outline"
+          title={translate('scripture.title')}
+        />
+        <LinkRow
           routeName="Habits"
           icon="checkbox-marked-circle-outline"
           title={translate('more.habits')}
