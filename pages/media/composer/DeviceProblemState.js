@@ -1,0 +1,22 @@
+import {ErrorState} from '../../../components/states/ErrorState';
+import {PermissionDeniedState} from '../../../components/states/PermissionDeniedState';
+import {translate} from '../../../logic/localization/translate';
+
+const DEVICE_ICONS = {
+  camera: 'camera-off-outline',
+  microphone: 'microphone-off',
+};
+
+/** Explains why the `camera` or `microphone` has the status `denied` or `failed`. */
+export function DeviceProblemState({device, status, style}) {
+  const State = status === 'denied' ? PermissionDeniedState : ErrorState;
+
+  return (
+    <State
+      icon={DEVICE_ICONS[device]}
+      title={translate(`media.${device}.${status}.title`)}
+      message={translate(`media.${device}.${status}.message`)}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import {fromByteArray, toByteArray} from 'base64-js';
+
+import {createFileArea, readBlob} from './fileArea';
+
+async function readBlobBytes(blob) {
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+function createObjectUrl(bytes, type) {
+  return URL.createObjectURL(new Blob([bytes], {type}));
+}
+
+/** A temporary file is an object URL. */
+export const files = {
+  documents: createFileArea('documents'),
+  cache: createFileArea('cache'),
+  getFileSize: async (uri) => (await readBlob(uri)).size,
+  readBase64: async (uri) =>
+    fromByteArray(await readBlobBytes(await readBlob(uri))),
+  async readBytes(uri, position, length) {
+    const headers = {Range: `bytes=${position}-${position + length - 1}`};
+    return readBlobBytes(await fetch(uri, {headers}));
+  },
+  async patchFile(uri, patches) {
+    const blob = await readBlob(uri);
+    const content = await readBlobBytes(blob);
+    patches.forEach(({position, bytes}) => content.set(bytes, position));
+    return createObjectUrl(content, blob.type);
+  },
+  writeTemporaryFile: async ({base64, contentType}) =>
+    createObjectUrl(toByteArray(base64), contentType),
+  removeTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+  async shareFile({uri, name}) {
+    const link = document.createElement('a');
+    link.href = uri;
+    link.download = name;
+    link.click();
+  },
+};

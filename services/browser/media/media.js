@@ -1,0 +1,16 @@
+import {pickMedia} from '../../mediaPicker';
+import {readVideo, scaleImage} from './images';
+import {hasPermission, requestPermission} from './permissions';
+import {startPlayback, startRecording} from './sound';
+
+export const media = {
+  getCameraView: () => require('./CameraView').CameraView,
+  getVideoPlayer: () => require('../../VideoPlayer').VideoPlayer,
+  hasPermission,
+  requestPermission,
+  pickMedia,
+  scaleImage,
+  readVideo,
+  startRecording,
+  startPlayback,
+};
