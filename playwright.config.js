@@ -23,6 +23,7 @@ module.exports = defineConfig({
         '--disable-component-update',
         '--disable-quic',
         '--disable-sync',
+        '--use-fake-device-for-media-stream',
       ],
     },
   },

@@ -7,6 +7,8 @@ const SHARED_COLORS = {
   heroButton: '#FAFCFB',
   transparent: 'transparent',
   scrim: '#000000',
+  photoScrim: 'rgba(0, 0, 0, 0.6)',
+  recording: '#E5484D',
 };
 
 export const LIGHT_COLORS = {

@@ -4,12 +4,13 @@ import {applyOpacity} from '../../styles/colors';
 import {RADIUS} from '../../styles/metrics';
 import {AppText} from '../text/AppText';
 import {AppIcon} from './AppIcon';
+import {MediaImage} from './MediaImage';
 import {selectBySeed} from './selectBySeed';
 
 const TINT_COLORS = ['prayer', 'bible', 'journaling', 'serving', 'fasting'];
 
-/** Renders the initial of `name` on a tint selected by `seed`. */
-export function Avatar({name, seed, size = 44, testID}) {
+/** Renders `photoUrl`, or the initial of `name` on a tint selected by `seed`. */
+export function Avatar({name, photoUrl, seed, size = 44, testID}) {
   const {colors} = useTheme();
   const color = selectBySeed(TINT_COLORS, seed);
   const [initial] = Array.from(name?.trim().normalize() ?? '');
@@ -38,6 +39,9 @@ export function Avatar({name, seed, size = 44, testID}) {
         ) : (
           <AppIcon name="account-outline" size={size / 2} color={color} />
         )}
+        {Boolean(photoUrl) && (
+          <MediaImage url={photoUrl} testID="avatar.photo" />
+        )}
       </View>
     </View>
   );
@@ -50,5 +54,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
+    overflow: 'hidden',
   },
 });

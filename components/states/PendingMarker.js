@@ -6,10 +6,14 @@ import {AppIcon} from '../media/AppIcon';
 import {AppText} from '../text/AppText';
 
 /** Marks an item that is stored locally and not yet synchronized. */
-export function PendingMarker({label = translate('common.pending'), testID}) {
+export function PendingMarker({
+  icon = 'cloud-sync-outline',
+  label = translate('common.pending'),
+  testID,
+}) {
   return (
     <Row gap={SPACING.xs} testID={testID}>
-      <AppIcon name="cloud-sync-outline" size={16} color="onSurfaceVariant" />
+      <AppIcon name={icon} size={16} color="onSurfaceVariant" />
       <AppText variant="caption" style={styles.label}>
         {label}
       </AppText>

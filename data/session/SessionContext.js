@@ -54,7 +54,7 @@ export function useSessionStatus() {
   return useContext(SessionStateContext).status;
 }
 
-/** Returns `{userId, email, store, sync}`, or null while nobody is signed in. */
+/** Returns `{userId, email, store, sync, mediaStore}`, or null while nobody is signed in. */
 export function useSession() {
   return useContext(SessionStateContext).session;
 }

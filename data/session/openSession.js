@@ -1,3 +1,4 @@
+import {startAttachmentCleanup} from '../media/attachmentCleanup';
 import {openLocalStore} from '../sync/localStore';
 import {invalidateQueriesOnChange} from '../sync/queryInvalidation';
 import {createRemoteStore} from '../sync/remoteStore';
@@ -9,6 +10,13 @@ export async function openSession({account, services, queryClient}) {
   const {backend, clock, network} = services;
   const storage = services.openStorage(`account-${userId}`);
   const store = await openLocalStore({storage, clock});
+  const mediaStore = await services.openMediaStore({userId, storage, services});
+  const stopAttachmentCleanup = startAttachmentCleanup({
+    userId,
+    store,
+    mediaStore,
+    onError: services.crashReporter.recordError,
+  });
   const remoteStore = createRemoteStore({firestore: backend.firestore, userId});
   const stopInvalidation = invalidateQueriesOnChange({
     store,
@@ -21,11 +29,15 @@ export async function openSession({account, services, queryClient}) {
     ...account,
     store,
     sync,
+    mediaStore,
     async close() {
       sync.stop();
       stopInvalidation();
+      stopAttachmentCleanup();
+      mediaStore.close();
       await store.close();
     },
-    deleteLocalData: () => storage.clear(),
+    deleteLocalData: () =>
+      Promise.all([storage.clear(), mediaStore.removeLocalCopies()]),
   };
 }

@@ -1,5 +1,5 @@
 import {useEffect, useImperativeHandle} from 'react';
-import {View} from 'react-native';
+import {Linking, View} from 'react-native';
 
 import {fitSize} from '../../logic/media/imageSize';
 
@@ -41,6 +41,7 @@ export function createFakeMedia(files) {
     getVideoPlayer: () => View,
     hasPermission: async (name) => !media.deniedPermissions.includes(name),
     requestPermission: (name) => media.hasPermission(name),
+    openSettings: () => Linking.openSettings(),
     pickMedia: async () => media.pickedSources.splice(0),
     scaleImage: async (uri, maxDimension) => ({
       uri: files.addTemporaryFile(files.contents.get(uri)),

@@ -2,6 +2,7 @@ import {ConfirmationSheet} from '../../components/popups/ConfirmationSheet';
 import {Notice} from '../../components/states/Notice';
 import {useSignOut} from '../../data/account';
 import {useDrafts} from '../../data/drafts';
+import {usePendingUploadCount} from '../../data/media/mediaHooks';
 import {usePendingEntries} from '../../data/sync/syncHooks';
 import {translate} from '../../logic/localization/translate';
 
@@ -9,6 +10,7 @@ import {translate} from '../../logic/localization/translate';
 export function SignOutSheet({onClose}) {
   const {mutate: signOut, isPending} = useSignOut();
   const changeCount = usePendingEntries().length;
+  const uploadCount = usePendingUploadCount();
   const {data: drafts} = useDrafts();
   if (!drafts) {
     return null;
@@ -19,6 +21,11 @@ export function SignOutSheet({onClose}) {
       icon: 'cloud-off-outline',
       messageKey: 'account.signOut.changes',
       count: changeCount,
+    },
+    {
+      icon: 'cloud-upload-outline',
+      messageKey: 'media.signOutWarning',
+      count: uploadCount,
     },
     {
       icon: 'pencil-outline',

@@ -1,10 +1,10 @@
 import {LinkRow} from '../../components/lists/LinkRow';
 import {ListCard} from '../../components/lists/ListCard';
-import {Avatar} from '../../components/media/Avatar';
 import {useSession} from '../../data/session/SessionContext';
 import {useCurrentTheme} from '../../data/themes';
 import {useUserField} from '../../data/users';
 import {translate} from '../../logic/localization/translate';
+import {OwnAvatar} from '../media/OwnAvatar';
 
 export function ProfileCard() {
   const {email} = useSession();
@@ -15,7 +15,7 @@ export function ProfileCard() {
     <ListCard>
       <LinkRow
         routeName="Settings"
-        leading={<Avatar name={displayName} size={56} />}
+        leading={<OwnAvatar size={56} />}
         title={displayName}
         subtitle={
           theme

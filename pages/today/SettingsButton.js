@@ -2,14 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import {AppPressable} from '../../components/buttons/AppPressable';
-import {Avatar} from '../../components/media/Avatar';
-import {useUserField} from '../../data/users';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/metrics';
+import {OwnAvatar} from '../media/OwnAvatar';
 
 export function SettingsButton() {
   const navigation = useNavigation();
-  const displayName = useUserField('displayName');
 
   return (
     <AppPressable
@@ -17,7 +15,7 @@ export function SettingsButton() {
       onPress={() => navigation.navigate('Settings')}
       style={styles.button}
       testID="today.settingsButton">
-      <Avatar name={displayName} />
+      <OwnAvatar />
     </AppPressable>
   );
 }

@@ -32,7 +32,7 @@ export function createFileArea(name) {
   }
 
   async function saveFile(path, url) {
-    const response = new Response(await readBlob(url));
+    const response = new window.Response(await readBlob(url));
     await (await openCache()).put(`/${path}`, response);
   }
 

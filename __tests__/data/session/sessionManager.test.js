@@ -4,7 +4,9 @@ import {signInWithEmailAndPassword} from 'firebase/auth';
 import {createSessionManager} from '../../../data/session/sessionManager';
 import {createFakeClock} from '../../../dev/fakes/clock';
 import {createFakeCrashReporter} from '../../../dev/fakes/crashReporter';
+import {createFakeFiles} from '../../../dev/fakes/files';
 import {createFakeGoogleSignIn} from '../../../dev/fakes/googleSignIn';
+import {openFakeMediaStore} from '../../../dev/fakes/mediaStore';
 import {createFakeNetwork} from '../../../dev/fakes/network';
 import {createFakeStorageOpener} from '../../../dev/fakes/storage';
 import {adminAuth, adminFirestore} from '../../../dev/seed/admin.mjs';
@@ -37,8 +39,10 @@ async function createSignedInDevice() {
     backend: await createSignedInBackend(member),
     clock: createFakeClock(),
     crashReporter: createFakeCrashReporter(),
+    files: createFakeFiles(),
     googleSignIn: createFakeGoogleSignIn(),
     network: createFakeNetwork(),
+    openMediaStore: openFakeMediaStore,
     openStorage: createFakeStorageOpener(),
   };
   const {auth} = services.backend;

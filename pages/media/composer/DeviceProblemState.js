@@ -1,6 +1,7 @@
 import {ErrorState} from '../../../components/states/ErrorState';
 import {PermissionDeniedState} from '../../../components/states/PermissionDeniedState';
 import {translate} from '../../../logic/localization/translate';
+import {useServices} from '../../../services/ServicesContext';
 
 const DEVICE_ICONS = {
   camera: 'camera-off-outline',
@@ -9,14 +10,17 @@ const DEVICE_ICONS = {
 
 /** Explains why the `camera` or `microphone` has the status `denied` or `failed`. */
 export function DeviceProblemState({device, status, style}) {
-  const State = status === 'denied' ? PermissionDeniedState : ErrorState;
+  const {media} = useServices();
+  const stateProps = {
+    icon: DEVICE_ICONS[device],
+    title: translate(`media.${device}.${status}.title`),
+    message: translate(`media.${device}.${status}.message`),
+    style,
+  };
 
-  return (
-    <State
-      icon={DEVICE_ICONS[device]}
-      title={translate(`media.${device}.${status}.title`)}
-      message={translate(`media.${device}.${status}.message`)}
-      style={style}
-    />
+  return status === 'denied' ? (
+    <PermissionDeniedState onAction={media.openSettings} {...stateProps} />
+  ) : (
+    <ErrorState {...stateProps} />
   );
 }

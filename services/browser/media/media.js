@@ -8,6 +8,8 @@ export const media = {
   getVideoPlayer: () => require('../../VideoPlayer').VideoPlayer,
   hasPermission,
   requestPermission,
+  // A page cannot open the browser's settings.
+  openSettings: null,
   pickMedia,
   scaleImage,
   readVideo,

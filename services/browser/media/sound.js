@@ -9,14 +9,14 @@ function startMeter(stream, onSample) {
   const context = new window.AudioContext();
   const analyser = context.createAnalyser();
   const samples = new Float32Array(analyser.fftSize);
-  const startTime = performance.now();
+  const startTime = window.performance.now();
   context.createMediaStreamSource(stream).connect(analyser);
 
   const timer = setInterval(() => {
     analyser.getFloatTimeDomainData(samples);
     const amplitude = Math.hypot(...samples) / Math.sqrt(samples.length);
     onSample({
-      elapsedSec: (performance.now() - startTime) / 1000,
+      elapsedSec: (window.performance.now() - startTime) / 1000,
       decibels: 20 * Math.log10(amplitude),
     });
   }, SAMPLE_INTERVAL_MS);

@@ -1,9 +1,12 @@
+import {Linking} from 'react-native';
+
 /** Each library is loaded on first use, which keeps it out of the app's start. */
 export const media = {
   getCameraView: () => require('./CameraView').CameraView,
   getVideoPlayer: () => require('../../VideoPlayer').VideoPlayer,
   hasPermission: (name) => require('./permissions').hasPermission(name),
   requestPermission: (name) => require('./permissions').requestPermission(name),
+  openSettings: () => Linking.openSettings(),
   pickMedia: (options) => require('../../mediaPicker').pickMedia(options),
   scaleImage: (uri, maxDimension) =>
     require('./scaleImage').scaleImage(uri, maxDimension),
