@@ -1,11 +1,15 @@
 const PHONE_ONLY_PACKAGES = [
+  '@dr.pogodin/react-native-fs',
   '@react-native-community/datetimepicker',
   '@react-native-google-signin/google-signin',
   'expo-file-system',
   'expo-splash-screen',
   'react-native-background-fetch',
   'react-native-haptic-feedback',
+  'react-native-nitro-sound',
   'react-native-notify-kit',
+  'react-native-share',
+  'react-native-vision-camera',
 ];
 
 // Groups use .gitignore syntax: a leading slash matches a package name only.

@@ -2,6 +2,7 @@ import {registerRootComponent} from 'expo';
 
 import {App} from './App';
 import {createNativeBackend} from './data/backend/createNativeBackend';
+import {openMediaStore} from './data/media/mediaStore';
 import {readConfiguration} from './services/configuration';
 import {createNativeServices} from './services/native';
 import {redactUncaughtErrors} from './services/native/uncaughtErrors';
@@ -14,6 +15,7 @@ redactUncaughtErrors();
 const services = {
   ...createNativeServices({googleWebClientId, googleIosClientId}),
   backend: createNativeBackend(firebaseConfig),
+  openMediaStore,
 };
 
 function Root() {

@@ -2,7 +2,10 @@ import {View} from 'react-native';
 
 import {createFakeClock} from '../../dev/fakes/clock';
 import {createFakeCrashReporter} from '../../dev/fakes/crashReporter';
+import {createFakeFiles} from '../../dev/fakes/files';
 import {createFakeGoogleSignIn} from '../../dev/fakes/googleSignIn';
+import {createFakeMedia} from '../../dev/fakes/media';
+import {openFakeMediaStore} from '../../dev/fakes/mediaStore';
 import {createFakeNetwork} from '../../dev/fakes/network';
 import {createFakeStorageOpener} from '../../dev/fakes/storage';
 import {DEFAULT_TIME_ZONE} from '../../dev/seed/members.mjs';
@@ -11,6 +14,7 @@ import {createTestBibleText} from './bibleText';
 
 /** Returns the services of one phone, at 07:12 on January 22, 2027 in Chicago. */
 export function createTestServices(overrides) {
+  const files = createFakeFiles();
   return {
     backend: createTestBackend(),
     bibleText: createTestBibleText(),
@@ -18,6 +22,7 @@ export function createTestServices(overrides) {
     crashReporter: createFakeCrashReporter(),
     // A test picks a value with fireEvent(picker, 'change', value).
     DateTimePicker: View,
+    files,
     googleSignIn: createFakeGoogleSignIn(),
     haptics: {triggerLightImpact: jest.fn()},
     locale: {
@@ -26,7 +31,9 @@ export function createTestServices(overrides) {
       getUses24HourClock: () => false,
       getFirstWeekday: () => 0,
     },
+    media: createFakeMedia(files),
     network: createFakeNetwork(),
+    openMediaStore: openFakeMediaStore,
     openStorage: createFakeStorageOpener(),
     splashScreen: {hide: jest.fn()},
     ...overrides,

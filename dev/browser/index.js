@@ -2,6 +2,7 @@ import {registerRootComponent} from 'expo';
 
 import {App} from '../../App';
 import {createBrowserBackend} from '../../data/backend/createBrowserBackend';
+import {openMediaStore} from '../../data/media/mediaStore';
 import {createBrowserServices} from '../../services/browser';
 import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
 import {createFakeGoogleSignIn} from '../fakes/googleSignIn';
@@ -10,6 +11,7 @@ const services = {
   ...createBrowserServices(),
   backend: connectEmulators(createBrowserBackend(EMULATOR_FIREBASE_CONFIG)),
   googleSignIn: createFakeGoogleSignIn(),
+  openMediaStore,
 };
 
 function Root() {

@@ -7,6 +7,7 @@ import {createNativeServices} from '../../services/native';
 import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
 import {createFakeCrashReporter} from '../fakes/crashReporter';
 import {createFakeGoogleSignIn} from '../fakes/googleSignIn';
+import {openFakeMediaStore} from '../fakes/mediaStore';
 
 // The emulators run on the computer that serves this bundle.
 const {scriptURL} =
@@ -21,6 +22,7 @@ const services = {
   ),
   crashReporter: createFakeCrashReporter(),
   googleSignIn: createFakeGoogleSignIn(),
+  openMediaStore: openFakeMediaStore,
 };
 
 function Root() {

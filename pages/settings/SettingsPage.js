@@ -8,6 +8,7 @@ import {useUpdateUser, useUserField} from '../../data/users';
 import {translate} from '../../logic/localization/translate';
 import {BibleSettingRow} from '../scripture/BibleSettingRow';
 import {AppearanceRow} from './AppearanceRow';
+import {ProfilePhotoRow} from './ProfilePhotoRow';
 import {ReminderTimeRow} from './ReminderTimeRow';
 import {SignOutRow} from './SignOutRow';
 import {SyncStatusRow} from './SyncStatusRow';
@@ -25,6 +26,7 @@ export function SettingsPage() {
   return (
     <Page title={translate('settings.title')} testID="settings.page">
       <ListSection title={translate('settings.sections.profile')}>
+        <ProfilePhotoRow />
         <LinkRow
           routeName="NameEditor"
           icon="account-outline"

@@ -4,8 +4,10 @@ import {unavailableGoogleSignIn} from '../unavailableGoogleSignIn';
 import {bibleText} from './bibleText';
 import {crashReporter} from './crashReporter';
 import {DateTimePicker} from './DateTimePicker';
+import {files} from './files';
 import {haptics} from './haptics';
 import {locale} from './locale';
+import {media} from './media/media';
 import {network} from './network';
 import {splashScreen} from './splashScreen';
 
@@ -16,9 +18,11 @@ export function createBrowserServices() {
     clock: systemClock,
     crashReporter,
     DateTimePicker,
+    files,
     googleSignIn: unavailableGoogleSignIn,
     haptics,
     locale,
+    media,
     network,
     openStorage,
     splashScreen,

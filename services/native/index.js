@@ -3,9 +3,11 @@ import {systemClock} from '../systemClock';
 import {bibleText} from './bibleText';
 import {crashReporter} from './crashReporter';
 import {DateTimePicker} from './DateTimePicker';
+import {files} from './files';
 import {createGoogleSignIn} from './googleSignIn';
 import {haptics} from './haptics';
 import {locale} from './locale';
+import {media} from './media/media';
 import {createNetwork} from './network';
 import {createSplashScreen} from './splashScreen';
 
@@ -19,12 +21,14 @@ export function createNativeServices({
     clock: systemClock,
     crashReporter,
     DateTimePicker,
+    files,
     googleSignIn: createGoogleSignIn({
       webClientId: googleWebClientId,
       iosClientId: googleIosClientId,
     }),
     haptics,
     locale,
+    media,
     network: createNetwork(),
     openStorage,
     splashScreen: createSplashScreen(),
