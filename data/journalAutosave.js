@@ -4,16 +4,16 @@ import {useEffect, useState, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 
 import {createEmitter} from '../logic/events/emitter';
-import {buildTextFields} from '../logic/journal/entries';
+import {buildTextFields, hasContent} from '../logic/journal/entries';
 import {useSession} from './session/SessionContext';
 
 const SAVE_INTERVAL_MS = 300;
 
 /**
  * Holds an entry that is being edited, and saves its changes to `store`. A new
- * entry, one without `versions`, is created by its first change.
+ * entry, one without `versions`, is created once it is changed and has content.
  *
- * The state is `{entry, isStored, hasUnsavedChanges, hasFailed, reloadCount}`.
+ * The state is `{entry, isStored, hasFailed, reloadCount}`.
  * `reloadCount` increases when a text written elsewhere replaces the entry's.
  */
 export function createAutosave(store, initialEntry) {
@@ -32,7 +32,6 @@ export function createAutosave(store, initialEntry) {
       ...state,
       entry: {...storedEntry, bodyHtml: baseEntry.bodyHtml, ...unsavedChanges},
       isStored: Boolean(storedEntry.versions),
-      hasUnsavedChanges: Object.keys(unsavedChanges).length > 0,
       ...changes,
     };
     emitter.emit();
@@ -62,7 +61,8 @@ export function createAutosave(store, initialEntry) {
     clearTimeout(timer);
     timer = null;
     return mutex.runExclusive(async () => {
-      if (state.hasUnsavedChanges) {
+      const hasChanges = Object.keys(unsavedChanges).length > 0;
+      if (hasChanges && (state.isStored || hasContent(state.entry))) {
         await writeChanges(unsavedChanges).catch(() =>
           publishState({hasFailed: true}),
         );

@@ -62,7 +62,7 @@ export function useEntries(options) {
   return useRecords('journalEntries', {select: sortNewestFirst, ...options});
 }
 
-export function useRecentlyDeletedEntries() {
+export function useRecentlyDeletedEntries(options) {
   return useStoreQuery({
     collection: 'journalEntries',
     key: ['recentlyDeleted'],
@@ -70,6 +70,7 @@ export function useRecentlyDeletedEntries() {
       (await store.listRecords('journalEntries'))
         .filter(isRecentlyDeleted)
         .sort((first, second) => second.deletedAt - first.deletedAt),
+    ...options,
   });
 }
 

@@ -1,3 +1,4 @@
+import {translate} from '../localization/translate';
 import {getPlainText, sanitizeHtml} from './richText';
 
 // Lengths are in UTF-16 code units, as firestore.rules counts them.
@@ -5,6 +6,7 @@ export const MAX_TITLE_LENGTH = 120;
 export const MAX_BODY_LENGTH = 300_000;
 const MAX_PROMPT_LENGTH = 2000;
 const MAX_EXCERPT_LENGTH = 160;
+const MAX_LABEL_LENGTH = 60;
 
 /** Shortens `text` to `maxLength` with an ellipsis, without splitting a surrogate pair. */
 function truncateText(text, maxLength) {
@@ -18,6 +20,20 @@ function truncateText(text, maxLength) {
 export function createExcerpt(text) {
   const lines = text.split('\n').map((line) => line.trim());
   return truncateText(lines.filter(Boolean).join('\n'), MAX_EXCERPT_LENGTH);
+}
+
+/** Returns a short name for `entry`: its title, or else its first words. */
+export function getEntryLabel({title, excerpt}) {
+  const label =
+    title.trim() || excerpt.split('\n')[0] || translate('journal.untitled');
+  return truncateText(label, MAX_LABEL_LENGTH);
+}
+
+export function hasContent({title, bodyHtml, attachments = {}}) {
+  return (
+    Boolean(title.trim() || bodyHtml) ||
+    Object.values(attachments).some(Boolean)
+  );
 }
 
 /** Returns the fields that store `html`, edited from the text that `lineage` describes. */

@@ -1,9 +1,12 @@
+import {translate} from '../localization/translate';
 import {
   createBlock,
   getBlockText,
   parseHtml,
   serializeBlocks,
 } from './richText';
+
+const MAX_QUOTATION_LENGTH = 50_000;
 
 /** Returns the length of `blocks` as the editor counts it, with a line break after each. */
 function countCharacters(blocks) {
@@ -46,11 +49,26 @@ export function appendText(html, text) {
   return serializeBlocks([...parseHtml(html), ...separator, ...paragraphs]);
 }
 
-/** Returns a quotation with its `citation`, and an empty line to write on. */
-export function createQuotationBlocks({text, citation}) {
-  return [
-    {type: 'quote', runs: [{text, isBold: false, isItalic: true}]},
+/**
+ * Returns a quotation of `passage`, a result of `usePassage`, and an empty line
+ * to write on. A passage that is unread or very long is only cited.
+ */
+export function createPassageBlocks({label, translation, text}) {
+  const citation = translate('journal.verse.citation', {
+    reference: label,
+    translation: translate(
+      `scripture.bibleTranslation.${translation}.abbreviation`,
+    ),
+  });
+  const blocks = [
     {type: 'quote', runs: [{text: citation, isBold: true, isItalic: false}]},
     createBlock('paragraph'),
   ];
+  if (text && text.length <= MAX_QUOTATION_LENGTH) {
+    blocks.unshift({
+      type: 'quote',
+      runs: [{text, isBold: false, isItalic: true}],
+    });
+  }
+  return blocks;
 }

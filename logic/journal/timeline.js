@@ -14,12 +14,7 @@ export function buildTimelineRows(entries) {
   return entries.flatMap((entry, index) => {
     const month = entry.date.slice(0, 'YYYY-MM'.length);
     const previousDate = entries[index - 1]?.date;
-    const entryRow = {
-      type: 'entry',
-      key: entry.id,
-      entry,
-      startsDay: entry.date !== previousDate,
-    };
+    const entryRow = {type: 'entry', key: entry.id, entry};
     return previousDate?.startsWith(month)
       ? [entryRow]
       : [{type: 'month', key: month, date: entry.date}, entryRow];

@@ -51,3 +51,29 @@ test('clears the logs of a cleared habit', async () => {
 
   expect(await readData(logReference)).not.toHaveProperty('count');
 });
+
+test('clears the revisions of a cleared journal entry', async () => {
+  const revisionReference = firestore.doc(
+    'users/ana/journalRevisions/entry1_v1',
+  );
+  await firestore
+    .doc('users/ana/journalEntries/entry1')
+    .set({versions, deletedAt: 1});
+  await revisionReference.set({recordId: 'entry1', bodyHtml: 'Amen', versions});
+
+  await clearDeletedRecords({firestore, now});
+
+  expect(await readData(revisionReference)).not.toHaveProperty('bodyHtml');
+});
+
+test('a tombstone keeps the lineage of its text', async () => {
+  const entryReference = firestore.doc('users/ana/journalEntries/entry1');
+  await entryReference.set({lineage: {device: 'v1'}, versions, deletedAt: 1});
+
+  await clearDeletedRecords({firestore, now});
+
+  expect(await readData(entryReference)).toMatchObject({
+    lineage: {device: 'v1'},
+    clearedAt: expect.any(Number),
+  });
+});

@@ -1,0 +1,65 @@
+import {StyleSheet} from 'react-native';
+
+import {IconButton} from '../../../components/buttons/IconButton';
+import {Card} from '../../../components/layout/Card';
+import {translate} from '../../../logic/localization/translate';
+import {RADIUS, SPACING} from '../../../styles/metrics';
+
+// `name` is a key of the input's state event, and `command` one of its methods.
+const FORMATS = [
+  {name: 'bold', command: 'toggleBold', icon: 'format-bold'},
+  {name: 'italic', command: 'toggleItalic', icon: 'format-italic'},
+  {name: 'h2', command: 'toggleH2', icon: 'format-size'},
+  {
+    name: 'unorderedList',
+    command: 'toggleUnorderedList',
+    icon: 'format-list-bulleted',
+  },
+  {
+    name: 'orderedList',
+    command: 'toggleOrderedList',
+    icon: 'format-list-numbered',
+  },
+  {name: 'blockQuote', command: 'toggleBlockQuote', icon: 'format-quote-close'},
+];
+
+export function EditorToolbar({formats, onToggleFormat, onInsert}) {
+  return (
+    <Card
+      role="toolbar"
+      aria-label={translate('journal.formats.toolbar')}
+      style={styles.toolbar}>
+      <IconButton
+        icon="plus"
+        variant="primary"
+        label={translate('journal.insert.title')}
+        onPress={onInsert}
+        testID="journalEditor.insertButton"
+      />
+      {FORMATS.map(({name, command, icon}) => (
+        <IconButton
+          key={name}
+          role="switch"
+          aria-checked={Boolean(formats[name]?.isActive)}
+          icon={icon}
+          variant={formats[name]?.isActive ? 'tonal' : 'plain'}
+          label={translate(`journal.formats.${name}`)}
+          isDisabled={formats[name]?.isBlocking}
+          onPress={() => onToggleFormat(command)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin fits seven touch targets on a screen 320 points wide.
+  toolbar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: 0,
+    padding: 2,
+    marginHorizontal: -SPACING.md,
+    borderRadius: RADIUS.pill,
+  },
+});

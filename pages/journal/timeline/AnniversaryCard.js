@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {ListCard} from '../../../components/lists/ListCard';
+import {ListRow} from '../../../components/lists/ListRow';
+import {IconTile} from '../../../components/media/IconTile';
+import {getYear} from '../../../logic/calendar/dates';
+import {getEntryLabel} from '../../../logic/journal/entries';
+import {listAnniversaryEntries} from '../../../logic/journal/timeline';
+import {translate} from '../../../logic/localization/translate';
+
+/** Lists the entries of this day in earlier years, if there are any. */
+export function AnniversaryCard({entries, today}) {
+  const navigation = useNavigation();
+  const anniversaryEntries = listAnniversaryEntries(entries, today);
+  if (anniversaryEntries.length === 0) {
+    return null;
+  }
+
+  return (
+    <ListCard>
+      {anniversaryEntries.map((entry) => (
+        <ListRow
+          key={entry.id}
+          leading={<IconTile icon="history" color="journaling" />}
+          title={getEntryLabel(entry)}
+          subtitle={translate('journal.timeline.anniversary', {
+            count: getYear(today) - getYear(entry.date),
+          })}
+          onPress={() =>
+            navigation.navigate('JournalEditor', {entryId: entry.id})
+          }
+          testID={`journal.anniversary.${entry.id}`}
+        />
+      ))}
+    </ListCard>
+  );
+}
