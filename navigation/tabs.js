@@ -25,6 +25,19 @@ export const TABS = [
     ],
   },
   {
+    name: 'JournalTab',
+    labelKey: 'journal.title',
+    icon: 'notebook-outline',
+    routes: [
+      {
+        name: 'Journal',
+        path: 'journal',
+        getComponent: () =>
+          require('../pages/journal/timeline/JournalPage').JournalPage,
+      },
+    ],
+  },
+  {
     name: 'MoreTab',
     labelKey: 'navigation.tabs.more',
     icon: 'dots-horizontal',
