@@ -18,6 +18,8 @@ const START_ARGUMENTS = [
   'emulators:start',
   '--config=firebase.dev.json',
   '--only=auth,firestore,functions',
+  // Runs all functions, one call at a time, in one process instead of one each.
+  '--inspect-functions',
   `--project=${PROJECT_ID}`,
 ];
 const PERSISTENCE_ARGUMENTS = [
