@@ -25,6 +25,7 @@ export const TYPOGRAPHY = {
   subheadline: {fontFamily: serifSemiBold, fontSize: 19, lineHeight: 26},
   scripture: {fontFamily: serif, fontSize: 19, lineHeight: 31},
   quote: {fontFamily: serifItalic, fontSize: 19, lineHeight: 30},
+  reading: {fontFamily: serif, fontSize: 17, lineHeight: 28},
   writing: {fontFamily: serif, fontSize: 16, lineHeight: 24},
   title: {fontFamily: sansSemiBold, fontSize: 17, lineHeight: 22},
   body: {fontFamily: sans, fontSize: 16, lineHeight: 22},

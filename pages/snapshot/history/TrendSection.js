@@ -3,12 +3,12 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ChipGroup} from '../../../components/inputs/ChipGroup';
+import {createDisciplineOption} from '../../../components/inputs/createDisciplineOption';
 import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
 import {translate} from '../../../logic/localization/translate';
 import {listTrendPoints, OVERALL_SERIES} from '../../../logic/snapshot/trend';
-import {createDisciplineOption} from '../createDisciplineOption';
 import {useResultDates} from '../useResultDates';
 import {TrendChart} from './TrendChart';
 

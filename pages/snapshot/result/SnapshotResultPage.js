@@ -1,3 +1,4 @@
+import {Button} from '../../../components/buttons/Button';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {Page} from '../../../components/layout/Page';
 import {UnavailableState} from '../../../components/states/UnavailableState';
@@ -53,10 +54,20 @@ export function SnapshotResultPage({navigation, route}) {
         />
       }
       footer={
-        <ThemeHabitButton
-          discipline={result.themeId}
-          habitName={theme?.habitName}
-        />
+        <>
+          <ThemeHabitButton
+            discipline={result.themeId}
+            habitName={theme?.habitName}
+          />
+          <Button
+            label={translate(`challenges.seeDiscipline.${result.themeId}`)}
+            variant="tonal"
+            onPress={() =>
+              navigation.navigate('Challenges', {discipline: result.themeId})
+            }
+            testID="snapshotResult.challengesButton"
+          />
+        </>
       }>
       <DiamondCard result={result} previousResult={previousResult} />
       {isLatest && <ThemeChoice result={result} />}

@@ -1,10 +1,10 @@
 import {ChipGroup} from '../../../components/inputs/ChipGroup';
+import {createDisciplineOption} from '../../../components/inputs/createDisciplineOption';
 import {Card} from '../../../components/layout/Card';
 import {AppText} from '../../../components/text/AppText';
 import {useSelectTheme} from '../../../data/snapshotResults';
 import {translate} from '../../../logic/localization/translate';
 import {listLowestDisciplines} from '../../../logic/snapshot/scores';
-import {createDisciplineOption} from '../createDisciplineOption';
 
 /** Renders a choice among the disciplines tied for the lowest score, or nothing without a tie. */
 export function ThemeChoice({result}) {

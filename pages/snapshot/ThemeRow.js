@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {CoverCard} from '../../components/media/CoverCard';
+import {ListRow} from '../../components/lists/ListRow';
+import {IconTile} from '../../components/media/IconTile';
 import {useSnapshotTheme} from '../../data/themes';
 import {translate} from '../../logic/localization/translate';
 
-/** Renders the Theme of `result` as a cover that opens the result. */
-export function ThemeCover({result}) {
+/** Renders the Theme of `result` as a row that opens the result. */
+export function ThemeRow({result}) {
   const navigation = useNavigation();
   const {data: theme, isPending} = useSnapshotTheme(result.themeId);
   if (isPending) {
@@ -13,21 +14,18 @@ export function ThemeCover({result}) {
   }
 
   return (
-    <CoverCard
-      overline={translate('snapshot.yourTheme')}
+    <ListRow
+      leading={<IconTile icon="diamond-stone" color={result.themeId} />}
       title={theme?.name ?? translate(`disciplines.${result.themeId}.name`)}
-      caption={
+      subtitle={
         theme
-          ? translate('snapshot.entry.verse', {
-              verseText: theme.verseText,
-              verseRef: theme.verseRef,
-            })
+          ? translate('snapshot.entry.theme', {verseRef: theme.verseRef})
           : translate('snapshot.entry.seeResult')
       }
       onPress={() =>
         navigation.navigate('SnapshotResult', {resultId: result.id})
       }
-      testID="today.themeCover"
+      testID="today.themeRow"
     />
   );
 }
