@@ -36,8 +36,7 @@ export function createArticleCss({colors, discipline, fontScale}) {
     ul, ol {padding-left: 1.4em}
     li {margin-bottom: 0.5em}
     li::marker {color: ${colors[discipline]}; font-weight: bold}
-    a[href] {color: ${colors.primary}; font-weight: bold; text-decoration: none}
-    a[href^='https'] {text-decoration: underline}
+    a[href] {color: ${colors.primary}}
     blockquote {margin: 1.2em 0; padding: ${SPACING.lg}px ${SPACING.xl}px; border-radius: ${RADIUS.card}px; background: ${colors.surface}; font-style: italic}
     blockquote > :last-child {margin-bottom: 0}
     blockquote a, cite {font-style: normal}

@@ -2,7 +2,14 @@ import {writeContentItem} from '../../dev/seed/contentDocuments.mjs';
 import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
 import {SAMPLE_VIDEO} from '../../dev/seed/sampleVideo.mjs';
 import {createSampleRecords} from '../../dev/seed/snapshot.sample.mjs';
-import {goOffline, goOnline, test} from '../support';
+import {
+  captureScreen,
+  createMember,
+  goOffline,
+  goOnline,
+  signIn,
+  test,
+} from '../support';
 import {tapButton} from '../support/account';
 import {
   ARTICLE,
@@ -11,6 +18,7 @@ import {
   getFrame,
 } from '../support/content';
 import {describeEachWidth} from '../support/describeEachWidth';
+import {failPull} from '../support/failPull';
 import {NOW, openToday, TODAY} from '../support/habits';
 
 describeEachWidth('content', (captureWhenVisible) => {
@@ -35,6 +43,11 @@ describeEachWidth('content', (captureWhenVisible) => {
     );
     await tapButton(page, 'Past days');
     await captureWhenVisible(page, 'January 21', 'devotionals');
+    await page.goto('/');
+    await page.getByTestId('today.themeRow').scrollIntoViewIfNeeded();
+    await captureWhenVisible(page, 'Your Theme', 'today-challenge');
+    await page.getByTestId('today.themeRow').tap();
+    await captureWhenVisible(page, 'See prayer challenges', 'snapshot-result');
     await page.goto('/devotional?date=2027-01-23');
     await captureWhenVisible(page, 'Nothing here yet', 'devotional-future');
   });
@@ -85,3 +98,20 @@ describeEachWidth('content', (captureWhenVisible) => {
     await captureWhenVisible(page, 'Video', 'video-playing');
   });
 });
+
+for (const [collection, path] of [
+  ['devotionals', 'devotional'],
+  ['challenges', 'challenges'],
+  ['libraryItems', 'library'],
+]) {
+  test(`${collection} are not on the device`, async ({page}) => {
+    await failPull(page, collection);
+    await signIn(page, await createMember());
+    await page.goto(`/${path}`);
+    await page.getByText('We could not load').waitFor();
+    await captureScreen(page, `content/${path}-error`);
+    await goOffline(page);
+    await page.getByText('will arrive when you reconnect').waitFor();
+    await captureScreen(page, `content/${path}-offline`);
+  });
+}

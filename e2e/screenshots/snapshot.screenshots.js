@@ -1,6 +1,7 @@
 import {createSampleRecords} from '../../dev/seed/snapshot.sample.mjs';
 import {createSnapshotResult} from '../../logic/snapshot/scores';
 import {captureScreen, createMember, goOffline, signIn, test} from '../support';
+import {failPull} from '../support/failPull';
 import {answerStatements} from '../support/snapshot';
 
 const NOW = Date.parse('2027-01-22T13:12:00Z');
@@ -24,18 +25,6 @@ function createMonthlyResults(count) {
       takenAt: NOW - (count - resultIndex) * MONTH_MS,
     }),
   }));
-}
-
-/** Makes the pull of `collection` fail, by requesting a collection that has no read rule. */
-async function failPull(page, collection) {
-  await page.route('**/Listen/channel*', (route) =>
-    route.fallback({
-      postData: route
-        .request()
-        .postData()
-        ?.replaceAll(collection, 'unreadable'),
-    }),
-  );
 }
 
 async function captureWithText(page, name, text) {

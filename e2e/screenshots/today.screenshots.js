@@ -29,7 +29,7 @@ test('Today with habits', async ({openDevice}) => {
 
   await page.getByRole('checkbox', {name: 'Morning prayer'}).tap();
   await page.getByRole('button', {name: /Add one/}).tap();
-  await page.getByText('All done for today').waitFor();
+  await page.getByText('Habits done for today').waitFor();
   await captureScreen(page, 'today/all-done');
 
   await goOffline(page);

@@ -11,6 +11,9 @@ import {SPACING} from '../../styles/metrics';
 import {PassageText} from '../scripture/PassageText';
 import {useOpenInBibleApp} from '../scripture/useOpenInBibleApp';
 
+const MAX_LINE_COUNT = 8;
+
+/** Renders the start of a passage, and the buttons that open all of it. */
 export function PassageCard({osis}) {
   const navigation = useNavigation();
   const passage = usePassage(osis);
@@ -18,7 +21,11 @@ export function PassageCard({osis}) {
 
   return (
     <Card testID="devotional.passage">
-      <PassageText passage={passage} variant="reading" />
+      <PassageText
+        passage={passage}
+        variant="reading"
+        numberOfLines={MAX_LINE_COUNT}
+      />
       <AppText variant="caption">
         {translate(`scripture.bibleTranslation.${passage.translation}.name`)}
       </AppText>

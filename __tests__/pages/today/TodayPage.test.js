@@ -41,7 +41,7 @@ test('a counter steps back', async () => {
 test('with hidesCompleted, Undo brings back a row that a check-off hid', async () => {
   await renderHabits([{}], {user: {hidesCompleted: true}});
   fireEvent.press(await findCheckbox());
-  await screen.findByText('All done for today');
+  await screen.findByText('Habits done for today');
   expect(screen.queryByRole('checkbox')).toBeNull();
 
   fireEvent.press(await screen.findByText('Undo'));
