@@ -1,9 +1,9 @@
 import {Parser} from 'htmlparser2';
 import {FilterXSS, safeAttrValue} from 'xss';
 
+import {escapeAttribute, escapeHtml} from '../html/escape';
 import {findReferences} from '../scripture/references';
 import {isHttpsUrl} from './addresses';
-import {escapeHtml} from './escapeHtml';
 
 const REFERENCE_PREFIX = 'scripture:';
 const VOID_TAGS = ['br', 'hr', 'img'];
@@ -38,7 +38,7 @@ function linkReferencesInText(text) {
 function formatOpeningTag(name, attributes) {
   const pairs = Object.entries(attributes)
     .filter(([, value]) => value)
-    .map(([key, value]) => ` ${key}="${escapeHtml(value)}"`);
+    .map(([key, value]) => ` ${key}="${escapeAttribute(value)}"`);
   return `<${name}${pairs.join('')}>`;
 }
 

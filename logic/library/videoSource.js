@@ -1,6 +1,6 @@
+import {escapeAttribute} from '../html/escape';
 import {getEmbedUrl, isVideoFileUrl} from './addresses';
 import {CONTENT_POLICY_TAG} from './contentPolicy';
-import {escapeHtml} from './escapeHtml';
 
 /** Returns the web view source that plays `url`: a media file or a site's player. */
 export function createVideoSource(url) {
@@ -14,6 +14,6 @@ export function createVideoSource(url) {
         body {margin: 0}
         video {position: fixed; width: 100%; height: 100%}
       </style>
-      <video src="${escapeHtml(url)}" controls autoplay playsinline></video>`,
+      <video src="${escapeAttribute(url)}" controls autoplay playsinline></video>`,
   };
 }

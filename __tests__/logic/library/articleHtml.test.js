@@ -20,14 +20,14 @@ test.each([
   [
     'keeps an https link',
     '<a href="https://example.com/?a=1&amp;b=2">Text</a>',
-    '<a href="https://example.com/?a=1&#38;b=2">Text</a>',
+    '<a href="https://example.com/?a=1&amp;b=2">Text</a>',
   ],
   [
     'removes an http image source',
     '<img src="http://example.com/a.png" alt="Tree">',
     '<img alt="Tree">',
   ],
-  ['keeps escaped markup as text', '&lt;b&gt;', '&#60;b&#62;'],
+  ['keeps escaped markup as text', '&lt;b&gt;', '&lt;b&gt;'],
   ['closes unclosed tags', '<p><b>Text', '<p><b>Text</b></p>'],
   [
     'links a reference',

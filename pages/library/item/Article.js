@@ -8,7 +8,7 @@ import {
   parseReferenceLink,
 } from '../../../logic/library/articleHtml';
 import {CONTENT_POLICY_TAG} from '../../../logic/library/contentPolicy';
-import {escapeHtml} from '../../../logic/library/escapeHtml';
+import {escapeHtml} from '../../../logic/html/escape';
 import {formatItemOverline} from '../../../logic/library/items';
 import {useServices} from '../../../services/ServicesContext';
 import {createArticleCss} from '../../../styles/articleCss';
