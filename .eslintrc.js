@@ -7,6 +7,7 @@ const PHONE_ONLY_PACKAGES = [
   'react-native-background-fetch',
   'react-native-haptic-feedback',
   'react-native-nitro-sound',
+  'react-native-webview',
   'react-native-notify-kit',
   'react-native-share',
   'react-native-vision-camera',

@@ -35,7 +35,9 @@ export function createTestServices(overrides) {
     network: createFakeNetwork(),
     openMediaStore: openFakeMediaStore,
     openStorage: createFakeStorageOpener(),
+    readAssetBase64: async () => '',
     splashScreen: {hide: jest.fn()},
+    WebView: (props) => <View aria-label={props.title} {...props} />,
     ...overrides,
   };
 }

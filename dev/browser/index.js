@@ -4,14 +4,17 @@ import {App} from '../../App';
 import {createBrowserBackend} from '../../data/backend/createBrowserBackend';
 import {openMediaStore} from '../../data/media/mediaStore';
 import {createBrowserServices} from '../../services/browser';
+import {WebView} from '../../services/browser/WebView';
 import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
 import {createFakeGoogleSignIn} from '../fakes/googleSignIn';
+import {createFakeWebView} from '../fakes/webView';
 
 const services = {
   ...createBrowserServices(),
   backend: connectEmulators(createBrowserBackend(EMULATOR_FIREBASE_CONFIG)),
   googleSignIn: createFakeGoogleSignIn(),
   openMediaStore,
+  WebView: createFakeWebView(WebView),
 };
 
 function Root() {

@@ -4,10 +4,12 @@ import {TurboModuleRegistry} from 'react-native';
 import {App} from '../../App';
 import {createNativeBackend} from '../../data/backend/createNativeBackend';
 import {createNativeServices} from '../../services/native';
+import {WebView} from '../../services/native/WebView';
 import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
 import {createFakeCrashReporter} from '../fakes/crashReporter';
 import {createFakeGoogleSignIn} from '../fakes/googleSignIn';
 import {openFakeMediaStore} from '../fakes/mediaStore';
+import {createFakeWebView} from '../fakes/webView';
 
 // The emulators run on the computer that serves this bundle.
 const {scriptURL} =
@@ -23,6 +25,7 @@ const services = {
   crashReporter: createFakeCrashReporter(),
   googleSignIn: createFakeGoogleSignIn(),
   openMediaStore: openFakeMediaStore,
+  WebView: createFakeWebView(WebView),
 };
 
 function Root() {

@@ -1,7 +1,9 @@
 import moment from 'moment-timezone';
 import {adminAuth} from './admin.mjs';
+import {writeContentItem} from './contentDocuments.mjs';
 import {createMember, TEST_PASSWORD} from './members.mjs';
 import {loadSampleRecords} from './sampleRecords.mjs';
+import {SAMPLE_VIDEO} from './sampleVideo.mjs';
 
 const NEW_MEMBER_EMAIL = 'new@example.com';
 const SAMPLE_MEMBER_EMAIL = 'sample@example.com';
@@ -14,12 +16,13 @@ async function createMemberIfMissing(member) {
   }
 }
 
-/** Creates the test logins. An existing login keeps its data. */
+/** Creates the test logins and the sample video. An existing login keeps its data. */
 export async function seedTestLogins() {
   const now = Date.now();
   const timeZone = moment.tz.guess();
   const today = moment.tz(now, timeZone).format('YYYY-MM-DD');
 
+  await writeContentItem('libraryItems', SAMPLE_VIDEO);
   await createMemberIfMissing({
     email: NEW_MEMBER_EMAIL,
     user: {displayName: 'Noah', timeZone},

@@ -5,6 +5,8 @@
  */
 import {Parser} from 'htmlparser2';
 
+import {escapeHtml} from '../html/escape';
+
 const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 const LINE_TAGS = ['p', 'li', ...HEADING_TAGS];
 const BLOCK_TAGS = [
@@ -95,14 +97,6 @@ export function parseHtml(html) {
     },
   }).end(html);
   return blocks;
-}
-
-/** Escapes `text` for an element's content, not for an attribute. */
-export function escapeHtml(text) {
-  return text
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('>', '&gt;');
 }
 
 function serializeRun({text, isBold, isItalic}) {

@@ -34,6 +34,21 @@ export function MorePage({navigation}) {
           icon="checkbox-marked-circle-outline"
           title={translate('more.habits')}
         />
+        <LinkRow
+          routeName="Devotionals"
+          icon="weather-sunset-up"
+          title={translate('devotionals.listTitle')}
+        />
+        <LinkRow
+          routeName="Challenges"
+          icon="flag-outline"
+          title={translate('challenges.title')}
+        />
+        <LinkRow
+          routeName="Library"
+          icon="play-box-multiple-outline"
+          title={translate('library.title')}
+        />
         <SnapshotRow />
       </ListSection>
       <ListSection title={translate('more.sections.you')}>

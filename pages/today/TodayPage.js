@@ -2,6 +2,8 @@ import {Page} from '../../components/layout/Page';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {useToday} from '../../data/localTime';
 import {useFormatters} from '../../services/useFormatters';
+import {ChallengesSection} from '../challenges/today/ChallengesSection';
+import {DevotionalSection} from '../devotionals/DevotionalSection';
 import {HabitsSection} from '../habits/today/HabitsSection';
 import {ThemeSection} from '../snapshot/ThemeSection';
 import {SettingsButton} from './SettingsButton';
@@ -21,8 +23,10 @@ export function TodayPage() {
       actions={<SettingsButton />}
       testID="today.page">
       <OfflineBanner testID="today.offlineBanner" />
-      <ThemeSection />
+      <DevotionalSection />
       <HabitsSection />
+      <ChallengesSection />
+      <ThemeSection />
     </Page>
   );
 }

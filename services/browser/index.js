@@ -9,7 +9,9 @@ import {haptics} from './haptics';
 import {locale} from './locale';
 import {media} from './media/media';
 import {network} from './network';
+import {readAssetBase64} from './readAssetBase64';
 import {splashScreen} from './splashScreen';
+import {WebView} from './WebView';
 
 /** Returns the device services of a browser, with the interface of `createNativeServices`. */
 export function createBrowserServices() {
@@ -25,6 +27,8 @@ export function createBrowserServices() {
     media,
     network,
     openStorage,
+    readAssetBase64,
     splashScreen,
+    WebView,
   };
 }

@@ -9,7 +9,9 @@ import {haptics} from './haptics';
 import {locale} from './locale';
 import {media} from './media/media';
 import {createNetwork} from './network';
+import {readAssetBase64} from './readAssetBase64';
 import {createSplashScreen} from './splashScreen';
+import {WebView} from './WebView';
 
 /** Returns the device services of iOS and Android. Call it once per process. */
 export function createNativeServices({
@@ -31,6 +33,8 @@ export function createNativeServices({
     media,
     network: createNetwork(),
     openStorage,
+    readAssetBase64,
     splashScreen: createSplashScreen(),
+    WebView,
   };
 }
