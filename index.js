@@ -3,8 +3,10 @@ import {registerRootComponent} from 'expo';
 import {App} from './App';
 import {createNativeBackend} from './data/backend/createNativeBackend';
 import {openMediaStore} from './data/media/mediaStore';
+import {rebuildScheduleFromStorage} from './data/notifications/rebuildSchedule';
 import {readConfiguration} from './services/configuration';
 import {createNativeServices} from './services/native';
+import {registerBackgroundFetch} from './services/native/backgroundFetch';
 import {redactUncaughtErrors} from './services/native/uncaughtErrors';
 
 const {firebaseConfig, googleWebClientId, googleIosClientId} =
@@ -17,6 +19,11 @@ const services = {
   backend: createNativeBackend(firebaseConfig),
   openMediaStore,
 };
+
+registerBackgroundFetch({
+  runTask: () => rebuildScheduleFromStorage(services),
+  crashReporter: services.crashReporter,
+});
 
 function Root() {
   return <App services={services} />;

@@ -9,25 +9,32 @@ import {useServices} from '../services/ServicesContext';
 import {useClockValue} from '../services/useClockValue';
 import {useUpdateUser, useUserField} from './users';
 
-export function useDeviceTimeZone() {
-  const {locale} = useServices();
-  return useClockValue((now) =>
-    resolveTimeZone({
-      timeZone: locale.getTimeZone(),
-      utcOffsetMinutes: -new Date(now).getTimezoneOffset(),
-      instant: now,
-    }),
-  );
+export function getDeviceTimeZone(locale, now) {
+  return resolveTimeZone({
+    timeZone: locale.getTimeZone(),
+    utcOffsetMinutes: -new Date(now).getTimezoneOffset(),
+    instant: now,
+  });
 }
 
 /**
  * Returns the zone that the member picked, or null to follow the device. A zone
  * picked in a newer version of the app can be unknown to this one.
  */
+export function getSelectedTimeZone({timeZone, isTimeZoneAutomatic}) {
+  return !isTimeZoneAutomatic && isKnownTimeZone(timeZone) ? timeZone : null;
+}
+
+export function useDeviceTimeZone() {
+  const {locale} = useServices();
+  return useClockValue((now) => getDeviceTimeZone(locale, now));
+}
+
 export function useSelectedTimeZone() {
-  const timeZone = useUserField('timeZone');
-  const isAutomatic = useUserField('isTimeZoneAutomatic');
-  return !isAutomatic && isKnownTimeZone(timeZone) ? timeZone : null;
+  return getSelectedTimeZone({
+    timeZone: useUserField('timeZone'),
+    isTimeZoneAutomatic: useUserField('isTimeZoneAutomatic'),
+  });
 }
 
 /** Returns the device's time zone, unless the member picked one. */

@@ -10,6 +10,7 @@ import {useUser} from '../data/users';
 import {useServices} from '../services/ServicesContext';
 import {FONT_ASSETS} from '../styles/fonts';
 import {darkTheme, lightTheme} from '../styles/theme';
+import {NotificationScheduler} from './NotificationScheduler';
 import {RootNavigation} from './RootNavigation';
 
 /** Keeps the launch screen until the fonts and the member's appearance have loaded. */
@@ -46,6 +47,7 @@ export function AppShell() {
       key={session?.userId}
       theme={isDark ? darkTheme : lightTheme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <NotificationScheduler />
       <ErrorBoundary onError={crashReporter.recordError}>
         <SnackbarProvider>
           <RootNavigation />

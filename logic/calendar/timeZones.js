@@ -14,6 +14,16 @@ export function getLocalTime(instant, timeZone) {
   return moment.tz(instant, timeZone).format('HH:mm');
 }
 
+/**
+ * Returns the instant (epoch ms) of `date` and `time` in `timeZone`. A time that
+ * daylight saving skips moves forward, and one that it repeats is the first.
+ */
+export function getInstant({date, time, timeZone}) {
+  const [year, month, day] = date.split('-').map(Number);
+  const [hour, minute] = time.split(':').map(Number);
+  return moment.tz([year, month - 1, day, hour, minute], timeZone).valueOf();
+}
+
 /** Returns the offset of `timeZone` at `instant`, such as `UTC+05:30`. */
 export function formatUtcOffset(instant, timeZone) {
   return moment.tz(instant, timeZone).format('[UTC]Z');

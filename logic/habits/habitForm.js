@@ -31,6 +31,7 @@ export const habitSchema = z
     schedule: z.enum(SCHEDULES),
     days: z.array(z.int().min(0).max(6)),
     targetPerDay: z.int().min(1).max(MAX_TARGET),
+    reminderTime: z.iso.time().nullable(),
   })
   .refine((values) => getSelectedDays(values).length > 0, {
     path: ['days'],
@@ -46,6 +47,7 @@ export function getNewHabitValues({name = '', discipline = DISCIPLINES[0]}) {
     schedule: 'daily',
     days: [],
     targetPerDay: 1,
+    reminderTime: null,
   };
 }
 
@@ -58,6 +60,7 @@ export function getHabitValues(habit) {
     schedule: getSchedule(days),
     days,
     targetPerDay: getLatestValue(habit.targetHistory),
+    reminderTime: habit.reminderTime ?? null,
   };
 }
 
@@ -82,7 +85,7 @@ export function buildNewHabit({values, now, today}) {
  */
 export function buildHabitChanges({habit, initialValues, values, today}) {
   const changes = Object.fromEntries(
-    ['name', 'discipline', 'lifeArea']
+    ['name', 'discipline', 'lifeArea', 'reminderTime']
       .filter((field) => values[field] !== initialValues[field])
       .map((field) => [field, values[field]]),
   );

@@ -1,1 +1,8 @@
-export const REMINDER_ROUTES = [];
+export const REMINDER_ROUTES = [
+  {
+    name: 'Reminders',
+    path: 'reminders',
+    getComponent: () =>
+      require('../../pages/reminders/list/RemindersPage').RemindersPage,
+  },
+];

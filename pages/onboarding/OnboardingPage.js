@@ -21,6 +21,7 @@ export function OnboardingPage() {
     isSaving,
     showPreviousStep,
     showNextStep,
+    confirmMorningTime,
     startSnapshot,
     skipSnapshot,
   } = useOnboarding();
@@ -70,7 +71,7 @@ export function OnboardingPage() {
         ) : (
           <Button
             label={translate('common.continue')}
-            onPress={showNextStep}
+            onPress={Step === TimeStep ? confirmMorningTime : showNextStep}
             testID="onboarding.continueButton"
           />
         )

@@ -3,6 +3,7 @@ import {useController} from 'react-hook-form';
 import {ListCard} from '../../components/lists/ListCard';
 import {translate} from '../../logic/localization/translate';
 import {FormHeading} from '../account/FormHeading';
+import {MorningPermissionHint} from '../notifications/MorningPermissionHint';
 import {ReminderTimeRow} from '../settings/ReminderTimeRow';
 import {TimeZoneRow} from '../settings/TimeZoneRow';
 import {StepIllustration} from './StepIllustration';
@@ -28,6 +29,7 @@ export function TimeStep({control}) {
           onChange={reminderTime.onChange}
         />
       </ListCard>
+      <MorningPermissionHint />
     </>
   );
 }

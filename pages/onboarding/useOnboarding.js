@@ -4,6 +4,7 @@ import {useForm} from 'react-hook-form';
 
 import {useSaveOnboarding} from '../../data/account';
 import {useSelectedTimeZone} from '../../data/localTime';
+import {useRequestNotificationPermission} from '../../data/notifications/permission';
 import {useUserField} from '../../data/users';
 import {onboardingSchema} from '../../logic/account/schemas';
 import {StartRouteContext} from './StartRouteContext';
@@ -12,6 +13,7 @@ import {StartRouteContext} from './StartRouteContext';
 export function useOnboarding() {
   const setStartRouteName = useContext(StartRouteContext);
   const {mutate: saveOnboarding, isPending: isSaving} = useSaveOnboarding();
+  const {mutate: requestPermission} = useRequestNotificationPermission();
   const [stepIndex, setStepIndex] = useState(0);
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(onboardingSchema),
@@ -21,6 +23,19 @@ export function useOnboarding() {
       morningReminderTime: useUserField('morningReminderTime'),
     },
   });
+
+  const showNextStep = handleSubmit(() => setStepIndex(stepIndex + 1));
+
+  // A refusal stays on the step once, where it is explained.
+  function confirmMorningTime() {
+    requestPermission(undefined, {
+      onSettled(answer) {
+        if (answer !== 'denied') {
+          showNextStep();
+        }
+      },
+    });
+  }
 
   function createFinishHandler(startRouteName) {
     return handleSubmit((values) => {
@@ -34,7 +49,8 @@ export function useOnboarding() {
     stepIndex,
     isSaving,
     showPreviousStep: () => setStepIndex(stepIndex - 1),
-    showNextStep: handleSubmit(() => setStepIndex(stepIndex + 1)),
+    showNextStep,
+    confirmMorningTime,
     startSnapshot: createFinishHandler('Snapshot'),
     skipSnapshot: createFinishHandler(null),
   };

@@ -9,6 +9,7 @@ import {SPACING} from '../../../styles/metrics';
 import {DisciplineField} from './DisciplineField';
 import {LifeAreaField} from './LifeAreaField';
 import {NameField} from './NameField';
+import {ReminderTimeField} from './ReminderTimeField';
 import {ScheduleField} from './ScheduleField';
 import {TargetField} from './TargetField';
 import {useHabitForm} from './useHabitForm';
@@ -51,6 +52,7 @@ export function HabitForm({habitId, defaultValues}) {
       <LifeAreaField control={control} />
       <ScheduleField control={control} />
       <TargetField control={control} />
+      <ReminderTimeField control={control} />
       {!isNew && (
         <AppText variant="caption" align="center">
           {translate('habits.editor.historyNote')}

@@ -15,6 +15,15 @@
   <!-- The CAMERA permission would otherwise require it. -->
   <uses-feature android:name="android.hardware.camera.autofocus" android:required="false"/>
 
+  <!-- notify-kit's RebootBroadcastReceiver schedules pending notifications again after a reboot. -->
+  <uses-permission android:name="android.permission.POST_NOTIFICATIONS"/>
+  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED"/>
+
+  <!-- Declared by notify-kit, and unused by the app, whose alarms are inexact. -->
+  <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove"/>
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove"/>
+  <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove"/>
+
   <application
     android:name=".MainApplication"
     android:allowBackup="false"

@@ -1,0 +1,115 @@
+import {isLiveRecord} from '@streamside/functions/domain/records';
+import {Mutex} from 'async-mutex';
+
+import {hasFinishedFirstRun} from '../../logic/account/firstRun';
+import {getLocalDate} from '../../logic/calendar/timeZones';
+import {computeSchedule} from '../../logic/notifications/schedule';
+import {computeScheduleChanges} from '../../logic/notifications/scheduleChanges';
+import {readHabitDay} from '../habitLogs';
+import {getDeviceTimeZone, getSelectedTimeZone} from '../localTime';
+import {ACCOUNT_KEY} from '../session/sessionManager';
+import {openLocalStore} from '../sync/localStore';
+import {applyUserDefaults} from '../users';
+
+/** The collections that the schedule is computed from. */
+export const SCHEDULE_COLLECTIONS = [
+  'users',
+  'habits',
+  'habitLogs',
+  'reminders',
+];
+
+// The open app and a background fetch share the device's one schedule.
+const scheduleMutex = new Mutex();
+
+async function readSchedule({
+  store,
+  userId,
+  deviceTimeZone,
+  now,
+  repeatingSlotCount,
+}) {
+  const user = await store.getRecord('users', userId);
+  if (!hasFinishedFirstRun(user)) {
+    return {upcoming: [], elapsed: []};
+  }
+  const settings = applyUserDefaults(user);
+  const timeZone = getSelectedTimeZone(settings) ?? deviceTimeZone;
+  const today = getLocalDate(now, timeZone);
+  const reminders = (await store.listRecords('reminders')).filter(isLiveRecord);
+  const habits = (await store.listRecords('habits')).filter(
+    (habit) => isLiveRecord(habit) && habit.reminderTime,
+  );
+  const days = await Promise.all(
+    habits.map((habit) => readHabitDay(store, {habit, today})),
+  );
+  const doneHabitIds = habits
+    .filter((_, index) => days[index].isDone)
+    .map(({id}) => id);
+  return computeSchedule({
+    settings,
+    habits,
+    doneHabitIds,
+    reminders,
+    repeatingSlotCount,
+    now,
+    timeZone,
+  });
+}
+
+/** Makes the device's pending notifications match the records in `store`. */
+export function rebuildSchedule({
+  services,
+  store,
+  userId,
+  replacesUnchanged = false,
+}) {
+  const {clock, locale, push} = services;
+  return scheduleMutex.runExclusive(async () => {
+    if ((await push.getPermission()) !== 'granted') {
+      // Stale notifications would fire if the member later granted permission.
+      await push.cancelAll();
+      return;
+    }
+    const now = clock.getNow();
+    const deviceTimeZone = getDeviceTimeZone(locale, now);
+    const {repeatingSlotCount} = push;
+    const {obsoleteIds, additions} = computeScheduleChanges({
+      pending: await push.listPending(),
+      schedule: await readSchedule({
+        store,
+        userId,
+        deviceTimeZone,
+        now,
+        repeatingSlotCount,
+      }),
+      deviceTimeZone,
+      replacesUnchanged,
+    });
+    for (const id of obsoleteIds) {
+      await push.cancelPending(id);
+    }
+    for (const notification of additions) {
+      await push.schedulePrayerReminder(notification);
+    }
+  });
+}
+
+/** Rebuilds the schedule from the signed-in account's storage, without React or a session. */
+export async function rebuildScheduleFromStorage(services) {
+  const {clock, openStorage} = services;
+  const account = JSON.parse(await openStorage('device').getItem(ACCOUNT_KEY));
+  if (account) {
+    const {userId} = account;
+    const store = await openLocalStore({
+      storage: openStorage(`account-${userId}`),
+      clock,
+    });
+    await rebuildSchedule({services, store, userId});
+  }
+}
+
+/** Cancels pending and displayed notifications, after any rebuild that is under way. */
+export function clearSchedule({push}) {
+  return scheduleMutex.runExclusive(() => push.cancelAll());
+}

@@ -1,0 +1,17 @@
+import {View} from 'react-native';
+
+import {AppText} from '../../../components/text/AppText';
+import {useReminderCaption} from '../useReminderCaption';
+import {WeekdayDots} from '../WeekdayDots';
+
+export function ReminderSummary({entry}) {
+  const caption = useReminderCaption(entry);
+  const {repeat, days} = entry.reminder;
+
+  return (
+    <View>
+      <AppText color="onSurfaceVariant">{caption}</AppText>
+      {repeat === 'weekly' && <WeekdayDots days={days} />}
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import {Keyboard} from 'react-native';
+
+import {Button} from '../../../components/buttons/Button';
+import {FormTextField} from '../../../components/inputs/FormTextField';
+import {ConfirmationSheet} from '../../../components/popups/ConfirmationSheet';
+import {Sheet} from '../../../components/popups/Sheet';
+import {usePopup} from '../../../components/popups/usePopup';
+import {translate} from '../../../logic/localization/translate';
+import {MAX_TITLE_LENGTH} from '../../../logic/reminders/reminderForm';
+import {MutedKindNotice} from '../../notifications/MutedKindNotice';
+import {
+  BLOCKED_PERMISSIONS,
+  PermissionNotice,
+} from '../../notifications/PermissionNotice';
+import {DueFields} from './DueFields';
+import {PriorityField} from './PriorityField';
+import {RepeatField} from './RepeatField';
+import {RequestField} from './RequestField';
+import {RequestPicker} from './RequestPicker';
+import {useReminderForm} from './useReminderForm';
+
+/** Edits `reminder`, or creates one, for the prayer `request` if given. Mount it only while open. */
+export function ReminderEditor({reminder, request, onClose}) {
+  const {control, isDirty, isSaving, linkRequest, submitForm} = useReminderForm(
+    {reminder, request, onSaved: onClose},
+  );
+  const requestPicker = usePopup();
+  const discardConfirmation = usePopup();
+
+  function openPopup(popup) {
+    Keyboard.dismiss();
+    popup.open();
+  }
+
+  function selectRequest(selectedRequest) {
+    linkRequest(selectedRequest);
+    requestPicker.close();
+  }
+
+  return (
+    <>
+      <Sheet
+        title={translate(
+          reminder ? 'reminders.editor.editTitle' : 'reminders.add',
+        )}
+        onClose={isDirty ? () => openPopup(discardConfirmation) : onClose}
+        footer={
+          <Button
+            label={translate(
+              reminder ? 'common.save' : 'reminders.editor.create',
+            )}
+            isLoading={isSaving}
+            onPress={submitForm}
+            testID="reminderEditor.saveButton"
+          />
+        }
+        testID="reminderEditor">
+        <FormTextField
+          control={control}
+          name="title"
+          label={translate('reminders.editor.title')}
+          placeholder={translate('reminders.editor.titlePlaceholder')}
+          errorValues={{maxLength: MAX_TITLE_LENGTH}}
+          autoCapitalize="sentences"
+          autoComplete="off"
+          returnKeyType="done"
+          testID="reminderEditor.title"
+        />
+        <DueFields control={control} />
+        <RepeatField control={control} />
+        <PriorityField control={control} />
+        <RequestField
+          control={control}
+          onChoose={() => openPopup(requestPicker)}
+        />
+        <PermissionNotice permissions={BLOCKED_PERMISSIONS} />
+        <MutedKindNotice field="notifiesReminders" />
+      </Sheet>
+      <Sheet
+        isOpen={requestPicker.isOpen}
+        title={translate('reminders.link.choose')}
+        isScrollable={false}
+        onClose={requestPicker.close}
+        testID="requestPicker">
+        <RequestPicker onSelect={selectRequest} />
+      </Sheet>
+      <ConfirmationSheet
+        isOpen={discardConfirmation.isOpen}
+        title={translate('common.discardTitle')}
+        message={translate('common.discardMessage')}
+        confirmLabel={translate('common.discard')}
+        cancelLabel={translate('common.keepEditing')}
+        isDestructive
+        onConfirm={onClose}
+        onClose={discardConfirmation.close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import {useToday} from '../../data/localTime';
+import {countDaysBetween, getYear} from '../../logic/calendar/dates';
+import {translate} from '../../logic/localization/translate';
+import {useFormatters} from '../../services/useFormatters';
+
+const DAY_NAMES_BY_OFFSET = {[-1]: 'yesterday', 0: 'today', 1: 'tomorrow'};
+
+/** Returns a function from `{date, time}` to text such as "Tomorrow, 9:30 AM". */
+export function useFormatDue() {
+  const today = useToday();
+  const {formatDate, formatTime} = useFormatters();
+
+  function formatDay(date) {
+    const offset = countDaysBetween(today, date);
+    if (offset in DAY_NAMES_BY_OFFSET) {
+      return translate(`reminders.days.${DAY_NAMES_BY_OFFSET[offset]}`);
+    }
+    if (offset > 0 && offset < 7) {
+      return formatDate(date, 'weekday');
+    }
+    return formatDate(
+      date,
+      getYear(date) === getYear(today) ? 'shortMonthDay' : 'long',
+    );
+  }
+
+  return ({date, time}) =>
+    translate('reminders.dayAndTime', {
+      day: formatDay(date),
+      time: formatTime(time),
+    });
+}
