@@ -52,7 +52,16 @@ export function createFakePush({
     onPress: presses.subscribe,
 
     calls,
-    deliverNotification: messages.emit,
+    deliverDueNotifications(now) {
+      for (const notification of [...pending.values()].filter(
+        ({fireAt}) => fireAt <= now,
+      )) {
+        if (!notification.repeatsDaily) {
+          pending.delete(notification.id);
+        }
+        messages.emit(notification);
+      }
+    },
     pressNotification: presses.emit,
     setPermission(value) {
       permission = value;

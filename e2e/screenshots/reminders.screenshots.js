@@ -56,7 +56,7 @@ describeEachWidth('reminders', (captureWhenVisible) => {
     await captureWhenVisible(page, 'Allow notifications', 'settings');
 
     await page.goto('/reminders');
-    await captureWhenVisible(page, 'Nothing to remember yet', 'empty');
+    await captureWhenVisible(page, 'No reminders yet', 'empty');
     await tapButton(page, 'Add a reminder');
     await tapButton(page, 'Add reminder');
     await captureWhenVisible(

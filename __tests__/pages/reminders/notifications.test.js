@@ -93,8 +93,10 @@ test('a background fetch refills the schedule three weeks after the app closed',
   screen.unmount();
 
   services.clock.setTime('2027-02-12T12:00-06:00');
+  services.push.deliverDueNotifications(services.clock.getNow());
   await rebuildScheduleFromStorage(services);
 
+  expect(await services.push.listPending()).toHaveLength(60);
   await expectNextTime(services.push, 'reminder', '2027-02-13T07:00-06:00');
   expect(await services.push.listPending()).toContainEqual(
     expect.objectContaining({kind: 'morning', repeatsDaily: true}),

@@ -51,6 +51,6 @@ export function DueFields({control}) {
 
 const styles = StyleSheet.create({
   fields: {alignItems: 'flex-start'},
-  date: {flexGrow: 3},
-  time: {flexGrow: 2},
+  date: {flexGrow: 1, flexBasis: 200},
+  time: {flexGrow: 1, flexBasis: 134},
 });
