@@ -1,8 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useImperativeHandle, useRef} from 'react';
 import {Keyboard} from 'react-native';
-import {translate} from '../../logic/localization/translate';
-import {ConfirmationSheet} from './ConfirmationSheet';
+import {DiscardSheet} from './DiscardSheet';
 import {usePopup} from './usePopup';
 
 /** Confirms leaving a page that `hasUnsavedChanges`, until `ref.current.allowExit()` is called. */
@@ -37,13 +36,8 @@ export function DiscardGuard({
   }
 
   return (
-    <ConfirmationSheet
+    <DiscardSheet
       isOpen={confirmation.isOpen}
-      title={translate('common.discardTitle')}
-      message={translate('common.discardMessage')}
-      confirmLabel={translate('common.discard')}
-      cancelLabel={translate('common.keepEditing')}
-      isDestructive
       onConfirm={discardChanges}
       onClose={confirmation.close}
       testID={testID}

@@ -2,7 +2,7 @@ import {Keyboard} from 'react-native';
 
 import {Button} from '../../../components/buttons/Button';
 import {FormTextField} from '../../../components/inputs/FormTextField';
-import {ConfirmationSheet} from '../../../components/popups/ConfirmationSheet';
+import {DiscardSheet} from '../../../components/popups/DiscardSheet';
 import {Sheet} from '../../../components/popups/Sheet';
 import {usePopup} from '../../../components/popups/usePopup';
 import {translate} from '../../../logic/localization/translate';
@@ -84,13 +84,8 @@ export function ReminderEditor({reminder, request, onClose}) {
         testID="requestPicker">
         <RequestPicker onSelect={selectRequest} />
       </Sheet>
-      <ConfirmationSheet
+      <DiscardSheet
         isOpen={discardConfirmation.isOpen}
-        title={translate('common.discardTitle')}
-        message={translate('common.discardMessage')}
-        confirmLabel={translate('common.discard')}
-        cancelLabel={translate('common.keepEditing')}
-        isDestructive
         onConfirm={onClose}
         onClose={discardConfirmation.close}
       />
