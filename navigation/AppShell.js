@@ -47,8 +47,8 @@ export function AppShell() {
       key={session?.userId}
       theme={isDark ? darkTheme : lightTheme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <NotificationScheduler />
       <ErrorBoundary onError={crashReporter.recordError}>
+        <NotificationScheduler />
         <SnackbarProvider>
           <RootNavigation />
         </SnackbarProvider>
