@@ -144,6 +144,20 @@ test('a habit with a time schedules a notification whose tap opens the habit', a
   ).toBeVisible();
 });
 
+test('a tap on the morning notification opens the devotional', async ({
+  openDevice,
+}) => {
+  const {page} = await openToday(openDevice);
+  await expectNextTime(page, 'morning', '2027-01-23T07:00-06:00');
+  await configurePush(page, {
+    launchNotification: await getNextNotification(page, 'morning'),
+  });
+
+  await page.reload();
+
+  await expect(page.getByTestId('devotional.page')).toBeVisible();
+});
+
 test('signing out cancels every notification', async ({openDevice}) => {
   const page = await openDueReminder(openDevice);
   await page.goto('/settings');
