@@ -5,12 +5,20 @@ const DEFAULT_FIELDS = {
   displayName: '',
   isTimeZoneAutomatic: true,
   morningReminderTime: '07:00',
+  notifiesMorning: true,
+  notifiesHabits: true,
+  notifiesReminders: true,
+  showsPrayerText: false,
   appearance: 'system',
   bibleTranslation: 'web',
   bibleApp: 'youVersion',
   hidesCompleted: false,
   hidesStreaks: false,
 };
+
+export function applyUserDefaults(user) {
+  return {...DEFAULT_FIELDS, ...user};
+}
 
 /** Queries the member's own record; `data` is null until one exists on this device. */
 export function useUser(options) {

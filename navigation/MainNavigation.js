@@ -1,5 +1,6 @@
 import {useDeviceTimeZoneSync} from '../data/localTime';
 import {VersePreviewHost} from '../pages/scripture/VersePreviewHost';
+import {NotificationRouter} from './NotificationRouter';
 import {RouteStack} from './RouteStack';
 import {LEGAL_ROUTES} from './routes/accountRoutes';
 import {HABIT_ROUTES} from './routes/habitRoutes';
@@ -40,6 +41,7 @@ export function MainNavigation({startRouteName}) {
   return (
     <ThemedNavigationContainer routes={MAIN_ROUTES} initialState={initialState}>
       <RouteStack routes={MAIN_ROUTES} />
+      <NotificationRouter />
       <VersePreviewHost />
     </ThemedNavigationContainer>
   );

@@ -7,6 +7,7 @@ import {createFakeGoogleSignIn} from '../../dev/fakes/googleSignIn';
 import {createFakeMedia} from '../../dev/fakes/media';
 import {openFakeMediaStore} from '../../dev/fakes/mediaStore';
 import {createFakeNetwork} from '../../dev/fakes/network';
+import {createFakePush} from '../../dev/fakes/push';
 import {createFakeStorageOpener} from '../../dev/fakes/storage';
 import {DEFAULT_TIME_ZONE} from '../../dev/seed/members.mjs';
 import {createTestBackend} from './backend';
@@ -36,6 +37,7 @@ export function createTestServices(overrides) {
     openMediaStore: openFakeMediaStore,
     openStorage: createFakeStorageOpener(),
     readAssetBase64: async () => '',
+    push: createFakePush(),
     splashScreen: {hide: jest.fn()},
     WebView: (props) => <View aria-label={props.title} {...props} />,
     ...overrides,

@@ -8,6 +8,10 @@ import {WebView} from '../../services/browser/WebView';
 import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
 import {createFakeGoogleSignIn} from '../fakes/googleSignIn';
 import {createFakeWebView} from '../fakes/webView';
+import {createFakePush} from '../fakes/push';
+
+// Journeys configure the fake and read its calls through these globals.
+window.fakePush = createFakePush(window.fakePushOptions);
 
 const services = {
   ...createBrowserServices(),
@@ -15,6 +19,7 @@ const services = {
   googleSignIn: createFakeGoogleSignIn(),
   openMediaStore,
   WebView: createFakeWebView(WebView),
+  push: window.fakePush,
 };
 
 function Root() {

@@ -3,8 +3,10 @@ import {TurboModuleRegistry} from 'react-native';
 
 import {App} from '../../App';
 import {createNativeBackend} from '../../data/backend/createNativeBackend';
+import {rebuildScheduleFromStorage} from '../../data/notifications/rebuildSchedule';
 import {createNativeServices} from '../../services/native';
 import {WebView} from '../../services/native/WebView';
+import {registerBackgroundFetch} from '../../services/native/backgroundFetch';
 import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
 import {createFakeCrashReporter} from '../fakes/crashReporter';
 import {createFakeGoogleSignIn} from '../fakes/googleSignIn';
@@ -27,6 +29,11 @@ const services = {
   openMediaStore: openFakeMediaStore,
   WebView: createFakeWebView(WebView),
 };
+
+registerBackgroundFetch({
+  runTask: () => rebuildScheduleFromStorage(services),
+  crashReporter: services.crashReporter,
+});
 
 function Root() {
   return <App services={services} />;

@@ -3,6 +3,7 @@ import {Page} from '../../components/layout/Page';
 import {LinkRow} from '../../components/lists/LinkRow';
 import {ListSection} from '../../components/lists/ListSection';
 import {translate} from '../../logic/localization/translate';
+import {RemindersRow} from '../reminders/RemindersRow';
 import {SnapshotRow} from '../snapshot/SnapshotRow';
 import {ProfileCard} from './ProfileCard';
 import {RefusedChangesNotice} from './RefusedChangesNotice';
@@ -52,6 +53,7 @@ export function MorePage({navigation}) {
         <SnapshotRow />
       </ListSection>
       <ListSection title={translate('more.sections.you')}>
+        <RemindersRow />
         <LinkRow
           routeName="Settings"
           icon="cog-outline"

@@ -7,9 +7,9 @@ import {useSession} from '../../data/session/SessionContext';
 import {useUpdateUser, useUserField} from '../../data/users';
 import {translate} from '../../logic/localization/translate';
 import {BibleSettingRow} from '../scripture/BibleSettingRow';
+import {NotificationSettings} from '../notifications/NotificationSettings';
 import {AppearanceRow} from './AppearanceRow';
 import {ProfilePhotoRow} from './ProfilePhotoRow';
-import {ReminderTimeRow} from './ReminderTimeRow';
 import {SignOutRow} from './SignOutRow';
 import {SyncStatusRow} from './SyncStatusRow';
 import {TimeZoneRow} from './TimeZoneRow';
@@ -19,7 +19,6 @@ export function SettingsPage() {
   const {email} = useSession();
   const {mutate: updateUser} = useUpdateUser();
   const displayName = useUserField('displayName');
-  const reminderTime = useUserField('morningReminderTime');
   const selectedTimeZone = useSelectedTimeZone();
   const getTimeZoneFields = useGetTimeZoneFields();
 
@@ -38,11 +37,8 @@ export function SettingsPage() {
           value={selectedTimeZone}
           onChange={(timeZone) => updateUser(getTimeZoneFields(timeZone))}
         />
-        <ReminderTimeRow
-          value={reminderTime}
-          onChange={(morningReminderTime) => updateUser({morningReminderTime})}
-        />
       </ListSection>
+      <NotificationSettings />
       <ListSection title={translate('settings.sections.display')}>
         <AppearanceRow />
         <UserSwitchRow field="hidesCompleted" icon="check-all" />

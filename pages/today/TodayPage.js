@@ -5,6 +5,7 @@ import {useFormatters} from '../../services/useFormatters';
 import {ChallengesSection} from '../challenges/today/ChallengesSection';
 import {DevotionalSection} from '../devotionals/DevotionalSection';
 import {HabitsSection} from '../habits/today/HabitsSection';
+import {DueRemindersSection} from '../reminders/DueRemindersSection';
 import {ThemeSection} from '../snapshot/ThemeSection';
 import {SettingsButton} from './SettingsButton';
 import {useGreeting} from './useGreeting';
@@ -27,6 +28,7 @@ export function TodayPage() {
       <HabitsSection />
       <ChallengesSection />
       <ThemeSection />
+      <DueRemindersSection />
     </Page>
   );
 }

@@ -10,6 +10,7 @@ import {locale} from './locale';
 import {media} from './media/media';
 import {network} from './network';
 import {readAssetBase64} from './readAssetBase64';
+import {createPush} from './push';
 import {splashScreen} from './splashScreen';
 import {WebView} from './WebView';
 
@@ -28,6 +29,7 @@ export function createBrowserServices() {
     network,
     openStorage,
     readAssetBase64,
+    push: createPush(systemClock),
     splashScreen,
     WebView,
   };

@@ -10,6 +10,7 @@ import {locale} from './locale';
 import {media} from './media/media';
 import {createNetwork} from './network';
 import {readAssetBase64} from './readAssetBase64';
+import {createPush} from './push';
 import {createSplashScreen} from './splashScreen';
 import {WebView} from './WebView';
 
@@ -34,6 +35,7 @@ export function createNativeServices({
     network: createNetwork(),
     openStorage,
     readAssetBase64,
+    push: createPush(systemClock),
     splashScreen: createSplashScreen(),
     WebView,
   };

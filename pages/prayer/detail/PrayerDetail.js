@@ -6,6 +6,7 @@ import {AppText} from '../../../components/text/AppText';
 import {LinkedText} from '../../../components/text/LinkedText';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
+import {RequestReminders} from '../../reminders/RequestReminders';
 import {RequestPassage} from '../RequestPassage';
 import {RequestPendingMarker} from '../RequestPendingMarker';
 import {AnswerCard} from './AnswerCard';
@@ -39,6 +40,7 @@ export function PrayerDetail({request, onDelete}) {
       {Boolean(request.answeredAt) && <AnswerCard request={request} />}
       {Boolean(request.osis) && <RequestPassage osis={request.osis} />}
       <RequestFacts request={request} />
+      <RequestReminders request={request} />
       <RequestUpdates request={request} />
     </Page>
   );
