@@ -65,6 +65,16 @@ test.describe('devotional', () => {
     await expect(page.getByText('He restores my soul')).toBeVisible();
   });
 
+  test('the reflection starts a journal entry', async ({openDevice}) => {
+    const page = await openDatedDevotional(openDevice);
+
+    await tapButton(page, 'Write in your journal');
+
+    await expect(page.getByTestId('journalEditor.page')).toContainText(
+      DATED_DEVOTIONAL.reflection,
+    );
+  });
+
   test('a cached devotional appears offline at its local midnight', async ({
     openDevice,
   }) => {

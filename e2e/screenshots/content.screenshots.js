@@ -36,7 +36,11 @@ describeEachWidth('content', (captureWhenVisible) => {
     await page.getByTestId('today.devotional').tap();
     await captureWhenVisible(page, 'Read passage', 'devotional');
     await page.getByTestId('devotional.reflection').scrollIntoViewIfNeeded();
-    await captureWhenVisible(page, 'Reflect', 'devotional-reflection');
+    await captureWhenVisible(
+      page,
+      'Write in your journal',
+      'devotional-reflection',
+    );
     await tapButton(page, 'Past days');
     await captureWhenVisible(page, 'January 21', 'devotionals');
     await page.goto('/');

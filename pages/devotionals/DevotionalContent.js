@@ -1,5 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
+import {Button} from '../../components/buttons/Button';
 import {Card} from '../../components/layout/Card';
 import {AppText} from '../../components/text/AppText';
 import {LinkedText} from '../../components/text/LinkedText';
@@ -10,6 +12,8 @@ import {DevotionalCover} from './DevotionalCover';
 import {PassageCard} from './PassageCard';
 
 export function DevotionalContent({devotional, date}) {
+  const navigation = useNavigation();
+
   return (
     <>
       <DevotionalCover devotional={devotional} date={date} />
@@ -32,6 +36,16 @@ export function DevotionalContent({devotional, date}) {
         <LinkedText variant="quote" color="onHero" linkColor="heroAccent">
           {devotional.reflection}
         </LinkedText>
+        <Button
+          label={translate('devotionals.writeInJournal')}
+          icon="feather"
+          variant="heroLight"
+          onPress={() =>
+            navigation.navigate('JournalEditor', {devotionalId: devotional.id})
+          }
+          style={styles.journalButton}
+          testID="devotional.journalButton"
+        />
       </Card>
     </>
   );
@@ -43,4 +57,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  journalButton: {marginTop: SPACING.sm},
 });
