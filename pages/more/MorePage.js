@@ -4,6 +4,7 @@ import {LinkRow} from '../../components/lists/LinkRow';
 import {ListSection} from '../../components/lists/ListSection';
 import {translate} from '../../logic/localization/translate';
 import {RemindersRow} from '../reminders/RemindersRow';
+import {ReadingPlansRow} from '../readingPlans/ReadingPlansRow';
 import {SnapshotRow} from '../snapshot/SnapshotRow';
 import {ProfileCard} from './ProfileCard';
 import {RefusedChangesNotice} from './RefusedChangesNotice';
@@ -51,6 +52,7 @@ export function MorePage({navigation}) {
           title={translate('library.title')}
         />
         <SnapshotRow />
+        <ReadingPlansRow />
       </ListSection>
       <ListSection title={translate('more.sections.you')}>
         <RemindersRow />

@@ -6,6 +6,7 @@ import {ChallengesSection} from '../challenges/today/ChallengesSection';
 import {DevotionalSection} from '../devotionals/DevotionalSection';
 import {HabitsSection} from '../habits/today/HabitsSection';
 import {DueRemindersSection} from '../reminders/DueRemindersSection';
+import {ReadingSection} from '../readingPlans/today/ReadingSection';
 import {ThemeSection} from '../snapshot/ThemeSection';
 import {SettingsButton} from './SettingsButton';
 import {useGreeting} from './useGreeting';
@@ -29,6 +30,7 @@ export function TodayPage() {
       <ChallengesSection />
       <ThemeSection />
       <DueRemindersSection />
+      <ReadingSection />
     </Page>
   );
 }
