@@ -10,6 +10,10 @@ import {CONTENT_ROUTES} from './routes/contentRoutes';
 import {PRAYER_ROUTES} from './routes/prayerRoutes';
 import {REMINDER_ROUTES} from './routes/reminderRoutes';
 import {JOURNAL_ROUTES} from './routes/journalRoutes';
+import {GROUP_ROUTES} from './routes/groupRoutes';
+import {PROFILE_ROUTES} from './routes/profileRoutes';
+import {CHAT_ROUTES} from './routes/chatRoutes';
+import {FEED_ROUTES} from './routes/feedRoutes';
 import {SETTINGS_ROUTES} from './routes/settingsRoutes';
 import {SNAPSHOT_ROUTES} from './routes/snapshotRoutes';
 import {TabNavigation} from './TabNavigation';
@@ -27,6 +31,10 @@ const MAIN_ROUTES = [
   ...PRAYER_ROUTES,
   ...REMINDER_ROUTES,
   ...JOURNAL_ROUTES,
+  ...GROUP_ROUTES,
+  ...PROFILE_ROUTES,
+  ...CHAT_ROUTES,
+  ...FEED_ROUTES,
   ...SETTINGS_ROUTES,
   ...LEGAL_ROUTES,
 ];

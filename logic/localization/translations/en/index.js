@@ -1,9 +1,13 @@
 import account from './account.json';
 import challenges from './challenges.json';
+import chat from './chat.json';
 import common from './common.json';
 import devotionals from './devotionals.json';
 import disciplines from './disciplines.json';
+import feed from './feed.json';
+import groups from './groups.json';
 import habits from './habits.json';
+import inbox from './inbox.json';
 import journal from './journal.json';
 import journalExport from './journalExport.json';
 import journalPrompts from './journalPrompts.json';
@@ -15,20 +19,26 @@ import navigation from './navigation.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
 import prayer from './prayer.json';
+import profiles from './profiles.json';
 import readingPlans from './readingPlans.json';
 import reminders from './reminders.json';
 import scripture from './scripture.json';
 import settings from './settings.json';
+import sharedPrayer from './sharedPrayer.json';
 import snapshot from './snapshot.json';
 import today from './today.json';
 
 export const en = {
   account,
   challenges,
+  chat,
   common,
   devotionals,
   disciplines,
+  feed,
+  groups,
   habits,
+  inbox,
   journal,
   journalExport,
   journalPrompts,
@@ -40,10 +50,12 @@ export const en = {
   notifications,
   onboarding,
   prayer,
+  profiles,
   readingPlans,
   reminders,
   scripture,
   settings,
+  sharedPrayer,
   snapshot,
   today,
 };
