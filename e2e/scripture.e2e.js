@@ -183,3 +183,14 @@ test('the translation chosen in Settings applies to the reader', async ({
 
   await expect(getVerse(page, 'The LORD is my shepherd')).toBeVisible();
 });
+
+test('Pray starts a request from the selected verse', async ({page}) => {
+  await openPath(page, '/bible?osis=John.11.35');
+
+  await getVerse(page, 'Jesus wept').tap();
+  await tapButton(page, 'Pray');
+
+  await expect(page.getByRole('textbox', {name: 'Details'})).toHaveValue(
+    /Jesus wept/,
+  );
+});

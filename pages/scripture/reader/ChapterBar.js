@@ -26,29 +26,30 @@ export function ChapterBar({position, onOpenChapter, footer}) {
 
   return (
     <View style={[styles.bar, barStyle]}>
-      <Row justify="space-between">
-        <IconButton
-          icon="chevron-left"
-          variant="tonal"
-          label={translate('scripture.reader.previous')}
-          isDisabled={!previousChapter}
-          onPress={() => onOpenChapter(previousChapter)}
-        />
-        <Chip
-          icon="marker"
-          tone="inset"
-          label={translate('scripture.highlights.title')}
-          onPress={() => navigation.navigate('Highlights')}
-        />
-        <IconButton
-          icon="chevron-right"
-          variant="tonal"
-          label={translate('scripture.reader.next')}
-          isDisabled={!nextChapter}
-          onPress={() => onOpenChapter(nextChapter)}
-        />
-      </Row>
-      {footer}
+      {footer ?? (
+        <Row justify="space-between">
+          <IconButton
+            icon="chevron-left"
+            variant="tonal"
+            label={translate('scripture.reader.previous')}
+            isDisabled={!previousChapter}
+            onPress={() => onOpenChapter(previousChapter)}
+          />
+          <Chip
+            icon="marker"
+            tone="inset"
+            label={translate('scripture.highlights.title')}
+            onPress={() => navigation.navigate('Highlights')}
+          />
+          <IconButton
+            icon="chevron-right"
+            variant="tonal"
+            label={translate('scripture.reader.next')}
+            isDisabled={!nextChapter}
+            onPress={() => onOpenChapter(nextChapter)}
+          />
+        </Row>
+      )}
     </View>
   );
 }

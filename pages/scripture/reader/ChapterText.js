@@ -66,6 +66,8 @@ export function ChapterText({
     <ScrollView
       ref={scrollRef}
       onScroll={handleScroll}
+      onScrollEndDrag={handleScroll}
+      onMomentumScrollEnd={handleScroll}
       scrollEventThrottle={200}
       contentContainerStyle={styles.content}
       testID="reader.scrollView">

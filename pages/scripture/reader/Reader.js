@@ -1,7 +1,7 @@
 import {useReaderState} from '../../../data/readerState';
 import {ReaderView} from './ReaderView';
 
-/** Renders the reader at `osis`, or else where the member left off, above an optional `footer`. */
+/** Renders the reader at `osis`, or else where the member left off. `footer` replaces the chapter buttons. */
 export function Reader({osis, footer}) {
   const {data: savedState, isPending} = useReaderState();
 

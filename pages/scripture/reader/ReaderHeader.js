@@ -11,11 +11,11 @@ import {SPACING} from '../../../styles/metrics';
 import {BibleSettingSheet} from '../BibleSettingSheet';
 import {ChapterPicker} from './ChapterPicker';
 import {TextSizeSheet} from './TextSizeSheet';
-import {useIsNarrow} from './useIsNarrow';
+import {useLabelLayout} from './useLabelLayout';
 
 export function ReaderHeader({reader}) {
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
+  const {isNarrow, isAbbreviated} = useLabelLayout(reader.position.bookId);
   const {value: sheetName, open: openSheet, close: closeSheet} = usePopup();
   const {position, translation} = reader;
   const translationKey = `scripture.bibleTranslation.${translation}`;
@@ -26,7 +26,7 @@ export function ReaderHeader({reader}) {
         headerContent={
           <Row gap={SPACING.xs} isWrapping>
             <Chip
-              label={formatChapter(position, {isAbbreviated: isNarrow})}
+              label={formatChapter(position, {isAbbreviated})}
               aria-label={translate('scripture.reader.chooseChapter', {
                 chapter: formatChapter(position),
               })}

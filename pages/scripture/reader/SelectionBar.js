@@ -12,14 +12,14 @@ import {mergeVerses} from '../../../logic/scripture/highlights';
 import {formatReference, serializeRanges} from '../../../logic/scripture/osis';
 import {FIXED_SHAPE_FONT_SCALE, RADIUS, SPACING} from '../../../styles/metrics';
 import {HighlightSwatches} from './HighlightSwatches';
-import {useIsNarrow} from './useIsNarrow';
+import {useLabelLayout} from './useLabelLayout';
 import {useVerseActions} from './useVerseActions';
 
 /** Renders the highlight colors and the actions for the selected verse `positions`. */
 export function SelectionBar({positions, highlightColors, onClose}) {
   const {colors, shadows} = useTheme();
   const insets = useSafeAreaInsets();
-  const isNarrow = useIsNarrow();
+  const {isAbbreviated} = useLabelLayout(positions[0].bookId);
   const osis = serializeRanges(mergeVerses(positions));
   const actions = useVerseActions(osis);
   const barStyle = {
@@ -38,7 +38,7 @@ export function SelectionBar({positions, highlightColors, onClose}) {
           numberOfLines={2}
           maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
           style={styles.label}>
-          {formatReference(osis, {isAbbreviated: isNarrow})}
+          {formatReference(osis, {isAbbreviated})}
         </AppText>
         <HighlightSwatches
           positions={positions}

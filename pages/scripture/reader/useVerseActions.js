@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {setStringAsync} from 'expo-clipboard';
 import {Share} from 'react-native';
 
@@ -8,6 +9,7 @@ import {useOpenInBibleApp} from '../useOpenInBibleApp';
 
 /** Returns the selection bar's actions for `osis`. `name` is a key under `scripture.selection`. */
 export function useVerseActions(osis) {
+  const navigation = useNavigation();
   const {showSnackbar} = useSnackbar();
   const openInBibleApp = useOpenInBibleApp();
   const {text, label, translation} = usePassage(osis);
@@ -40,6 +42,11 @@ export function useVerseActions(osis) {
   }
 
   return [
+    {
+      name: 'pray',
+      icon: 'hands-pray',
+      onPress: () => navigation.push('PrayerEditor', {osis}),
+    },
     {name: 'copy', icon: 'content-copy', onPress: copyQuotation},
     {name: 'share', icon: 'share-variant-outline', onPress: shareQuotation},
     {
