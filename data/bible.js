@@ -65,8 +65,8 @@ function combineBookQueries({ranges, missingMessage}, queries) {
     return {status: 'missing', missingMessage};
   }
   if (queries.some(({isError}) => isError)) {
-    const retry = () => queries.forEach(({refetch}) => refetch());
-    return {status: 'failed', retry};
+    const refetchBooks = () => queries.forEach(({refetch}) => refetch());
+    return {status: 'failed', retry: refetchBooks};
   }
   if (queries.some(({isPending}) => isPending)) {
     return {status: 'loading'};

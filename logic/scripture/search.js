@@ -7,6 +7,14 @@ const DIVINE_NAME_PATTERN = /^(?:the )?lord(’?s)?$/;
 const SUFFIX_PATTERN = /^([a-z]{2,})’?(s)$|^([a-z]{2,}n)’?(t)$/;
 const MIN_PREFIX_LENGTH = 3;
 
+/** Appends an unhyphenated copy, so that "bethlehem" matches the KJV's "Beth-lehem". */
+function createSearchText(text) {
+  const lowerCaseText = text.toLowerCase();
+  return text.includes('-')
+    ? `${lowerCaseText} ${lowerCaseText.replaceAll('-', '')}`
+    : lowerCaseText;
+}
+
 /** Returns one book in the form that `searchVerses` scans. */
 export function prepareBook({id: bookId, testament}, chapters) {
   const verses = chapters.flatMap((chapterVerses, chapterIndex) =>
@@ -15,7 +23,7 @@ export function prepareBook({id: bookId, testament}, chapters) {
       chapter: chapterIndex + 1,
       verse: verseIndex + 1,
       text,
-      lowerCaseText: text.toLowerCase(),
+      searchText: createSearchText(text),
     })),
   );
   return {testament, verses};
@@ -42,14 +50,14 @@ function parseQuery(query) {
     .replace(/['‘`ʼ]/g, '’')
     .replace(/\s+/g, ' ')
     .match(WORD_PATTERN);
-  return (words ?? []).map(createTerm).map(({stem, source}) => ({
-    stem,
-    source,
-    wordPattern: new RegExp(`\\b${source}\\b`),
-    prefixPattern: new RegExp(
-      source.length < MIN_PREFIX_LENGTH ? `\\b${source}\\b` : `\\b${source}`,
-    ),
-  }));
+  return (words ?? []).map(createTerm);
+}
+
+/** A short word matches only as a whole word. */
+function getPrefixSource({source}) {
+  return source.length < MIN_PREFIX_LENGTH
+    ? `\\b${source}\\b`
+    : `\\b${source}[a-z]*`;
 }
 
 function getPhraseSource(terms) {
@@ -60,7 +68,7 @@ function getPhraseSource(terms) {
 function filterByStems(verses, stems) {
   return stems.reduce(
     (candidates, stem) =>
-      candidates.filter((verse) => verse.lowerCaseText.includes(stem)),
+      candidates.filter((verse) => verse.searchText.includes(stem)),
     verses,
   );
 }
@@ -76,6 +84,8 @@ export function searchVerses(books, {query, testament = 'all', limit}) {
     return {verses: [], hasMore: false};
   }
   const phrasePattern = new RegExp(getPhraseSource(terms));
+  const wordPatterns = terms.map((term) => new RegExp(getPhraseSource([term])));
+  const prefixPatterns = terms.map((term) => new RegExp(getPrefixSource(term)));
   const stems = terms
     .map(({stem}) => stem)
     .filter(Boolean)
@@ -85,17 +95,15 @@ export function searchVerses(books, {query, testament = 'all', limit}) {
   const prefixMatches = [];
 
   function rankVerse(verse) {
-    const text = verse.lowerCaseText;
+    const text = verse.searchText;
     const matchCount = phraseMatches.length + wordMatches.length;
     if (phrasePattern.test(text)) {
       phraseMatches.push(verse);
     } else if (
       matchCount <= limit &&
-      terms.every(({prefixPattern}) => prefixPattern.test(text))
+      prefixPatterns.every((pattern) => pattern.test(text))
     ) {
-      const hasAllWords = terms.every(({wordPattern}) =>
-        wordPattern.test(text),
-      );
+      const hasAllWords = wordPatterns.every((pattern) => pattern.test(text));
       (hasAllWords ? wordMatches : prefixMatches).push(verse);
     }
   }
@@ -110,15 +118,17 @@ export function searchVerses(books, {query, testament = 'all', limit}) {
   return {verses: matches.slice(0, limit), hasMore: matches.length > limit};
 }
 
+function allowHyphens({source}) {
+  return {source: source.replace(/[a-z](?=[a-z])/g, '$&-?')};
+}
+
 /** Returns `{startIndex, endIndex}` for the phrase of `query` in `text`, or else for its words. */
 export function findMatchSpans(text, query) {
-  const terms = parseQuery(query);
+  const terms = parseQuery(query).map(allowHyphens);
   const phraseMatches = [
     ...text.matchAll(new RegExp(getPhraseSource(terms), 'gi')),
   ];
-  const wordSource = terms
-    .map(({prefixPattern}) => `${prefixPattern.source}[a-z]*`)
-    .join('|');
+  const wordSource = terms.map(getPrefixSource).join('|');
   const matches =
     phraseMatches.length > 0
       ? phraseMatches

@@ -83,3 +83,16 @@ test.each([
     spans.map(({startIndex, endIndex}) => text.slice(startIndex, endIndex)),
   ).toEqual(expected);
 });
+
+test.each(['bethlehem', 'Beth-lehem', 'beth lehem'])(
+  '%j matches a hyphenated name',
+  (query) => {
+    const book = prepareBook(BOOKS[0], [[{text: 'in Beth-lehem'}]]);
+
+    const {verses} = searchVerses([book], {query, limit: 1});
+
+    expect(verses.map(({text}) => findMatchSpans(text, query))).toEqual([
+      [{startIndex: 3, endIndex: 13}],
+    ]);
+  },
+);

@@ -18,7 +18,7 @@ export function SearchIntroduction({onSelect}) {
         icon="book-search-outline"
         title={translate('scripture.search.introTitle')}
         message={translate('scripture.search.introMessage')}>
-        <Row gap={SPACING.sm} justify="center" isWrapping>
+        <Row gap={SPACING.xs} justify="center" isWrapping>
           {examples.map((example) => (
             <Chip
               key={example}
