@@ -43,6 +43,11 @@ export function useVerseActions(osis) {
 
   return [
     {
+      name: 'journal',
+      icon: 'feather',
+      onPress: () => navigation.push('JournalEditor', {osis}),
+    },
+    {
       name: 'pray',
       icon: 'hands-pray',
       onPress: () => navigation.push('PrayerEditor', {osis}),
