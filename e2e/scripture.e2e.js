@@ -1,5 +1,6 @@
 import {createSampleRecords} from '../dev/seed/snapshot.sample.mjs';
 import {createMember, expect, goOnline, signIn, test} from './support';
+import {getBodyInput} from './support/journal';
 import {
   getVerse,
   goOfflineWithoutAssets,
@@ -192,4 +193,15 @@ test('Pray starts a request from the selected verse', async ({page}) => {
 
   await expect(page.getByRole('textbox', {name: 'Details'})).toBeVisible();
   await expect(page.getByText('John 11:35')).toBeVisible();
+});
+
+test('Journal starts an entry that quotes the selected verse', async ({
+  page,
+}) => {
+  await openPath(page, '/bible?osis=John.11.35');
+
+  await getVerse(page, 'Jesus wept').tap();
+  await tapButton(page, 'Journal');
+
+  await expect(getBodyInput(page)).toContainText('Jesus wept');
 });
