@@ -25,22 +25,31 @@ const transformIgnorePatterns = [
   `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
 ];
 
+const NODE_PROJECT = {
+  testEnvironment: 'node',
+  transform: {'\\.m?js$': 'babel-jest'},
+  transformIgnorePatterns,
+  setupFiles: ['<rootDir>/jest/setUpEmulators.js'],
+};
+
 module.exports = {
-  testTimeout: 30_000,
+  testTimeout: 120_000,
   // A closed Firestore connection leaves a 45 s timer that would delay the exit.
   forceExit: true,
   projects: [
     {
+      ...NODE_PROJECT,
       displayName: 'node',
-      testEnvironment: 'node',
       resolver: '<rootDir>/jest/resolver.js',
       testMatch: [
-        '<rootDir>/__tests__/{logic,functions,rules,content,scripts}/**/*.test.js',
+        '<rootDir>/__tests__/{logic,functions,content,scripts}/**/*.test.js',
         '<rootDir>/__tests__/data/*/**/*.test.js',
       ],
-      transform: {'\\.m?js$': 'babel-jest'},
-      transformIgnorePatterns,
-      setupFiles: ['<rootDir>/jest/setUpEmulators.js'],
+    },
+    {
+      ...NODE_PROJECT,
+      displayName: 'rules',
+      testMatch: ['<rootDir>/__tests__/rules/**/*.test.js'],
     },
     {
       displayName: 'phone',

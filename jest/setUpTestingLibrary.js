@@ -1,8 +1,9 @@
 import {notifyManager} from '@tanstack/react-query';
 import {act, configure} from '@testing-library/react-native';
 
-// findBy* and waitFor include round trips to the emulators.
-configure({asyncUtilTimeout: 10_000});
+// findBy* and waitFor include round trips to the emulators and, with an empty
+// cache, the compilation of each page that is opened for the first time.
+configure({asyncUtilTimeout: 45_000});
 
 // react-query notifies components from a timer, outside any test's act scope.
 notifyManager.setNotifyFunction((notify) => {
