@@ -3,7 +3,7 @@ import {getCommitId} from '@streamside/functions/domain/prayerCommits';
 export const DEFAULT_REQUEST_COUNT = 5;
 export const MAX_REQUEST_COUNT = 50;
 /** 0 turns the timer off. */
-export const TIMER_MINUTES = [0, 3, 5, 10, 15, 30];
+export const TIMER_MINUTES = [0, 3, 5, 10, 20];
 
 /** Returns the `count` least recently prayed `requests`. Those never prayed for come first, oldest first. */
 export function selectGuidedRequests({requests, commits, count}) {

@@ -22,7 +22,7 @@ export function RequestFacts({request}) {
         leading={<Avatar name={displayName} size={36} />}
         title={translate('prayer.detail.addedByMe')}
         titleVariant="bodyMedium"
-        value={formatInstant(request.createdAt)}
+        subtitle={formatInstant(request.createdAt)}
       />
       {Boolean(name) && (
         <ListRow

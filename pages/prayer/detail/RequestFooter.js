@@ -69,5 +69,6 @@ export function RequestFooter({request}) {
 }
 
 const styles = StyleSheet.create({
-  button: {flexGrow: 1},
+  // The basis fits the longest label, so a press does not change the wrapping.
+  button: {flexGrow: 1, flexBasis: 160},
 });

@@ -7,7 +7,7 @@ import {PageHeader} from '../../../components/layout/PageHeader';
 import {Landscape} from '../../../components/media/Landscape';
 import {NIGHT_PALETTE} from '../../../styles/landscapePalettes';
 import {SPACING} from '../../../styles/metrics';
-import {darkTheme} from '../../../styles/theme';
+import {nightSceneTheme} from '../../../styles/nightSceneTheme';
 
 /**
  * Lays out a full-screen step that is dark in both appearances. The landscape
@@ -19,7 +19,7 @@ export function NightScene({actions, progress, footer, scrollKey, children}) {
   const isFocused = useIsFocused();
 
   return (
-    <ThemeProvider theme={darkTheme}>
+    <ThemeProvider theme={nightSceneTheme}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <View
         style={[
