@@ -1,5 +1,7 @@
 import {createStackNavigator} from '@react-navigation/stack';
 
+import {useServices} from '../services/ServicesContext';
+
 const Stack = createStackNavigator();
 
 // Pages draw their own headers and scroll their own bodies.
@@ -10,8 +12,12 @@ const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
  * React Navigation screen, plus the `path` of its deep link.
  */
 export function RouteStack({routes}) {
+  const {screenOptions, screenLayout} = useServices().stackConfiguration ?? {};
+
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator
+      screenOptions={{...SCREEN_OPTIONS, ...screenOptions}}
+      screenLayout={screenLayout}>
       {routes.map((route) => (
         <Stack.Screen key={route.name} {...route} />
       ))}
