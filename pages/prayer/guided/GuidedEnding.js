@@ -48,5 +48,5 @@ export function GuidedEnding({prayedCount}) {
 }
 
 const styles = StyleSheet.create({
-  message: {paddingHorizontal: SPACING.xxl, marginBottom: SPACING.md},
+  message: {marginBottom: SPACING.md},
 });
