@@ -12,6 +12,7 @@ import {network} from './network';
 import {readAssetBase64} from './readAssetBase64';
 import {createPush} from './push';
 import {splashScreen} from './splashScreen';
+import {stackConfiguration} from './stackConfiguration';
 import {WebView} from './WebView';
 
 /** Returns the device services of a browser, with the interface of `createNativeServices`. */
@@ -31,6 +32,7 @@ export function createBrowserServices() {
     readAssetBase64,
     push: createPush(systemClock),
     splashScreen,
+    stackConfiguration,
     WebView,
   };
 }
