@@ -1,0 +1,84 @@
+import {useQuery} from '@tanstack/react-query';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  query,
+  where,
+} from 'firebase/firestore';
+
+import {useServices} from '../services/ServicesContext';
+import {callFunction} from './backend/callFunction';
+import {useFunctionMutation} from './backend/useFunctionMutation';
+import {useLiveQuery} from './liveQuery';
+import {useSession} from './session/SessionContext';
+import {useRecord, useRecords} from './sync/storeHooks';
+
+/** Queries the device's `{id, name, type, description, parentId, role, joinedAt}` of each of the member's groups. */
+export function useMyGroups(options) {
+  return useRecords('groupMemberships', options);
+}
+
+/** Queries one item of `useMyGroups`; `data` is null for a non-member. */
+export function useMyGroup(groupId) {
+  return useRecord('groupMemberships', groupId);
+}
+
+/** Listens to the group's document, which adds `hostId`, `inviteCode` and `memberCount`. */
+export function useGroup(groupId) {
+  return useLiveQuery({
+    key: ['group', groupId],
+    createSource: (firestore) => doc(firestore, 'groups', groupId),
+    enabled: Boolean(groupId),
+  });
+}
+
+export function useSubgroups(parentId) {
+  return useLiveQuery({
+    key: ['subgroups', parentId],
+    createSource: (firestore) =>
+      query(collection(firestore, 'groups'), where('parentId', '==', parentId)),
+  });
+}
+
+export function useGroupPreview(inviteCode) {
+  const {backend} = useServices();
+  return useQuery({
+    queryKey: ['groupPreview', inviteCode],
+    queryFn: () => callFunction(backend, 'previewGroup', {inviteCode}),
+    enabled: Boolean(inviteCode),
+    gcTime: 0,
+    // Each automatic request with an unknown code would count toward the rate limit.
+    retry: false,
+    refetchOnWindowFocus: false,
+  });
+}
+
+/** Stores the new membership before the mutation succeeds, since its pull can arrive later. */
+function useNewMembershipMutation(functionName) {
+  const {backend} = useServices();
+  const {store, userId} = useSession();
+  return useFunctionMutation(functionName, {
+    async onSuccess({groupId}) {
+      const snapshot = await getDocFromServer(
+        doc(backend.firestore, 'users', userId, 'groupMemberships', groupId),
+      );
+      const updatedAt = snapshot.get('updatedAt').toMillis();
+      await store.mergeRemoteRecords('groupMemberships', [
+        {...snapshot.data(), id: groupId, updatedAt},
+      ]);
+    },
+  });
+}
+
+export function useCreateGroup() {
+  return useNewMembershipMutation('createGroup');
+}
+
+export function useJoinGroup() {
+  return useNewMembershipMutation('joinGroup');
+}
+
+export function useUpdateGroup() {
+  return useFunctionMutation('updateGroup');
+}
