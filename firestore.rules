@@ -55,6 +55,18 @@ service cloud.firestore {
         && isOptionalInstant(data, 'deletedAt');
     }
 
+    function getOwnMembershipPath(groupId) {
+      return /databases/$(database)/documents/groups/$(groupId)/memberships/$(request.auth.uid);
+    }
+
+    function isGroupMember(groupId) {
+      return isSignedIn() && exists(getOwnMembershipPath(groupId));
+    }
+
+    function isGroupModerator(groupId) {
+      return isGroupMember(groupId) && get(getOwnMembershipPath(groupId)).data.role in ['host', 'cohost'];
+    }
+
     match /users/{userId} {
       // plan, planExpiresAt and limits are absent: only the server writes them.
       function getOwnerFields() {
@@ -106,6 +118,10 @@ service cloud.firestore {
       allow update: if isUser(userId)
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(getOwnerFields())
         && isValidUser(request.resource.data);
+
+      match /groupMemberships/{groupId} {
+        allow read: if isUser(userId);
+      }
 
       match /prayerRequests/{requestId} {
         function isValidPrayerRequest(prayer) {
@@ -332,6 +348,24 @@ service cloud.firestore {
 
         allow read: if isUser(userId);
         allow create, update: if isUser(userId) && isValidSnapshotResult(request.resource.data);
+      }
+    }
+
+    match /groups/{groupId} {
+      allow get: if isGroupMember(groupId);
+      // Members of a group list its subgroups, any of which they may join.
+      allow list: if isGroupMember(resource.data.parentId);
+
+      match /memberships/{userId} {
+        allow read: if isGroupMember(groupId);
+      }
+
+      match /hostHandoffs/{handoffId} {
+        allow read: if isGroupMember(groupId);
+      }
+
+      match /bans/{userId} {
+        allow read: if isGroupModerator(groupId);
       }
     }
 

@@ -55,6 +55,7 @@ const SCHEMAS = [
   // IDs are `<entryId>_<version of the text>`.
   {name: 'journalRevisions', detailFields: ['bodyHtml']},
   {name: 'snapshotResults'},
+  {name: 'groupMemberships', writer: 'server'},
   {name: 'themes', scope: 'shared', writer: 'server'},
   {name: 'devotionals', scope: 'shared', writer: 'server'},
   {name: 'libraryItems', scope: 'shared', writer: 'server'},
