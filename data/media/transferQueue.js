@@ -38,6 +38,12 @@ export async function openTransferQueue({storage, network, runTask}) {
     }
   }
 
+  function listFailedEntries(expectedFailure) {
+    return [...entries.values()].filter(
+      ({failure}) => failure === expectedFailure,
+    );
+  }
+
   function recordFailure(entry, reason) {
     entry.progress = 0;
     entry.failure = BLOCKING_REASONS.includes(reason) ? reason : 'waiting';
@@ -60,6 +66,9 @@ export async function openTransferQueue({storage, network, runTask}) {
       if (entries.get(storagePath) === entry) {
         await removeTask(storagePath);
       }
+      if (entry.task.action === 'remove') {
+        retryEntries(listFailedEntries('quota-exceeded'));
+      }
     } catch (error) {
       recordFailure(entry, error.details?.reason);
     }
@@ -75,9 +84,7 @@ export async function openTransferQueue({storage, network, runTask}) {
   }
 
   function scheduleRetry() {
-    const failedEntries = [...entries.values()].filter(
-      ({failure}) => failure === 'waiting',
-    );
+    const failedEntries = listFailedEntries('waiting');
     failedPassCount = failedEntries.length > 0 ? failedPassCount + 1 : 0;
     clearTimeout(retryTimer);
     if (failedPassCount > 0 && !isClosed) {

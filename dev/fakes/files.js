@@ -40,7 +40,7 @@ export function createFakeFiles() {
 
   function addTemporaryFile(bytes) {
     const uri = `file:///cache/${fileCount++}`;
-    contents.set(uri, Uint8Array.from(bytes));
+    contents.set(uri, new Uint8Array(bytes));
     return uri;
   }
 
