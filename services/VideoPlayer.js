@@ -16,6 +16,12 @@ export function VideoPlayer({uri, onError, style}) {
   }, [player]);
 
   return (
-    <VideoView player={player} contentFit="contain" playsInline style={style} />
+    <VideoView
+      player={player}
+      contentFit="contain"
+      nativeControls
+      playsInline
+      style={style}
+    />
   );
 }

@@ -44,6 +44,8 @@ describeEachWidth('media', (captureWhenVisible) => {
     await captureWhenVisible(page, '2 GB is full', 'list');
     await page.getByRole('button', {name: 'Photo', exact: true}).first().tap();
     await captureWhenVisible(page, '1 of 3', 'viewer');
+    await page.getByRole('img', {name: 'Photo'}).dblclick();
+    await captureWhenVisible(page, '1 of 3', 'viewer-zoomed');
     await tapButton(page, 'Next');
     await captureWhenVisible(page, '2 of 3', 'viewer-video');
     await tapButton(page, 'Close');

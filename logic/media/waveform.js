@@ -20,3 +20,9 @@ export function resampleLevels(levels, barCount) {
     return Math.round(total / Math.max(share.length, 1));
   });
 }
+
+/** Scales `levels` so that the highest is `MAX_LEVEL`, which gives a quiet voice a visible shape. */
+export function normalizeLevels(levels) {
+  const peak = Math.max(...levels, 1);
+  return levels.map((level) => (level / peak) * MAX_LEVEL);
+}

@@ -39,7 +39,7 @@ export function AttachmentTile({attachment, children}) {
           {translate(`media.${isOnline ? 'unavailable' : 'offline'}.title`)}
         </AppText>
       )}
-      {isVideo && (
+      {isVideo && !isUnavailable && (
         <Row
           gap={2}
           style={[styles.badge, {backgroundColor: colors.photoScrim}]}>

@@ -3,6 +3,7 @@ import {fitSize} from '../../../logic/media/imageSize';
 import {summarizeUploads} from '../../../logic/media/uploadStatus';
 import {
   convertDecibelsToLevel,
+  normalizeLevels,
   resampleLevels,
 } from '../../../logic/media/waveform';
 
@@ -48,6 +49,19 @@ test.each([
   [[], [0, 0]],
 ])('resampleLevels(%j, 2) is %j', (levels, expectedLevels) => {
   expect(resampleLevels(levels, 2)).toEqual(expectedLevels);
+});
+
+test.each([
+  [
+    [10, 20],
+    [50, 100],
+  ],
+  [
+    [0, 0],
+    [0, 0],
+  ],
+])('normalizeLevels(%j) is %j', (levels, expectedLevels) => {
+  expect(normalizeLevels(levels)).toEqual(expectedLevels);
 });
 
 describe('summarizeUploads', () => {

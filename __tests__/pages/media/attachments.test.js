@@ -48,7 +48,8 @@ async function attachVoiceNote(durationSec) {
 
 async function selectVideoMode() {
   await pressButton('Camera');
-  fireEvent.press(await screen.findByText('Video'));
+  const option = await screen.findByText('Video');
+  await act(async () => fireEvent.press(option));
 }
 
 test('a refused file names the limit, and the other files are added', async () => {

@@ -9,13 +9,12 @@ const DEVICE_ICONS = {
 };
 
 /** Explains why the `camera` or `microphone` has the status `denied` or `failed`. */
-export function DeviceProblemState({device, status, style}) {
+export function DeviceProblemState({device, status}) {
   const {media} = useServices();
   const stateProps = {
     icon: DEVICE_ICONS[device],
     title: translate(`media.${device}.${status}.title`),
     message: translate(`media.${device}.${status}.message`),
-    style,
   };
 
   return status === 'denied' ? (

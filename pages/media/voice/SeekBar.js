@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {translate} from '../../../logic/localization/translate';
 import {formatDuration} from '../../../logic/media/duration';
-import {resampleLevels} from '../../../logic/media/waveform';
+import {normalizeLevels, resampleLevels} from '../../../logic/media/waveform';
 import {TOUCH_TARGET} from '../../../styles/metrics';
 import {BAR_PITCH, Waveform} from './Waveform';
 
@@ -16,7 +16,7 @@ export function SeekBar({waveform, durationSec, positionSec, onSeek}) {
   const [dragSec, setDragSec] = useState(null);
   const barCount = Math.floor(width / BAR_PITCH);
   const levels = useMemo(
-    () => resampleLevels(waveform, barCount),
+    () => normalizeLevels(resampleLevels(waveform, barCount)),
     [waveform, barCount],
   );
 
@@ -54,7 +54,6 @@ export function SeekBar({waveform, durationSec, positionSec, onSeek}) {
         setDragSec(null);
         onSeek(getTouchPosition(event));
       }}
-      onClick={(event) => event.stopPropagation()}
       style={styles.bar}>
       <Waveform
         levels={levels}
