@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import {adminAuth} from './admin.mjs';
 import {writeContentItem} from './contentDocuments.mjs';
 import {createMember, TEST_PASSWORD} from './members.mjs';
+import {attachSamplePhoto} from './samplePhoto.mjs';
 import {loadSampleRecords} from './sampleRecords.mjs';
 import {SAMPLE_VIDEO} from './sampleVideo.mjs';
 
@@ -9,11 +10,10 @@ const NEW_MEMBER_EMAIL = 'new@example.com';
 const SAMPLE_MEMBER_EMAIL = 'sample@example.com';
 const SAMPLE_MEMBER_ID = 'sampleMember';
 
+/** Resolves null if the member exists. */
 async function createMemberIfMissing(member) {
   const {users} = await adminAuth.getUsers([{email: member.email}]);
-  if (users.length === 0) {
-    await createMember(member);
-  }
+  return users.length === 0 ? createMember(member) : null;
 }
 
 /** Creates the test logins and the sample video. An existing login keeps its data. */
@@ -27,7 +27,7 @@ export async function seedTestLogins() {
     email: NEW_MEMBER_EMAIL,
     user: {displayName: 'Noah', timeZone},
   });
-  await createMemberIfMissing({
+  const sampleMember = await createMemberIfMissing({
     userId: SAMPLE_MEMBER_ID,
     email: SAMPLE_MEMBER_EMAIL,
     user: {displayName: 'Ana', timeZone},
@@ -38,6 +38,9 @@ export async function seedTestLogins() {
       timeZone,
     }),
   });
+  if (sampleMember) {
+    await attachSamplePhoto(sampleMember.uid);
+  }
 }
 
 export function printTestLogins() {
