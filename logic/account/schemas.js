@@ -1,9 +1,7 @@
+import {displayNameSchema} from '@streamside/functions/domain/profiles';
 import {z} from 'zod';
 
-import {createTextSchema} from '../forms/textSchema';
-
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_NAME_LENGTH = 60;
 
 const emailSchema = z
   .string()
@@ -32,13 +30,7 @@ export const signUpSchema = consentSchema.extend({
     .min(MIN_PASSWORD_LENGTH, 'account.errors.passwordTooShort'),
 });
 
-export const nameSchema = z.object({
-  displayName: createTextSchema({
-    maxLength: MAX_NAME_LENGTH,
-    requiredKey: 'account.errors.nameRequired',
-    tooLongKey: 'account.errors.nameTooLong',
-  }),
-});
+export const nameSchema = z.object({displayName: displayNameSchema});
 
 export const onboardingSchema = nameSchema.extend({
   // null follows the device's time zone.

@@ -1,1 +1,9 @@
-export const PROFILE_ROUTES = [];
+export const PROFILE_ROUTES = [
+  {
+    name: 'ProfileEditor',
+    path: 'settings/profile',
+    getComponent: () =>
+      require('../../pages/profiles/editor/ProfileEditorPage')
+        .ProfileEditorPage,
+  },
+];

@@ -1,5 +1,6 @@
+import {MAX_NAME_LENGTH} from '@streamside/functions/domain/profiles';
+
 import {FormTextField} from '../../components/inputs/FormTextField';
-import {MAX_NAME_LENGTH} from '../../logic/account/schemas';
 import {translate} from '../../logic/localization/translate';
 
 export function NameField(fieldProps) {

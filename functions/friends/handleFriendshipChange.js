@@ -1,0 +1,10 @@
+import {updateFriendshipNotifications} from './updateFriendshipNotifications.js';
+
+/**
+ * Runs after the friendship or block between two members changed, before the
+ * callable returns. `change` is `{firestore, userIds, now}`. A retry repeats it,
+ * so each step works from current state.
+ */
+export async function handleFriendshipChange(change) {
+  await updateFriendshipNotifications(change);
+}

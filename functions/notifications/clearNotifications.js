@@ -1,0 +1,54 @@
+import {FieldValue} from 'firebase-admin/firestore';
+
+export const NOTIFICATION_RETENTION_MS = 60 * 24 * 60 * 60 * 1000;
+
+async function writeTombstones({firestore, snapshots, now, ...fields}) {
+  const writer = firestore.bulkWriter();
+  const writes = snapshots.map(({ref}) =>
+    writer.set(ref, {
+      ...fields,
+      clearedAt: now,
+      updatedAt: FieldValue.serverTimestamp(),
+    }),
+  );
+  await Promise.all([...writes, writer.close()]);
+}
+
+/** Withdraws the items about `sourceId` from every inbox; only those of `actorId`, if given. */
+export async function clearNotificationsOfSource({
+  firestore,
+  sourceId,
+  actorId,
+  now,
+}) {
+  const {docs} = await firestore
+    .collectionGroup('notifications')
+    .where('sourceId', '==', sourceId)
+    .get();
+  const snapshots = docs.filter(
+    (snapshot) => !actorId || snapshot.get('actorId') === actorId,
+  );
+  await writeTombstones({firestore, snapshots, now});
+}
+
+export async function clearNotificationsOfActor({
+  firestore,
+  recipientId,
+  actorId,
+  now,
+}) {
+  const {docs} = await firestore
+    .collection(`users/${recipientId}/notifications`)
+    .where('actorId', '==', actorId)
+    .get();
+  await writeTombstones({firestore, snapshots: docs, now});
+}
+
+export async function clearExpiredNotifications({firestore, now}) {
+  const {docs} = await firestore
+    .collectionGroup('notifications')
+    .where('createdAt', '<=', now - NOTIFICATION_RETENTION_MS)
+    .select()
+    .get();
+  await writeTombstones({firestore, snapshots: docs, now, isExpired: true});
+}

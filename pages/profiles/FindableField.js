@@ -1,0 +1,13 @@
+import {useController} from 'react-hook-form';
+
+import {ListCard} from '../../components/lists/ListCard';
+import {FindableRow} from './FindableRow';
+
+export function FindableField({control}) {
+  const {field} = useController({control, name: 'isFindable'});
+  return (
+    <ListCard>
+      <FindableRow value={field.value} onChange={field.onChange} />
+    </ListCard>
+  );
+}

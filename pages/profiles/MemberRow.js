@@ -1,0 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {ListRow} from '../../components/lists/ListRow';
+import {useDisplayName} from '../../data/profiles';
+import {ProfileAvatar} from './ProfileAvatar';
+
+/** Renders a `ListRow` with a member's photo and name, which opens their profile card. */
+export function MemberRow({userId, ...rowProps}) {
+  const navigation = useNavigation();
+  const name = useDisplayName(userId);
+
+  return (
+    <ListRow
+      leading={<ProfileAvatar userId={userId} />}
+      title={name}
+      onPress={() => navigation.navigate('Profile', {userId})}
+      {...rowProps}
+    />
+  );
+}
