@@ -6,6 +6,9 @@ import {useHiddenUserIds} from './blocks';
 import {useLiveQuery} from './liveQuery';
 import {useSession} from './session/SessionContext';
 
+/** Rules deny a query that could match a block. */
+const UNBLOCKED_FILTER = ['status', 'in', ['pending', 'accepted']];
+
 /** Listens to the member's friendships that match `filters`, each the arguments of a `where`. */
 function useConnections(filters) {
   const {userId: ownId} = useSession();
@@ -36,13 +39,17 @@ export function useFriendRequests() {
   return useConnections([['status', '==', 'pending']]);
 }
 
+export function useAllConnections() {
+  return useConnections([UNBLOCKED_FILTER]);
+}
+
 /** Listens to the member's connection with `otherId`; `data` is null without one. */
 export function useConnection(otherId) {
   const [userA, userB] = [useSession().userId, otherId].sort();
   const {data, ...state} = useConnections([
     ['userA', '==', userA],
     ['userB', '==', userB],
-    ['status', 'in', ['pending', 'accepted']],
+    UNBLOCKED_FILTER,
   ]);
   return {...state, data: data && (data[0] ?? null)};
 }

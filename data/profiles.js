@@ -1,6 +1,7 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQueries, useQuery} from '@tanstack/react-query';
 import {doc, getDocFromServer} from 'firebase/firestore';
 
+import {sortByName} from '../logic/friends/sortByName';
 import {translate} from '../logic/localization/translate';
 import {useServices} from '../services/ServicesContext';
 import {useIsOnline} from '../services/useIsOnline';
@@ -8,7 +9,7 @@ import {callFunction} from './backend/callFunction';
 import {useHiddenUserIds} from './blocks';
 import {useOwnProfile} from './ownProfile';
 import {useSession} from './session/SessionContext';
-import {useRecord} from './sync/storeHooks';
+import {useRecord, useRecords} from './sync/storeHooks';
 
 const PROFILE_STALE_MS = 10 * 60 * 1000;
 
@@ -84,4 +85,20 @@ export function useDisplayName(userId) {
   return isLoading
     ? ''
     : (profile?.displayName ?? translate('profiles.unknownName'));
+}
+
+/** Returns `people`, objects with a `userId`, ordered by name. Unknown names come last. */
+export function useSortedByName(people) {
+  const {userId: ownId} = useSession();
+  const ownProfile = useOwnProfile();
+  const getProfileQuery = useGetProfileQuery();
+  // Each fetch updates the device's copy, which is read below.
+  useQueries({
+    queries: people.map(({userId}) => ({
+      ...getProfileQuery(userId),
+      notifyOnChangeProps: [],
+    })),
+  });
+  const {data: cachedProfiles = []} = useRecords('cachedProfiles');
+  return sortByName(people, [...cachedProfiles, {...ownProfile, id: ownId}]);
 }

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {adminAuth} from './admin.mjs';
 import {writeRecords, writeUser} from './documents.mjs';
+import {createTestProfile} from './profiles.mjs';
 
 export const TEST_PASSWORD = 'still-waters-23';
 export const DEFAULT_TIME_ZONE = 'America/Chicago';
@@ -27,12 +28,14 @@ export function createOnboardedUser(overrides) {
 
 /**
  * Creates an account, its onboarded user document with the overrides in `user`,
- * and its `records`. `userId` and `email` default to unique values.
+ * and its `records`. `userId` and `email` default to unique values. `profile`
+ * adds a public profile: `true`, or fields such as `handle` and `isFindable`.
  */
 export async function createMember({
   userId,
   email = `member-${randomUUID()}@example.com`,
   user,
+  profile,
   records = {},
 } = {}) {
   const {uid} = await adminAuth.createUser({
@@ -40,7 +43,17 @@ export async function createMember({
     email,
     password: TEST_PASSWORD,
   });
-  await writeUser(uid, createOnboardedUser(user));
+  const fields = createOnboardedUser(user);
+  await writeUser(uid, fields);
   await writeRecords(uid, records);
-  return {uid, email, password: TEST_PASSWORD};
+  const {displayName, avatarUrl = null} = fields;
+  const publicProfile =
+    profile &&
+    (await createTestProfile({
+      userId: uid,
+      displayName,
+      avatarUrl,
+      ...profile,
+    }));
+  return {uid, email, password: TEST_PASSWORD, handle: publicProfile?.handle};
 }

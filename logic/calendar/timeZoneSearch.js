@@ -1,7 +1,7 @@
+import {normalizeSearchText} from '@streamside/functions/domain/searchText';
 import {rawTimeZones} from '@vvo/tzdb';
 
 import {formatUtcOffset} from './timeZones';
-import {normalizeSearchText} from '../search/normalizeSearchText';
 
 const UTC_ZONE = {
   name: 'UTC',

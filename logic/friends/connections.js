@@ -1,3 +1,5 @@
+import {translate} from '../localization/translate';
+
 /**
  * Returns `friendship` as `ownId` sees it. `userId` is the other member, `state`
  * is `received`, `sent` or `accepted`, and `role` is what the other member is to
@@ -12,4 +14,8 @@ export function getConnection({userIds, kind, status, requestedById}, ownId) {
     role: kind === 'mentor' && !isOwnRequest ? 'mentee' : kind,
     state: status === 'pending' ? pendingState : status,
   };
+}
+
+export function describeConnection({state, role}) {
+  return translate(`friends.${state}.${role}`);
 }

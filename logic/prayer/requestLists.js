@@ -1,4 +1,4 @@
-import {normalizeSearchText} from '../search/normalizeSearchText';
+import {normalizeSearchText} from '@streamside/functions/domain/searchText';
 import {listUpdates} from './requestUpdates';
 
 // Records are immutable, so each is normalized once and not on every keystroke.
