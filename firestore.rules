@@ -68,7 +68,7 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      // plan, planExpiresAt and limits are absent: only the server writes them.
+      // Only the server writes plan, planExpiresAt, limits, profile, blockedUserIds and hiddenUserIds.
       function getOwnerFields() {
         return [
           'versions', 'updatedAt', 'createdAt', 'consent', 'onboardedAt',
@@ -76,6 +76,7 @@ service cloud.firestore {
           'displayName', 'avatarUrl', 'timeZone', 'isTimeZoneAutomatic', 'morningReminderTime',
           'notifiesMorning', 'notifiesHabits', 'notifiesReminders', 'showsPrayerText',
           'bibleTranslation', 'bibleApp',
+          'isFindable', 'inboxReadAt', 'notifiesInbox',
           'appearance', 'hidesCompleted', 'hidesStreaks'
         ];
       }
@@ -103,6 +104,9 @@ service cloud.firestore {
           && user.get('notifiesMorning', true) is bool
           && user.get('notifiesHabits', true) is bool
           && user.get('notifiesReminders', true) is bool
+          && user.get('isFindable', false) is bool
+          && isOptionalInstant(user, 'inboxReadAt')
+          && user.get('notifiesInbox', true) is bool
           && user.get('showsPrayerText', false) is bool
           && user.get('bibleTranslation', 'web') in ['web', 'kjv']
           && user.get('bibleApp', 'youVersion') in ['youVersion', 'oliveTree', 'bibleGateway']
@@ -162,6 +166,10 @@ service cloud.firestore {
 
         allow read: if isUser(userId);
         allow create, update: if isUser(userId) && isValidPrayerCommit(request.resource.data);
+      }
+
+      match /notifications/{notificationId} {
+        allow read: if isUser(userId);
       }
 
       match /habits/{habitId} {
@@ -367,6 +375,21 @@ service cloud.firestore {
       match /bans/{userId} {
         allow read: if isGroupModerator(groupId);
       }
+    }
+
+    // A list cannot omit blocked people, so search goes through searchPeople.
+    match /profiles/{userId} {
+      function getHiddenUserIds() {
+        return get(/databases/$(database)/documents/users/$(userId)).data.get('hiddenUserIds', []);
+      }
+
+      allow get: if isSignedIn() && (resource == null || !(request.auth.uid in getHiddenUserIds()));
+    }
+
+    match /friendships/{pairId} {
+      allow read: if isSignedIn()
+        && request.auth.uid in resource.data.userIds
+        && resource.data.status in ['pending', 'accepted'];
     }
 
     // Content collections hold published items and tombstones only.

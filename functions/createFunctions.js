@@ -1,7 +1,10 @@
 import {initializeApp} from 'firebase-admin/app';
 import {getFirestore} from 'firebase-admin/firestore';
 
+import {createFriendFunctions} from './friends/createFriendFunctions.js';
 import {createMediaFunctions} from './media/createMediaFunctions.js';
+import {createNotificationFunctions} from './notifications/createNotificationFunctions.js';
+import {createProfileFunctions} from './profiles/createProfileFunctions.js';
 import {createRetentionFunctions} from './retention/createRetentionFunctions.js';
 
 /**
@@ -12,6 +15,9 @@ export function createFunctions(services) {
   const dependencies = {...services, firestore: getFirestore(initializeApp())};
   return {
     ...createMediaFunctions(dependencies),
+    ...createProfileFunctions(dependencies),
+    ...createFriendFunctions(dependencies),
+    ...createNotificationFunctions(dependencies),
     ...createRetentionFunctions(dependencies),
   };
 }

@@ -38,6 +38,9 @@ const SCHEMAS = [
   // IDs are `<habitId>_<YYYY-MM-DD>`: one partition per habit and year.
   {name: 'habitLogs', getPartition: (id) => id.slice(0, -'-MM-DD'.length)},
   {name: 'reminders'},
+  {name: 'notifications', writer: 'server'},
+  {name: 'cachedProfiles', scope: 'device'},
+  {name: 'announcements', scope: 'device'},
   // IDs are OSIS verses, such as `John.3.16`: one partition per book.
   {name: 'highlights', getPartition: (id) => id.split('.')[0]},
   {name: 'readerState', scope: 'device'},

@@ -5,6 +5,7 @@ import common from './common.json';
 import devotionals from './devotionals.json';
 import disciplines from './disciplines.json';
 import feed from './feed.json';
+import friends from './friends.json';
 import groups from './groups.json';
 import habits from './habits.json';
 import inbox from './inbox.json';
@@ -36,6 +37,7 @@ export const en = {
   devotionals,
   disciplines,
   feed,
+  friends,
   groups,
   habits,
   inbox,
