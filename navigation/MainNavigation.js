@@ -14,6 +14,10 @@ import {GROUP_ROUTES} from './routes/groupRoutes';
 import {PROFILE_ROUTES} from './routes/profileRoutes';
 import {CHAT_ROUTES} from './routes/chatRoutes';
 import {FEED_ROUTES} from './routes/feedRoutes';
+import {NEARBY_ROUTES} from './routes/nearbyRoutes';
+import {REPORT_ROUTES} from './routes/reportRoutes';
+import {ASSISTANT_ROUTES} from './routes/assistantRoutes';
+import {BILLING_ROUTES} from './routes/billingRoutes';
 import {SETTINGS_ROUTES} from './routes/settingsRoutes';
 import {SNAPSHOT_ROUTES} from './routes/snapshotRoutes';
 import {TabNavigation} from './TabNavigation';
@@ -35,6 +39,10 @@ const MAIN_ROUTES = [
   ...PROFILE_ROUTES,
   ...CHAT_ROUTES,
   ...FEED_ROUTES,
+  ...NEARBY_ROUTES,
+  ...REPORT_ROUTES,
+  ...ASSISTANT_ROUTES,
+  ...BILLING_ROUTES,
   ...SETTINGS_ROUTES,
   ...LEGAL_ROUTES,
 ];

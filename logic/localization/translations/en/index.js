@@ -1,4 +1,6 @@
 import account from './account.json';
+import assistant from './assistant.json';
+import billing from './billing.json';
 import challenges from './challenges.json';
 import chat from './chat.json';
 import common from './common.json';
@@ -17,12 +19,14 @@ import library from './library.json';
 import media from './media.json';
 import more from './more.json';
 import navigation from './navigation.json';
+import nearby from './nearby.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
 import prayer from './prayer.json';
 import profiles from './profiles.json';
 import readingPlans from './readingPlans.json';
 import reminders from './reminders.json';
+import reports from './reports.json';
 import scripture from './scripture.json';
 import settings from './settings.json';
 import sharedPrayer from './sharedPrayer.json';
@@ -31,6 +35,8 @@ import today from './today.json';
 
 export const en = {
   account,
+  assistant,
+  billing,
   challenges,
   chat,
   common,
@@ -49,12 +55,14 @@ export const en = {
   media,
   more,
   navigation,
+  nearby,
   notifications,
   onboarding,
   prayer,
   profiles,
   readingPlans,
   reminders,
+  reports,
   scripture,
   settings,
   sharedPrayer,
