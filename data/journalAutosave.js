@@ -6,6 +6,7 @@ import {AppState} from 'react-native';
 import {createEmitter} from '../logic/events/emitter';
 import {buildTextFields, hasContent} from '../logic/journal/entries';
 import {useSession} from './session/SessionContext';
+import {useStoreMutation} from './sync/storeHooks';
 
 const SAVE_INTERVAL_MS = 300;
 
@@ -119,9 +120,16 @@ export function useAutosave(initialEntry) {
   const {store, sync} = useSession();
   const [autosave] = useState(() => createAutosave(store, initialEntry));
   const state = useSyncExternalStore(autosave.subscribe, autosave.getState);
+  // The app shows a mutation's failure, also after the editor has closed.
+  const {mutate: pushChanges} = useStoreMutation(async () => {
+    await autosave.flushChanges();
+    sync.flushQueue();
+    if (autosave.getState().hasFailed) {
+      throw new Error(`Saving journal entry ${initialEntry.id} failed`);
+    }
+  });
 
   useEffect(() => {
-    const pushChanges = () => autosave.flushChanges().then(sync.flushQueue);
     const stopWatching = autosave.watchStore();
     const subscription = AppState.addEventListener('change', pushChanges);
     return () => {
@@ -129,7 +137,7 @@ export function useAutosave(initialEntry) {
       stopWatching();
       pushChanges();
     };
-  }, [autosave, sync]);
+  }, [autosave, pushChanges]);
 
   return {autosave, ...state};
 }

@@ -161,7 +161,7 @@ test('an addition past the length limit is refused and 20,000 earlier words stay
 
   await pasteInBody(page, html);
 
-  await expect(page.getByText('That is too long for one entry')).toBeVisible();
+  await expect(page.getByText('Too long for one entry')).toBeVisible();
   await tapButton(page, 'Keep editing');
   await expect(getBodyInput(page).locator('p')).toHaveCount(200);
   await tapButton(page, 'Back');

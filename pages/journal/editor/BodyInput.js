@@ -13,11 +13,12 @@ const SANITIZATION_CONFIG = {linkRegex: /(?!)/};
 const MIN_HEIGHT = 112;
 
 /** Renders the rich-text input. It reads `initialHtml` once. */
-export function BodyInput({initialHtml, onChangeHtml, ...inputProps}) {
+export function BodyInput({initialHtml, onChangeHtml, onFocus, ...inputProps}) {
   const {colors} = useTheme();
   const {style, htmlStyle} = useRichTextStyles();
   const [defaultValue] = useState(() => createEditorHtml(initialHtml));
   const wasFocusedRef = useRef(false);
+  const label = translate('journal.editor.bodyLabel');
 
   // While it loads, the input reports an empty text and then `defaultValue`. Neither is an edit.
   function handleChangeHtml({nativeEvent}) {
@@ -29,10 +30,11 @@ export function BodyInput({initialHtml, onChangeHtml, ...inputProps}) {
   return (
     <View
       role="group"
-      aria-label={translate('journal.editor.bodyLabel')}
+      aria-label={label}
       style={styles.container}
       testID="journalEditor.body">
       <EnrichedTextInput
+        accessibilityLabel={label}
         defaultValue={defaultValue}
         placeholder={translate('journal.editor.bodyPlaceholder')}
         placeholderTextColor={colors.onSurfaceVariant}
@@ -45,6 +47,7 @@ export function BodyInput({initialHtml, onChangeHtml, ...inputProps}) {
         htmlStyle={htmlStyle}
         onFocus={() => {
           wasFocusedRef.current = true;
+          onFocus();
         }}
         onChangeHtml={handleChangeHtml}
         {...inputProps}

@@ -3,7 +3,9 @@ import {StyleSheet} from 'react-native';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {Card} from '../../../components/layout/Card';
 import {translate} from '../../../logic/localization/translate';
-import {RADIUS, SPACING} from '../../../styles/metrics';
+import {RADIUS, TOUCH_TARGET} from '../../../styles/metrics';
+
+const PADDING = 3;
 
 // `name` is a key of the input's state event, and `command` one of its methods.
 const FORMATS = [
@@ -53,13 +55,15 @@ export function EditorToolbar({formats, onToggleFormat, onInsert}) {
 }
 
 const styles = StyleSheet.create({
-  // The negative margin fits seven touch targets on a screen 320 points wide.
   toolbar: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: 0,
-    padding: 2,
-    marginHorizontal: -SPACING.md,
+    padding: PADDING,
+    // On a narrow screen it extends into the page's margins.
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: (FORMATS.length + 1) * TOUCH_TARGET + 2 * PADDING,
     borderRadius: RADIUS.pill,
   },
 });

@@ -43,7 +43,7 @@ export function EntryEditor({initialEntry}) {
       footer={<EditorFooter editor={editor} onInsert={insertion.openMenu} />}
       testID="journalEditor.page">
       <EntryNotices entry={entry} />
-      <Card style={styles.card}>
+      <Card style={[styles.card, attachments.length === 0 && styles.fill]}>
         <EntryDateField
           date={entry.date}
           onChange={(date) => changeFields({date})}
@@ -84,5 +84,6 @@ export function EntryEditor({initialEntry}) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, paddingTop: SPACING.xs},
+  card: {paddingTop: SPACING.xs},
+  fill: {flexGrow: 1},
 });

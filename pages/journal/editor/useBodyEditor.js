@@ -15,6 +15,7 @@ export function useBodyEditor(autosave) {
   const inputRef = useRef(null);
   const cursorOffsetRef = useRef(undefined);
   const [formats, setFormats] = useState({});
+  const [hasCursor, setHasCursor] = useState(false);
   const [replacement, setReplacement] = useState(null);
   const limitPopup = usePopup();
 
@@ -60,7 +61,7 @@ export function useBodyEditor(autosave) {
   }
 
   return {
-    formats,
+    formats: hasCursor ? formats : {},
     limitPopup,
     focusInput,
 
@@ -93,6 +94,7 @@ export function useBodyEditor(autosave) {
       onChangeSelection({nativeEvent}) {
         cursorOffsetRef.current = nativeEvent.end;
       },
+      onFocus: () => setHasCursor(true),
       onBlur: autosave.flushChanges,
     },
   };
