@@ -4,26 +4,33 @@ import {advanceCursor, getStartTime, INITIAL_CURSOR} from './cursor';
 /**
  * Keeps the device's copy of one collection current. The cursor advances only
  * on snapshots from the server, and only after their records are saved.
+ * `groupId` is required for a `group` collection.
  */
 export async function startPuller({
   collection,
+  groupId,
   store,
   remoteStore,
   clock,
   onChange,
 }) {
-  let cursor = (await store.getCursor(collection)) ?? INITIAL_CURSOR;
+  let cursor = (await store.getCursor(collection, groupId)) ?? INITIAL_CURSOR;
   let failureCount = 0;
+  let isStopped = false;
   let stopAttempt;
 
+  /** A stopped puller writes nothing, since its group's records may be removed. */
   async function saveBatch(records, position) {
+    if (isStopped) {
+      return;
+    }
     await store.mergeRemoteRecords(collection, records);
-    if (!position) {
+    if (!position || isStopped) {
       return;
     }
     const nextCursor = advanceCursor(cursor, position, clock.getNow());
     if (nextCursor !== cursor) {
-      await store.setCursor(collection, nextCursor);
+      await store.setCursor(collection, nextCursor, groupId);
       cursor = nextCursor;
     }
     failureCount = 0;
@@ -48,6 +55,7 @@ export async function startPuller({
 
     const unsubscribe = remoteStore.watchRecords({
       collection,
+      groupId,
       startTime: getStartTime(cursor),
       onRecords(records, position) {
         saveChain = saveChain.then(() => saveBatch(records, position));
@@ -76,6 +84,9 @@ export async function startPuller({
         startAttempt();
       }
     },
-    stop: () => stopAttempt(),
+    stop() {
+      isStopped = true;
+      stopAttempt();
+    },
   };
 }

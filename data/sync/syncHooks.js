@@ -19,10 +19,11 @@ export function useIsAwaitingRetry(collection, id) {
 /**
  * Returns `loading`, `failed` or `complete`. Until the first pull is complete,
  * an empty collection on this device does not mean an empty account.
+ * `groupId` narrows a `group` collection to one group.
  */
-export function useFirstPullStatus(collection) {
+export function useFirstPullStatus(collection, groupId) {
   const {sync} = useSession();
   return useSyncExternalStore(sync.subscribe, () =>
-    sync.getFirstPullStatus(collection),
+    sync.getFirstPullStatus(collection, groupId),
   );
 }

@@ -11,13 +11,14 @@ import {useIsOnline} from '../../services/useIsOnline';
  */
 export function FirstPullGate({
   collection,
+  groupId,
   offlineMessage,
   errorMessage,
   skeleton = <Skeleton />,
   children,
 }) {
   const {sync} = useSession();
-  const status = useFirstPullStatus(collection);
+  const status = useFirstPullStatus(collection, groupId);
   const isOnline = useIsOnline();
 
   if (status === 'complete') {
