@@ -172,6 +172,14 @@ service cloud.firestore {
         allow read: if isUser(userId);
       }
 
+      match /sharedPrayers/{copyId} {
+        allow read: if isUser(userId);
+      }
+
+      match /prayerSummaries/{requestId} {
+        allow read: if isUser(userId);
+      }
+
       match /habits/{habitId} {
         function isValidHabit(habit) {
           return isSyncedRecord(habit, [
@@ -369,6 +377,10 @@ service cloud.firestore {
       }
 
       match /hostHandoffs/{handoffId} {
+        allow read: if isGroupMember(groupId);
+      }
+
+      match /prayers/{copyId} {
         allow read: if isGroupMember(groupId);
       }
 

@@ -8,11 +8,16 @@ import {createRevision} from '@streamside/functions/domain/revisions';
 import {Mutex} from 'async-mutex';
 
 import {createEmitter} from '../../logic/events/emitter';
+import {getGroupIdPrefix} from './recordId';
 import {createRecordStorage} from './recordStorage';
 import {upgradeStorage} from './storageUpgrades';
 
 function getQueueKey(collection, id) {
   return `queue/${collection}/${id}`;
+}
+
+function getCursorKey(collection, groupId) {
+  return groupId ? `cursor/${collection}/${groupId}` : `cursor/${collection}`;
 }
 
 function parseQueueKey(key) {
@@ -162,6 +167,20 @@ export async function openLocalStore({storage, clock}) {
     });
   }
 
+  /** Removes one group's records of a `group` collection, with their cursor. */
+  function removeGroupRecords(collection, groupId) {
+    return runExclusive(async () => {
+      const ids = await recordStorage.removeRecordsByPrefix(
+        collection,
+        getGroupIdPrefix(groupId),
+        [getCursorKey(collection, groupId)],
+      );
+      if (ids.length > 0) {
+        emitter.emit({collection, ids});
+      }
+    });
+  }
+
   return {
     subscribe: emitter.subscribe,
     getRecord: (collection, id) =>
@@ -183,15 +202,19 @@ export async function openLocalStore({storage, clock}) {
     restoreRecord: (collection, id) =>
       saveRecord(collection, id, {deletedAt: null}),
     mergeRemoteRecords,
+    removeGroupRecords,
     listQueueEntries: () => [...queueKeys].map(parseQueueKey),
     isQueued: (collection, id) => queueKeys.has(getQueueKey(collection, id)),
-    getCursor: (collection) =>
+    getCursor: (collection, groupId) =>
       runExclusive(async () =>
-        JSON.parse(await storage.getItem(`cursor/${collection}`)),
+        JSON.parse(await storage.getItem(getCursorKey(collection, groupId))),
       ),
-    setCursor: (collection, cursor) =>
+    setCursor: (collection, cursor, groupId) =>
       runExclusive(async () => {
-        await storage.setItem(`cursor/${collection}`, JSON.stringify(cursor));
+        await storage.setItem(
+          getCursorKey(collection, groupId),
+          JSON.stringify(cursor),
+        );
       }),
     /** Resolves once earlier operations have finished; later ones reject. */
     close: () =>

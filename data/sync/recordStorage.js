@@ -107,5 +107,31 @@ export function createRecordStorage(storage, storedKeys) {
     });
   }
 
-  return {readRecords, readSummaries, readSummariesByPrefix, writeRecords};
+  /**
+   * Removes the records whose ID starts with `idPrefix`, and `otherKeys`, in one
+   * atomic storage write. Their partitions must hold no other record. Returns their IDs.
+   */
+  async function removeRecordsByPrefix(collection, idPrefix, otherKeys) {
+    const records = await readSummariesByPrefix(collection, idPrefix);
+    const ids = records.map(({id}) => id);
+    const keys = new Set(ids.map((id) => getPartitionKey(collection, id)));
+    const detailsKeys = hasDetails(collection)
+      ? ids.map((id) => getDetailsKey(collection, id))
+      : [];
+    await storage.removeMany([...keys, ...detailsKeys, ...otherKeys]);
+
+    keys.forEach((key) => {
+      partitionKeys.delete(key);
+      partitions.delete(key);
+    });
+    return ids;
+  }
+
+  return {
+    readRecords,
+    readSummaries,
+    readSummariesByPrefix,
+    removeRecordsByPrefix,
+    writeRecords,
+  };
 }

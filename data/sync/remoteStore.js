@@ -17,6 +17,8 @@ import {
   Timestamp,
 } from 'firebase/firestore';
 
+import {getGroupIdPrefix} from './recordId';
+
 const PAGE_SIZE = 500;
 // Without it, no event tells that the server has confirmed a cached snapshot.
 const LISTEN_OPTIONS = {includeMetadataChanges: true};
@@ -26,10 +28,24 @@ function convertSnapshot(snapshot) {
   return {...data, id: snapshot.id, updatedAt: data.updatedAt.toMillis()};
 }
 
+/** All groups share one collection on the device, so the ID includes `groupId`. */
+function convertGroupSnapshot(snapshot, groupId) {
+  return {
+    ...convertSnapshot(snapshot),
+    id: getGroupIdPrefix(groupId) + snapshot.id,
+    groupId,
+    documentId: snapshot.id,
+  };
+}
+
 /** Returns the Firestore side of sync for the account `userId`. */
 export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
-  function getCollectionReference(collection) {
-    return getSchema(collection).scope === 'account'
+  function getCollectionReference(collection, groupId) {
+    const {scope, remoteName} = getSchema(collection);
+    if (scope === 'group') {
+      return getCollection(firestore, 'groups', groupId, remoteName);
+    }
+    return scope === 'account'
       ? getCollection(firestore, 'users', userId, collection)
       : getCollection(firestore, collection);
   }
@@ -77,12 +93,12 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
   }
 
   /** One bounded listener serves paging and live changes: a full page starts the next. */
-  function watchPages({collection, startTime, onRecords, onError}) {
+  function watchPages({collection, groupId, startTime, onRecords, onError}) {
     let unsubscribe;
 
     function watchPage(startPosition) {
       const pageQuery = query(
-        getCollectionReference(collection),
+        getCollectionReference(collection, groupId),
         orderBy('updatedAt'),
         startAfter(startPosition),
         limit(pageSize),
@@ -99,7 +115,11 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
       const records = snapshot
         .docChanges()
         .filter((change) => change.type !== 'removed')
-        .map((change) => convertSnapshot(change.doc));
+        .map((change) =>
+          groupId
+            ? convertGroupSnapshot(change.doc, groupId)
+            : convertSnapshot(change.doc),
+        );
       if (snapshot.metadata.fromCache) {
         onRecords(records, null);
         return;

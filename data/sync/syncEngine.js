@@ -2,22 +2,24 @@ import {listSchemas} from '@streamside/functions/domain/collections';
 import {replaceEqualDeep} from '@tanstack/react-query';
 
 import {createEmitter} from '../../logic/events/emitter';
+import {MEMBERSHIP_COLLECTION, startGroupPullers} from './groupPullers';
 import {startPuller} from './puller';
 import {startPusher} from './pusher';
 
 /** Starts pushing and pulling every synced collection. Never waits for the network. */
 export async function startSync({store, remoteStore, network, clock}) {
   const emitter = createEmitter();
+  const pullerOptions = {store, remoteStore, clock, onChange: emitter.emit};
   const pullers = new Map();
   for (const {name, scope} of listSchemas()) {
-    if (scope !== 'device') {
-      const options = {collection: name, store, remoteStore, clock};
+    if (scope !== 'device' && scope !== 'group') {
       pullers.set(
         name,
-        await startPuller({...options, onChange: emitter.emit}),
+        await startPuller({...pullerOptions, collection: name}),
       );
     }
   }
+  const groupPullers = await startGroupPullers(pullerOptions);
   const pusher = startPusher({
     store,
     remoteStore,
@@ -41,6 +43,26 @@ export async function startSync({store, remoteStore, network, clock}) {
     return pendingEntries;
   }
 
+  /**
+   * Returns `loading`, `failed` or `complete` for this device's first pull. For
+   * a `group` collection, that is of `groupId`, or of every group without one.
+   */
+  function getFirstPullStatus(collection, groupId) {
+    if (pullers.has(collection)) {
+      return pullers.get(collection).getStatus();
+    }
+    if (groupId) {
+      return groupPullers.getGroupStatus(collection, groupId);
+    }
+    const statuses = [
+      getFirstPullStatus(MEMBERSHIP_COLLECTION),
+      ...groupPullers.listStatuses(collection),
+    ];
+    return ['failed', 'loading', 'complete'].find((status) =>
+      statuses.includes(status),
+    );
+  }
+
   return {
     subscribe: emitter.subscribe,
     listPendingEntries,
@@ -50,19 +72,19 @@ export async function startSync({store, remoteStore, network, clock}) {
       store.isQueued(collection, id) &&
       (!network.getIsOnline() || Boolean(pusher.getFailure({collection, id}))),
 
-    /** Returns `loading`, `failed` or `complete` for this device's first pull. */
-    getFirstPullStatus: (collection) => pullers.get(collection).getStatus(),
-
+    getFirstPullStatus,
     flushQueue: pusher.flushQueue,
 
     retryNow() {
       pusher.flushQueue();
       pullers.forEach((puller) => puller.retryIfFailed());
+      groupPullers.retryIfFailed();
     },
 
     stop() {
       pusher.stop();
       pullers.forEach((puller) => puller.stop());
+      groupPullers.stop();
       unsubscribeFromStore();
       unsubscribeFromNetwork();
     },

@@ -3,6 +3,7 @@
  *
  * - `scope`: `user` is the document `users/{uid}`, `account` a collection below
  *   it, `shared` a top-level collection, and `device` never leaves the device.
+ *   `group` is `groups/{groupId}/<remoteName>` of each of the member's groups.
  * - `writer`: `owner` records are pushed and pulled, `server` records only pulled.
  * - `mapFields`: maps whose keys are versioned and merged one by one.
  * - `getPartition`: the prefix of a record ID that names its storage partition.
@@ -21,6 +22,17 @@ const DEFAULT_SCHEMA = {
   getPartition: (id) => id.slice(0, 1),
 };
 
+/** On the device, IDs are `<groupId>_<document ID>`: one partition per group and first character. */
+function createGroupSchema(name, remoteName) {
+  return {
+    name,
+    remoteName,
+    scope: 'group',
+    writer: 'server',
+    getPartition: (id) => id.slice(0, id.indexOf('_') + 2),
+  };
+}
+
 const SCHEMAS = [
   {name: 'users', scope: 'user'},
   {name: 'drafts', scope: 'device'},
@@ -31,6 +43,9 @@ const SCHEMAS = [
     name: 'prayerCommits',
     getPartition: (id) => id.slice(0, id.indexOf('_') + 2),
   },
+  {name: 'sharedPrayers', writer: 'server'},
+  {name: 'prayerSummaries', writer: 'server'},
+  createGroupSchema('groupPrayers', 'prayers'),
   {
     name: 'habits',
     mapFields: ['scheduleHistory', 'targetHistory', 'pauseHistory'],
