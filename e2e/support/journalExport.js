@@ -1,0 +1,92 @@
+import {readFile} from 'node:fs/promises';
+import {writeRecords} from '../../dev/seed/documents.mjs';
+import {createEntryRecord} from '../../dev/seed/journalRecords.mjs';
+import {storeAttachment} from '../../dev/seed/media.mjs';
+import {createMember} from '../../dev/seed/members.mjs';
+import {tapButton} from './account';
+import {signIn} from './signIn';
+
+/** Runs in the page. Returns a JPEG's base64, with grain so that it compresses like a photo. */
+function drawLandscape({width, height, hue = 165}) {
+  const canvas = Object.assign(window.document.createElement('canvas'), {
+    width,
+    height,
+  });
+  const context = canvas.getContext('2d');
+  const circles = [
+    [0.5, 0.5, 2, `hsl(${hue + 30} 45% 85%)`],
+    [0.7, 0.3, 0.08, 'hsl(42 85% 70%)'],
+    [0.2, 1.3, 0.55, `hsl(${hue} 25% 55%)`],
+    [0.9, 1.4, 0.55, `hsl(${hue} 45% 30%)`],
+  ];
+  for (const [x, y, radius, color] of circles) {
+    context.fillStyle = color;
+    context.beginPath();
+    context.arc(
+      x * width,
+      y * height,
+      radius * Math.max(width, height),
+      0,
+      2 * Math.PI,
+    );
+    context.fill();
+  }
+  context.fillStyle = 'rgb(0 0 0 / 15%)';
+  for (let index = 0; index < 150_000; index += 1) {
+    context.fillRect(Math.random() * width, Math.random() * height, 3, 3);
+  }
+  return canvas.toDataURL('image/jpeg', 0.8).split(',')[1];
+}
+
+async function createEntry(page, userId, {photos = [], ...fields}) {
+  const attachments = {...fields.attachments};
+  for (const photo of photos) {
+    const attachment = await storeAttachment(userId, {
+      kind: 'image',
+      content: Buffer.from(await page.evaluate(drawLandscape, photo), 'base64'),
+      width: photo.width,
+      height: photo.height,
+    });
+    attachments[attachment.id] = attachment;
+  }
+  return createEntryRecord({...fields, attachments});
+}
+
+/** Opens the export page of a new member. A definition holds entry fields and the sizes of its `photos`. */
+export async function openExportPage(page, definitions) {
+  const member = await createMember();
+  const journalEntries = [];
+  for (const [index, definition] of definitions.entries()) {
+    journalEntries.push(
+      await createEntry(page, member.uid, {
+        id: `entry${index + 1}`,
+        ...definition,
+      }),
+    );
+  }
+  await writeRecords(member.uid, {journalEntries});
+  await signIn(page, member);
+  await page.goto('/journal/export');
+}
+
+export function selectOption(page, name) {
+  return page.getByRole('radio', {name}).tap();
+}
+
+/** Resolves with the PDF of the finished export's HTML, which is what a phone converts. */
+export async function printPdf(page) {
+  await page.getByRole('button', {name: 'Print or save as PDF'}).waitFor();
+  const printPage = await page.context().newPage();
+  await printPage.setContent(
+    await page.locator('iframe[srcdoc]').getAttribute('srcdoc'),
+  );
+  const bytes = await printPage.pdf({preferCSSPageSize: true});
+  await printPage.close();
+  return bytes;
+}
+
+export async function downloadDocx(page) {
+  const download = page.waitForEvent('download');
+  await tapButton(page, 'Share or save');
+  return readFile(await (await download).path());
+}
