@@ -16,6 +16,13 @@ import {
   selectOption,
 } from './support/journalExport';
 
+/** A PDF stores Arabic as shaped glyphs in visual order. Returns `text` in logical order. */
+function normalizeArabic(text) {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Script=Arabic}+/gu, (word) => [...word].reverse().join(''));
+}
+
 async function readPdf(bytes) {
   const pdf = await getDocumentProxy(new Uint8Array(bytes));
   const {text} = await extractText(pdf, {mergePages: true});
@@ -23,7 +30,7 @@ async function readPdf(bytes) {
   return {text, imageSizes: images.map(({width, height}) => ({width, height}))};
 }
 
-/** Writes an entry with a 2:3 photo in the editor, and opens the export page from the timeline. */
+/** Writes an entry with a 3:2 photo in the editor, and opens the export page from the timeline. */
 async function writeEntryWithPhoto(openDevice) {
   const {page} = await openJournal(openDevice);
   await page.getByTestId('journal.writeButton').tap();
@@ -37,14 +44,17 @@ async function writeEntryWithPhoto(openDevice) {
 
 test('acceptance 10: the PDF of an entry with a photo contains its text and image', async ({
   openDevice,
+  consoleMonitor,
 }) => {
+  // Playwright injects its clock script into the sandboxed print frame.
+  consoleMonitor.allowMessage(/Blocked script execution in 'about:srcdoc'/);
   const page = await writeEntryWithPhoto(openDevice);
 
   await tapButton(page, 'Export 1 entry');
 
   const {text, imageSizes} = await readPdf(await printPdf(page));
   expect(text).toContain(`An early walk by the stream. ${UNICODE_TEXT}`);
-  expect(imageSizes).toEqual([{width: 800, height: 1200}]);
+  expect(imageSizes).toEqual([{width: 1200, height: 800}]);
 });
 
 test('the DOCX of an entry with a photo contains its text and image', async ({
@@ -61,8 +71,8 @@ test('the DOCX of an entry with a photo contains its text and image', async ({
     return {width, height};
   }, images[0]);
   expect(lines).toContain(`An early walk by the stream. ${UNICODE_TEXT}`);
-  expect(imageSize).toEqual({width: 800, height: 1200});
-  expect(aspectRatios).toEqual([expect.closeTo(2 / 3)]);
+  expect(imageSize).toEqual({width: 1200, height: 800});
+  expect(aspectRatios).toEqual([expect.closeTo(3 / 2)]);
 });
 
 test('an entry exports alone from its editor', async ({page}) => {

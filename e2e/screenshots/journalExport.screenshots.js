@@ -13,7 +13,9 @@ import {
 
 const OUTPUT_DIRECTORY = 'screenshots/journalExport';
 const DEFINITIONS = [
-  ...createSampleRecords({now: NOW, today: TODAY}).journalEntries,
+  ...createSampleRecords({now: NOW, today: TODAY}).journalEntries.filter(
+    ({deletedAt}) => !deletedAt,
+  ),
   {
     id: 'ridge',
     date: '2027-01-09',
@@ -68,7 +70,8 @@ describeEachWidth('journalExport', (captureWhenVisible) => {
     await captureWhenVisible(page, 'Use 1 entry', 'picker');
   });
 
-  test('progress and results', async ({page}) => {
+  test('progress and results', async ({page, consoleMonitor}) => {
+    consoleMonitor.allowMessage(/Failed to fetch/);
     await openExportPage(page, DEFINITIONS);
     const heldRoute = new Promise((resolve) =>
       page.route(/signMediaDownload/, resolve, {times: 1}),

@@ -29,7 +29,7 @@ export function renderBookCss({fonts, colors}) {
   * { margin: 0; padding: 0; }
   body {
     font: 10pt/15pt Literata, serif; color: ${colors.onSurface};
-    overflow-wrap: break-word; -webkit-text-size-adjust: none;
+    overflow-wrap: break-word; text-rendering: geometricPrecision; -webkit-text-size-adjust: none;
   }
   h1, h2, h3, p, li { white-space: pre-wrap; unicode-bidi: plaintext; orphans: 2; widows: 2; }
 
@@ -59,6 +59,7 @@ export function renderBookCss({fonts, colors}) {
   .text > :not(br) { margin-bottom: 5pt; line-height: 15pt; }
   .text > h2 { margin: 10pt 0 2pt; font-size: 11pt; font-weight: 600; break-after: avoid; }
   ul, ol { padding: 0 20pt; }
+  li:nth-child(2), li + li:last-child { break-before: avoid; }
   li::marker { color: ${colors.primary}; }
   .text > blockquote { margin: 9pt 14pt 9pt 6pt; padding-left: 13pt; border-left: 0.75pt solid ${colors.primary}; }
 

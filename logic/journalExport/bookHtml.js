@@ -1,4 +1,5 @@
-import {escapeHtml, serializeBlocks} from '../journal/richText';
+import {escapeAttribute, escapeHtml} from '../html/escape';
+import {serializeBlocks} from '../journal/richText';
 import {translate} from '../localization/translate';
 import {formatRelativeWidth, renderBookCss} from './bookCss';
 
@@ -15,7 +16,7 @@ function renderHeading(tag, text) {
 
 function renderPhoto({base64, width}) {
   const description = translate('journalExport.book.photoDescription');
-  return `<img alt="${description}" style="width: ${formatRelativeWidth(width)}" src="data:image/jpeg;base64,${base64}">`;
+  return `<img alt="${escapeAttribute(description)}" style="width: ${formatRelativeWidth(width)}" src="data:image/jpeg;base64,${base64}">`;
 }
 
 function renderPhotoRow(photos) {

@@ -1,3 +1,4 @@
+/** A run's `size` is in half-points, and a border's in eighths of a point. */
 import {PHOTO_GAP, TEXT_WIDTH} from './pageLayout';
 
 const TWIPS_PER_POINT = 20;
@@ -23,18 +24,18 @@ function createSpacing(before, after) {
 function createBuiltInStyles(colors) {
   return {
     document: {
-      run: {font: FONT, size: '10pt', color: colors.onSurface},
+      run: {font: FONT, size: 20, color: colors.onSurface},
       // `line` is in 240ths of single spacing.
       paragraph: {
         spacing: {...convertToTwips({after: 5}), line: 312, lineRule: 'auto'},
       },
     },
     title: {
-      run: {size: '34pt', color: colors.primary},
+      run: {size: 68, color: colors.primary},
       paragraph: {...createSpacing(120, 0), alignment: 'center'},
     },
     heading1: {
-      run: {size: '20pt'},
+      run: {size: 40},
       paragraph: {
         ...createSpacing(24, 0),
         alignment: 'center',
@@ -44,11 +45,11 @@ function createBuiltInStyles(colors) {
       },
     },
     heading2: {
-      run: {size: '14pt', bold: true},
+      run: {size: 28, bold: true},
       paragraph: {...createSpacing(0, 3), keepNext: true, outlineLevel: 1},
     },
     heading3: {
-      run: {size: '11pt', bold: true},
+      run: {size: 22, bold: true},
       paragraph: {...createSpacing(10, 2), keepNext: true, outlineLevel: 2},
     },
     listParagraph: {paragraph: {contextualSpacing: true}},
@@ -57,7 +58,7 @@ function createBuiltInStyles(colors) {
 
 function createCustomStyles(colors) {
   const capitals = {
-    size: '7.5pt',
+    size: 15,
     bold: true,
     allCaps: true,
     characterSpacing: 12,
@@ -66,11 +67,11 @@ function createCustomStyles(colors) {
   const ruleIndent = (TEXT_WIDTH - RULE_WIDTH) / 2;
   return {
     Author: {
-      run: {size: '14pt', italics: true},
+      run: {size: 28, italics: true},
       paragraph: {alignment: 'center'},
     },
     Period: {
-      run: {size: '9pt', color: colors.onSurfaceVariant},
+      run: {size: 18, color: colors.onSurfaceVariant},
       paragraph: {alignment: 'center'},
     },
     Imprint: {
@@ -78,7 +79,7 @@ function createCustomStyles(colors) {
       paragraph: {...createSpacing(150, 0), alignment: 'center'},
     },
     Rule: {
-      run: {size: '6pt'},
+      run: {size: 12},
       paragraph: {
         ...createSpacing(0, 16),
         keepNext: true,
@@ -101,22 +102,24 @@ function createCustomStyles(colors) {
         },
       },
     },
-    Spacer: {run: {size: '4pt'}, paragraph: createSpacing(0, 0)},
+    Spacer: {run: {size: 8}, paragraph: createSpacing(0, 0)},
     Photos: {
       paragraph: {
         spacing: {
           ...convertToTwips({before: PHOTO_GAP, after: PHOTO_GAP}),
           line: 240,
+          // Without it, LibreOffice crops a photo to one line.
+          lineRule: 'auto',
         },
         alignment: 'center',
       },
     },
     Note: {
-      run: {size: '8.5pt', italics: true, color: colors.onSurfaceVariant},
+      run: {size: 17, italics: true, color: colors.onSurfaceVariant},
       paragraph: createSpacing(0, 2),
     },
     Footer: {
-      run: {size: '8pt', color: colors.onSurfaceVariant},
+      run: {size: 16, color: colors.onSurfaceVariant},
       paragraph: {alignment: 'center'},
     },
   };

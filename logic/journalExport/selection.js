@@ -34,16 +34,17 @@ export function listPhotoAttachments(entries) {
     .filter(({kind}) => kind === 'image');
 }
 
+export function isRangeReversed({scope, startDate, endDate}) {
+  return scope === 'range' && startDate > endDate;
+}
+
 /** Returns the translation key of the reason why `selectedEntries` cannot be exported, or null. */
-export function findSelectionError(
-  selectedEntries,
-  {scope, startDate, endDate},
-) {
-  if (scope === 'range' && startDate > endDate) {
+export function findSelectionError(selectedEntries, options) {
+  if (isRangeReversed(options)) {
     return 'journalExport.errors.reversedRange';
   }
   if (selectedEntries.length === 0) {
-    return `journalExport.errors.empty.${scope}`;
+    return `journalExport.errors.empty.${options.scope}`;
   }
   return listPhotoAttachments(selectedEntries).length > MAX_PHOTO_COUNT
     ? 'journalExport.errors.tooManyPhotos'

@@ -10,6 +10,7 @@ import {useFirstPullStatus} from '../../data/sync/syncHooks';
 import {
   createDefaultOptions,
   findSelectionError,
+  isRangeReversed,
   MAX_PHOTO_COUNT,
   selectEntries,
 } from '../../logic/journalExport/selection';
@@ -38,8 +39,9 @@ export function ExportForm({entries, entryId}) {
       title={translate('journalExport.title')}
       footer={
         <>
-          {errorKey && (
+          {errorKey && !isRangeReversed(options) && (
             <Notice
+              icon="information-outline"
               message={translate(errorKey, {maxPhotoCount: MAX_PHOTO_COUNT})}
             />
           )}

@@ -4,7 +4,10 @@ import {DateTimeField} from '../../components/inputs/DateTimeField';
 import {ListSection} from '../../components/lists/ListSection';
 import {RadioRow} from '../../components/lists/RadioRow';
 import {usePopup} from '../../components/popups/usePopup';
-import {selectEntries} from '../../logic/journalExport/selection';
+import {
+  isRangeReversed,
+  selectEntries,
+} from '../../logic/journalExport/selection';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/metrics';
 import {EntryPicker} from './EntryPicker';
@@ -56,6 +59,11 @@ export function ScopeSection({entries, options, onChange}) {
                     key={name}
                     label={translate(`journalExport.${name}`)}
                     value={options[name]}
+                    error={
+                      name === 'endDate' &&
+                      isRangeReversed(options) &&
+                      translate('journalExport.errors.reversedRange')
+                    }
                     onChange={(date) => onChange({[name]: date})}
                     testID={`journalExport.${name}`}
                   />
