@@ -18,16 +18,19 @@ import {
 
 /** A PDF stores Arabic as shaped glyphs in visual order. Returns `text` in logical order. */
 function normalizeArabic(text) {
-  return text
-    .normalize('NFKC')
-    .replace(/\p{Script=Arabic}+/gu, (word) => [...word].reverse().join(''));
+  return text.replace(/\p{Script=Arabic}+/gu, (word) =>
+    [...word].reverse().join('').normalize('NFKC'),
+  );
 }
 
 async function readPdf(bytes) {
   const pdf = await getDocumentProxy(new Uint8Array(bytes));
   const {text} = await extractText(pdf, {mergePages: true});
   const images = await extractImages(pdf, pdf.numPages);
-  return {text, imageSizes: images.map(({width, height}) => ({width, height}))};
+  return {
+    text: normalizeArabic(text),
+    imageSizes: images.map(({width, height}) => ({width, height})),
+  };
 }
 
 /** Writes an entry with a 3:2 photo in the editor, and opens the export page from the timeline. */
