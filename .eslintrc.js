@@ -6,6 +6,7 @@ const PHONE_ONLY_PACKAGES = [
   'expo-splash-screen',
   'react-native-background-fetch',
   'react-native-haptic-feedback',
+  'react-native-html-to-pdf',
   'react-native-nitro-sound',
   'react-native-webview',
   'react-native-notify-kit',
@@ -80,6 +81,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:react/jsx-runtime'],
   env: {es2022: true},
+  globals: {TextEncoder: 'readonly'},
   ignorePatterns: [
     'dist/',
     '/android/',

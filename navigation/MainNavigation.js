@@ -9,6 +9,7 @@ import {READING_PLAN_ROUTES} from './routes/readingPlanRoutes';
 import {CONTENT_ROUTES} from './routes/contentRoutes';
 import {PRAYER_ROUTES} from './routes/prayerRoutes';
 import {REMINDER_ROUTES} from './routes/reminderRoutes';
+import {JOURNAL_EXPORT_ROUTES} from './routes/journalExportRoutes';
 import {JOURNAL_ROUTES} from './routes/journalRoutes';
 import {GROUP_ROUTES} from './routes/groupRoutes';
 import {PROFILE_ROUTES} from './routes/profileRoutes';
@@ -43,6 +44,7 @@ const MAIN_ROUTES = [
   ...REPORT_ROUTES,
   ...ASSISTANT_ROUTES,
   ...BILLING_ROUTES,
+  ...JOURNAL_EXPORT_ROUTES,
   ...SETTINGS_ROUTES,
   ...LEGAL_ROUTES,
 ];

@@ -8,6 +8,7 @@ import {createFakeMedia} from '../../dev/fakes/media';
 import {openFakeMediaStore} from '../../dev/fakes/mediaStore';
 import {createFakeNetwork} from '../../dev/fakes/network';
 import {createFakePush} from '../../dev/fakes/push';
+import {createFakePdf} from '../../dev/fakes/pdf';
 import {createFakeStorageOpener} from '../../dev/fakes/storage';
 import {DEFAULT_TIME_ZONE} from '../../dev/seed/members.mjs';
 import {createTestBackend} from './backend';
@@ -19,6 +20,9 @@ export function createTestServices(overrides) {
   return {
     backend: createTestBackend(),
     bibleText: createTestBibleText(),
+    bookFonts: {
+      readFonts: async () => ({regular: '', italic: '', semiBold: ''}),
+    },
     clock: createFakeClock(),
     crashReporter: createFakeCrashReporter(),
     // A test picks a value with fireEvent(picker, 'change', value).
@@ -38,6 +42,7 @@ export function createTestServices(overrides) {
     openStorage: createFakeStorageOpener(),
     readAssetBase64: async () => '',
     push: createFakePush(),
+    pdf: createFakePdf(files),
     splashScreen: {hide: jest.fn()},
     WebView: (props) => <View aria-label={props.title} {...props} />,
     ...overrides,

@@ -1,3 +1,4 @@
+import {createBookFonts} from '../bookFonts';
 import {openStorage} from '../storage';
 import {systemClock} from '../systemClock';
 import {unavailableGoogleSignIn} from '../unavailableGoogleSignIn';
@@ -11,6 +12,7 @@ import {media} from './media/media';
 import {network} from './network';
 import {readAssetBase64} from './readAssetBase64';
 import {createPush} from './push';
+import {pdf} from './pdf';
 import {splashScreen} from './splashScreen';
 import {stackConfiguration} from './stackConfiguration';
 import {WebView} from './WebView';
@@ -19,6 +21,7 @@ import {WebView} from './WebView';
 export function createBrowserServices() {
   return {
     bibleText,
+    bookFonts: createBookFonts(files),
     clock: systemClock,
     crashReporter,
     DateTimePicker,
@@ -31,6 +34,7 @@ export function createBrowserServices() {
     openStorage,
     readAssetBase64,
     push: createPush(systemClock),
+    pdf,
     splashScreen,
     stackConfiguration,
     WebView,

@@ -1,3 +1,4 @@
+import {createBookFonts} from '../bookFonts';
 import {openStorage} from '../storage';
 import {systemClock} from '../systemClock';
 import {bibleText} from './bibleText';
@@ -11,6 +12,7 @@ import {media} from './media/media';
 import {createNetwork} from './network';
 import {readAssetBase64} from './readAssetBase64';
 import {createPush} from './push';
+import {pdf} from './pdf';
 import {createSplashScreen} from './splashScreen';
 import {WebView} from './WebView';
 
@@ -21,6 +23,7 @@ export function createNativeServices({
 } = {}) {
   return {
     bibleText,
+    bookFonts: createBookFonts(files),
     clock: systemClock,
     crashReporter,
     DateTimePicker,
@@ -36,6 +39,7 @@ export function createNativeServices({
     openStorage,
     readAssetBase64,
     push: createPush(systemClock),
+    pdf,
     splashScreen: createSplashScreen(),
     WebView,
   };

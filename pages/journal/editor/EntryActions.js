@@ -4,6 +4,7 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {useSnackbar} from '../../../components/popups/useSnackbar';
 import {useDeleteEntry, useRestoreEntry} from '../../../data/journalEntries';
 import {translate} from '../../../logic/localization/translate';
+import {ExportButton} from '../../journalExport/ExportButton';
 
 /** Renders the header's bookmark and delete buttons. */
 export function EntryActions({editor}) {
@@ -38,6 +39,7 @@ export function EntryActions({editor}) {
         onPress={() => editor.changeFields({bookmarked: !entry.bookmarked})}
         testID="journalEditor.bookmarkButton"
       />
+      <ExportButton entryId={entry.id} testID="journalEditor.exportButton" />
       <IconButton
         icon="delete-outline"
         label={translate('journal.editor.delete')}

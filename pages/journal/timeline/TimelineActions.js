@@ -1,5 +1,6 @@
 import {IconButton} from '../../../components/buttons/IconButton';
 import {translate} from '../../../logic/localization/translate';
+import {ExportButton} from '../../journalExport/ExportButton';
 
 export function TimelineActions({timeline}) {
   const {isSearching, showsBookmarks} = timeline;
@@ -25,6 +26,7 @@ export function TimelineActions({timeline}) {
         onPress={timeline.toggleBookmarks}
         testID="journal.bookmarksButton"
       />
+      <ExportButton testID="journal.exportButton" />
     </>
   );
 }
