@@ -12,6 +12,7 @@ export function BoxedTextInput({
   trailing,
   isInvalid,
   boxStyle,
+  inputStyle,
   onFocus,
   onBlur,
   ...inputProps
@@ -48,6 +49,7 @@ export function BoxedTextInput({
           leading && styles.afterLeading,
           inputProps.multiline ? styles.multiline : styles.singleLine,
           {color: colors.onSurface},
+          inputStyle,
         ]}
         {...inputProps}
       />

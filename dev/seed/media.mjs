@@ -8,8 +8,11 @@ import {adminFirestore} from './admin.mjs';
 
 export const mediaBucket = createS3Bucket(getBucketEnvironment());
 
-/** Uploads `content` as a private file of `userId`, and resolves its attachment with `fields`. */
-export async function storeAttachment(userId, {kind, content, ...fields}) {
+/** Uploads `content` as a file of `userId`, and resolves its attachment with `fields`. */
+export async function storeAttachment(
+  userId,
+  {kind, content, scope = {type: 'private'}, ...fields},
+) {
   const [[contentType, extension]] = Object.entries(
     MEDIA_KINDS[kind].extensions,
   );
@@ -20,7 +23,7 @@ export async function storeAttachment(userId, {kind, content, ...fields}) {
     firestore: adminFirestore,
     mediaBucket,
     userId,
-    input: {storagePath, kind, contentType, bytes, scope: {type: 'private'}},
+    input: {storagePath, kind, contentType, bytes, scope},
     now: Date.now(),
   };
   const {url} = await signMediaUpload(request);

@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {useConversation} from '../../../data/chat/conversations';
+import {translate} from '../../../logic/localization/translate';
+import {ChatLoader} from './ChatLoader';
+
+export function GroupChat({group}) {
+  const navigation = useNavigation();
+  const {data: conversation} = useConversation(group.id);
+
+  return (
+    <ChatLoader
+      conversationId={group.id}
+      group={group}
+      title={group.name}
+      subtitle={
+        conversation &&
+        translate('chat.memberCount', {
+          count: conversation.participantIds.length,
+        })
+      }
+      emptyMessage={translate('chat.emptyGroup')}
+      menuAction={{
+        icon: 'account-group-outline',
+        label: translate('chat.menu.openGroup'),
+        onPress: () =>
+          navigation.navigate('GroupHome', {groupId: group.id}, {pop: true}),
+      }}
+    />
+  );
+}
