@@ -40,6 +40,28 @@ service cloud.firestore {
       return value is list && value.size() <= 7 && value.hasOnly([0, 1, 2, 3, 4, 5, 6]);
     }
 
+    function isOwnStoragePath(value) {
+      return value.matches(request.auth.uid + '/[A-Za-z0-9]{1,64}[.][a-z0-9]{3}');
+    }
+
+    // Other members' devices render these fields.
+    function isOwnAttachment(file) {
+      return file.keys().hasOnly([
+          'id', 'kind', 'storagePath', 'bytes', 'createdAt',
+          'width', 'height', 'durationSec', 'posterPath', 'waveform'
+        ])
+        && isText(file.id, 1, 64)
+        && file.kind in ['image', 'video', 'audio']
+        && isOwnStoragePath(file.storagePath)
+        && isOwnStoragePath(file.get('posterPath', file.storagePath))
+        && file.bytes is int
+        && file.createdAt is int
+        && isIntegerBetween(file.get('durationSec', 0), 0, 300)
+        && (file.kind == 'audio'
+          ? file.waveform.join(',').matches('[0-9,]{0,1000}')
+          : isIntegerBetween(file.width, 1, 10000) && isIntegerBetween(file.height, 1, 10000));
+    }
+
     function getDisciplines() {
       return ['prayer', 'bible', 'journaling', 'serving', 'fasting', 'worship'];
     }
@@ -243,6 +265,18 @@ service cloud.firestore {
         allow create, update: if isUser(userId) && isValidEnrollment(request.resource.data);
       }
 
+      match /readMarkers/{conversationId} {
+        function isValidReadMarker(marker) {
+          return isSyncedRecord(marker, ['peerId', 'readAt', 'isMuted'])
+            && (marker.peerId == null || isText(marker.peerId, 1, 128))
+            && isOptionalInstant(marker, 'readAt')
+            && marker.get('isMuted', false) is bool;
+        }
+
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidReadMarker(request.resource.data);
+      }
+
       match /reminders/{reminderId} {
         function isValidReminder(reminder) {
           return isSyncedRecord(reminder, [
@@ -402,6 +436,31 @@ service cloud.firestore {
       allow read: if isSignedIn()
         && request.auth.uid in resource.data.userIds
         && resource.data.status in ['pending', 'accepted'];
+    }
+
+    // The server empties participantIds of a direct conversation on a block or an unfriending.
+    match /conversations/{conversationId} {
+      allow read: if isSignedIn() && request.auth.uid in resource.data.participantIds;
+
+      match /messages/{messageId} {
+        function isParticipant() {
+          return isSignedIn()
+            && request.auth.uid in get(/databases/$(database)/documents/conversations/$(conversationId)).data.participantIds;
+        }
+
+        function isValidMessage(message) {
+          return message.keys().hasOnly(['authorId', 'text', 'attachment', 'replyToId', 'createdAt'])
+            && messageId.matches('[A-Za-z0-9]{1,64}')
+            && message.authorId == request.auth.uid
+            && isText(message.text, 0, 4000)
+            && (message.attachment == null ? message.text.trim() != '' : isOwnAttachment(message.attachment))
+            && (message.replyToId == null || message.replyToId.matches('[A-Za-z0-9]{1,64}'))
+            && message.createdAt == request.time;
+        }
+
+        allow read: if isParticipant();
+        allow create: if isParticipant() && isValidMessage(request.resource.data);
+      }
     }
 
     // Content collections hold published items and tombstones only.

@@ -17,6 +17,7 @@ const SUMMARY_READERS = {
   journalEntries: ({date}) => ({kind: 'journalEntry', date}),
   journalRevisions: () => ({kind: 'journalRevision'}),
   challengeEnrollments: ({title}) => ({kind: 'challenge', name: title}),
+  readMarkers: () => ({kind: 'readMarker'}),
   reminders: ({title}) => ({kind: 'reminder', name: title}),
   prayerRequests: ({title}) => ({kind: 'prayerRequest', name: title}),
   prayerCommits: () => ({kind: 'prayerCommit'}),

@@ -1,7 +1,9 @@
 import {useEffect} from 'react';
 
+import {listMessageItems} from '../logic/chat/inboxItems';
 import {listInboxItems} from '../logic/inbox/inboxItems';
 import {useHiddenUserIds} from './blocks';
+import {useConversationSummaries} from './chat/conversationSummaries';
 import {useRecords} from './sync/storeHooks';
 import {useUpdateUser, useUserField} from './users';
 
@@ -9,8 +11,14 @@ import {useUpdateUser, useUserField} from './users';
 export function useInboxItems(readAt) {
   const {data: notifications} = useRecords('notifications');
   const hiddenUserIds = useHiddenUserIds();
+  const messageItems = listMessageItems(useConversationSummaries() ?? []);
   return (
-    notifications && listInboxItems({notifications, hiddenUserIds, readAt})
+    notifications &&
+    listInboxItems({
+      notifications: [...notifications, ...messageItems],
+      hiddenUserIds,
+      readAt,
+    })
   );
 }
 

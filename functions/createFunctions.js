@@ -1,6 +1,7 @@
 import {initializeApp} from 'firebase-admin/app';
 import {getFirestore} from 'firebase-admin/firestore';
 
+import {createChatFunctions} from './chat/createChatFunctions.js';
 import {createFriendFunctions} from './friends/createFriendFunctions.js';
 import {createMediaFunctions} from './media/createMediaFunctions.js';
 import {createNotificationFunctions} from './notifications/createNotificationFunctions.js';
@@ -14,6 +15,7 @@ import {createRetentionFunctions} from './retention/createRetentionFunctions.js'
 export function createFunctions(services) {
   const dependencies = {...services, firestore: getFirestore(initializeApp())};
   return {
+    ...createChatFunctions(dependencies),
     ...createMediaFunctions(dependencies),
     ...createProfileFunctions(dependencies),
     ...createFriendFunctions(dependencies),

@@ -1,5 +1,6 @@
 import {useDeviceTimeZoneSync} from '../data/localTime';
 import {VersePreviewHost} from '../pages/scripture/VersePreviewHost';
+import {ChatTasks} from './ChatTasks';
 import {NotificationRouter} from './NotificationRouter';
 import {RouteStack} from './RouteStack';
 import {LEGAL_ROUTES} from './routes/accountRoutes';
@@ -61,6 +62,7 @@ export function MainNavigation({startRouteName}) {
       <RouteStack routes={MAIN_ROUTES} />
       <NotificationRouter />
       <VersePreviewHost />
+      <ChatTasks />
     </ThemedNavigationContainer>
   );
 }

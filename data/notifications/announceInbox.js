@@ -1,13 +1,20 @@
 import {isLiveRecord} from '@streamside/functions/domain/records';
 import {Mutex} from 'async-mutex';
 
+import {listMessageItems} from '../../logic/chat/inboxItems';
 import {describeInboxItem, listInboxItems} from '../../logic/inbox/inboxItems';
 import {translate} from '../../logic/localization/translate';
+import {readConversationSummaries} from '../chat/conversationSummaries';
 import {fetchProfile} from '../profiles';
 import {applyUserDefaults} from '../users';
 
-/** The collections that the inbox is computed from. */
-export const INBOX_COLLECTIONS = ['users', 'notifications'];
+/** The synced collections that the inbox is computed from. */
+export const INBOX_COLLECTIONS = [
+  'users',
+  'notifications',
+  'groupMemberships',
+  'readMarkers',
+];
 
 /** More new items than this are announced by one summary. */
 const MAX_SEPARATE_ITEM_COUNT = 3;
@@ -55,11 +62,19 @@ async function createContents({backend, store, items}) {
 }
 
 async function readUnreadItems(store, user) {
+  const hiddenUserIds = new Set(user.hiddenUserIds);
+  const notifications = await store.listRecords('notifications');
+  const summaries = await readConversationSummaries({
+    store,
+    userId: user.id,
+    hiddenUserIds,
+  });
   return listInboxItems({
-    notifications: (await store.listRecords('notifications')).filter(
-      isLiveRecord,
-    ),
-    hiddenUserIds: new Set(user.hiddenUserIds),
+    notifications: [
+      ...notifications.filter(isLiveRecord),
+      ...listMessageItems(summaries),
+    ],
+    hiddenUserIds,
     readAt: user.inboxReadAt,
   }).filter(({isUnread}) => isUnread);
 }

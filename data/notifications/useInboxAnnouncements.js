@@ -23,7 +23,7 @@ export function useInboxAnnouncements() {
 
     requestAnnouncement();
     const unsubscribe = store.subscribe(({collection}) => {
-      if (INBOX_COLLECTIONS.includes(collection)) {
+      if ([...INBOX_COLLECTIONS, 'cachedConversations'].includes(collection)) {
         requestAnnouncement();
       }
     });

@@ -73,6 +73,9 @@ const SCHEMAS = [
   // IDs are `<entryId>_<version of the text>`.
   {name: 'journalRevisions', detailFields: ['bodyHtml']},
   {name: 'snapshotResults'},
+  // IDs are conversation IDs. The delay makes a burst of messages cost one write.
+  {name: 'readMarkers', pushDelayMs: 5000},
+  {name: 'cachedConversations', scope: 'device'},
   {name: 'groupMemberships', writer: 'server'},
   {name: 'themes', scope: 'shared', writer: 'server'},
   {name: 'devotionals', scope: 'shared', writer: 'server'},

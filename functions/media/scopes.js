@@ -1,8 +1,11 @@
+import {isMediaParticipant} from '../chat/isMediaParticipant.js';
+
 /**
  * Who may add a file to each scope, and who besides its owner may read it. Each
  * check receives `{firestore, userId, media}` and may return a promise.
  */
 export const MEDIA_SCOPES = {
   private: {canWrite: () => true, canRead: () => false},
+  conversation: {canWrite: isMediaParticipant, canRead: isMediaParticipant},
   profile: {canWrite: ({media}) => media.kind === 'image', canRead: () => true},
 };

@@ -2,6 +2,7 @@ import {Page} from '../../../components/layout/Page';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {useConnection} from '../../../data/friends';
 import {translate} from '../../../logic/localization/translate';
+import {MessageButton} from '../../chat/MessageButton';
 import {UnblockButton} from '../../friends/UnblockButton';
 import {ConnectionFooter} from './ConnectionFooter';
 import {ConnectionStatus} from './ConnectionStatus';
@@ -18,7 +19,9 @@ export function OtherProfile({userId, profile, isBlocked}) {
   );
 
   return (
-    <Page footer={isFriend ? null : footer} testID="profile.page">
+    <Page
+      footer={isFriend ? <MessageButton friendId={userId} /> : footer}
+      testID="profile.page">
       <OfflineBanner message={translate('friends.offlineBanner')} />
       <ProfileHeader userId={userId} profile={profile}>
         <ConnectionStatus
