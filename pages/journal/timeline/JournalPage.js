@@ -16,7 +16,7 @@ import {useTimeline} from './useTimeline';
 
 export function JournalPage({navigation}) {
   const timeline = useTimeline();
-  const {rows, isSearching, showsBookmarks} = timeline;
+  const {rows, isSearching} = timeline;
 
   return (
     <Page
@@ -47,8 +47,9 @@ export function JournalPage({navigation}) {
       )}
       {rows && (
         <VirtualList
-          // A different filter starts at the top.
-          key={`${isSearching}-${showsBookmarks}`}
+          // Each filter has its own list: it starts at the top, and FlashList
+          // throws if its data shrinks while a row's layout event is pending.
+          key={timeline.filterKey}
           data={rows}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}

@@ -45,6 +45,7 @@ export function useTimeline() {
     isIndexing: Boolean(deferredQuery) && !documents,
     isSearching,
     isFiltered,
+    filterKey: `${showsBookmarks}/${deferredQuery}`,
     showsBookmarks,
     showsDeletedLink: !isFiltered && deletedEntries.length > 0,
     toggleBookmarks: () => setShowsBookmarks(!showsBookmarks),
