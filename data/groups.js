@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {
   collection,
   doc,
@@ -13,6 +13,8 @@ import {useFunctionMutation} from './backend/useFunctionMutation';
 import {useLiveQuery} from './liveQuery';
 import {useSession} from './session/SessionContext';
 import {useRecord, useRecords} from './sync/storeHooks';
+
+const PREVIEW_STALE_MS = 10_000;
 
 /** Queries the device's `{id, name, type, description, parentId, role, joinedAt}` of each of the member's groups. */
 export function useMyGroups(options) {
@@ -41,16 +43,30 @@ export function useSubgroups(parentId) {
   });
 }
 
-export function useGroupPreview(inviteCode) {
-  const {backend} = useServices();
-  return useQuery({
+function createPreviewQuery(backend, inviteCode) {
+  return {
     queryKey: ['groupPreview', inviteCode],
     queryFn: () => callFunction(backend, 'previewGroup', {inviteCode}),
-    enabled: Boolean(inviteCode),
-    gcTime: 0,
+    staleTime: PREVIEW_STALE_MS,
     // Each automatic request with an unknown code would count toward the rate limit.
     retry: false,
     refetchOnWindowFocus: false,
+  };
+}
+
+/** Queries `{id, name, type, description, hostId, memberCount}` of the group with `inviteCode`. */
+export function useGroupPreview(inviteCode) {
+  const {backend} = useServices();
+  return useQuery(createPreviewQuery(backend, inviteCode));
+}
+
+/** Returns a mutation that loads the data of `useGroupPreview` for an invite code. */
+export function useFetchGroupPreview() {
+  const {backend} = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (inviteCode) =>
+      queryClient.fetchQuery(createPreviewQuery(backend, inviteCode)),
   });
 }
 

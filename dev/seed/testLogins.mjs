@@ -2,6 +2,11 @@ import moment from 'moment-timezone';
 import {adminAuth} from './admin.mjs';
 import {writeContentItem} from './contentDocuments.mjs';
 import {createMember, TEST_PASSWORD} from './members.mjs';
+import {
+  SAMPLE_INVITE_CODE,
+  SAMPLE_PEOPLE,
+  seedSampleGroups,
+} from './sampleGroups.mjs';
 import {attachSamplePhoto} from './samplePhoto.mjs';
 import {loadSampleRecords} from './sampleRecords.mjs';
 import {SAMPLE_VIDEO} from './sampleVideo.mjs';
@@ -40,11 +45,19 @@ export async function seedTestLogins() {
   });
   if (sampleMember) {
     await attachSamplePhoto(sampleMember.uid);
+    await seedSampleGroups({hostId: sampleMember.uid, timeZone, now});
   }
 }
 
 export function printTestLogins() {
+  const [cohost, member] = SAMPLE_PEOPLE;
   console.log(`Test logins (password: ${TEST_PASSWORD})`);
-  console.log(`  ${SAMPLE_MEMBER_EMAIL}  a member with sample data`);
-  console.log(`  ${NEW_MEMBER_EMAIL}     a member with no data`);
+  console.log(
+    `  ${SAMPLE_MEMBER_EMAIL}  a member with sample data, Host of the sample group`,
+  );
+  console.log(`  ${cohost.email}  its Co-host, on the Host plan`);
+  console.log(`  ${member.email}  one of its members`);
+  console.log(
+    `  ${NEW_MEMBER_EMAIL}     a member with no data (the group's code is ${SAMPLE_INVITE_CODE})`,
+  );
 }

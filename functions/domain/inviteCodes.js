@@ -4,7 +4,7 @@ import {z} from 'zod';
 export const INVITE_CODE_ALPHABET = 'ABCDEFHJKMNPQRTVWXY2345679';
 export const INVITE_CODE_LENGTH = 8;
 
-const LINK_PATTERN = /join\/([\w-]+)/;
+const LINK_PATTERN = /join\/([\w-]+)/i;
 
 /** Returns the code in `text`: a code in any case or spacing, or a message with an invite link. */
 function normalizeInviteCode(text) {

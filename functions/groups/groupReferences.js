@@ -44,7 +44,7 @@ export function querySubgroups(firestore, parentId) {
 }
 
 export function convertGroupSnapshot(snapshot) {
-  return {...snapshot.data(), id: snapshot.id};
+  return snapshot.exists ? {...snapshot.data(), id: snapshot.id} : null;
 }
 
 export function queryGroupByInviteCode(firestore, inviteCode) {

@@ -1,0 +1,15 @@
+import {FunctionConfirmationSheet} from '../sync/FunctionConfirmationSheet';
+
+export function LeaveGroupSheet({group, onClose}) {
+  return (
+    <FunctionConfirmationSheet
+      feature="groups"
+      functionName="leaveGroup"
+      textKey={group.parentId ? 'leaveSubgroup' : 'leaveGroup'}
+      input={{groupId: group.id}}
+      values={{groupName: group.name}}
+      isDestructive
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import {StyleSheet} from 'react-native';
+
+import {Card} from '../../../components/layout/Card';
+import {translate} from '../../../logic/localization/translate';
+import {SPACING} from '../../../styles/metrics';
+import {GroupTile} from './GroupTile';
+
+export function GroupTiles({group}) {
+  const params = {groupId: group.id};
+
+  return (
+    <Card style={styles.card}>
+      <GroupTile
+        icon="account-multiple-outline"
+        color="serving"
+        label={translate('groups.members.title')}
+        routeName="GroupMembers"
+        params={params}
+      />
+      {!group.parentId && (
+        <GroupTile
+          icon="file-tree-outline"
+          color="fasting"
+          label={translate('groups.subgroups.title')}
+          routeName="Subgroups"
+          params={params}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: SPACING.xs},
+});
