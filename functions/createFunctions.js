@@ -3,6 +3,7 @@ import {getFirestore} from 'firebase-admin/firestore';
 
 import {createChatFunctions} from './chat/createChatFunctions.js';
 import {createFriendFunctions} from './friends/createFriendFunctions.js';
+import {createGroupFunctions} from './groups/createGroupFunctions.js';
 import {createMediaFunctions} from './media/createMediaFunctions.js';
 import {createNotificationFunctions} from './notifications/createNotificationFunctions.js';
 import {createProfileFunctions} from './profiles/createProfileFunctions.js';
@@ -19,6 +20,7 @@ export function createFunctions(services) {
     ...createMediaFunctions(dependencies),
     ...createProfileFunctions(dependencies),
     ...createFriendFunctions(dependencies),
+    ...createGroupFunctions(dependencies),
     ...createNotificationFunctions(dependencies),
     ...createRetentionFunctions(dependencies),
   };

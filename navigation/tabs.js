@@ -38,6 +38,19 @@ export const TABS = [
     ],
   },
   {
+    name: 'GroupsTab',
+    labelKey: 'groups.title',
+    icon: 'account-group-outline',
+    routes: [
+      {
+        name: 'Groups',
+        path: 'groups',
+        getComponent: () =>
+          require('../pages/groups/list/GroupsPage').GroupsPage,
+      },
+    ],
+  },
+  {
     name: 'MoreTab',
     labelKey: 'navigation.tabs.more',
     icon: 'dots-horizontal',
