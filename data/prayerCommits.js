@@ -39,3 +39,10 @@ export function useRecordPrayer() {
     recordPrayer(store, {request, userId, now: clock.getNow()}),
   );
 }
+
+/** Returns a mutation whose variable is the shared request that the member stops praying for. */
+export function useStepBack() {
+  return useStoreMutation((store, request) =>
+    store.saveRecord(COLLECTION, getCommitId(request), {steppedBack: true}),
+  );
+}

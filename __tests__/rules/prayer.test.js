@@ -1,8 +1,9 @@
+import {MAX_NOTE_LENGTH} from '@streamside/functions/domain/prayerRequests';
+
 import {
   buildNewRequest,
   MAX_DETAILS_LENGTH,
   MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
   requestSchema,
 } from '../../logic/prayer/requestForm';
 import {

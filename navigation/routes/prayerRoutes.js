@@ -37,4 +37,16 @@ export const PRAYER_ROUTES = [
       require('../../pages/prayer/editor/PrayerAnswerEditorPage')
         .PrayerAnswerEditorPage,
   },
+  {
+    name: 'SharedPrayer',
+    path: 'shared-prayer/:ownerId/:requestId',
+    getComponent: () =>
+      require('../../pages/prayer/shared/SharedPrayerPage').SharedPrayerPage,
+  },
+  {
+    name: 'GroupPrayers',
+    path: 'groups/:groupId/prayers',
+    getComponent: () =>
+      require('../../pages/prayer/shared/GroupPrayersPage').GroupPrayersPage,
+  },
 ];

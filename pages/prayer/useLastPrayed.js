@@ -3,6 +3,7 @@ import {usePrayerCommit} from '../../data/prayerCommits';
 import {countDaysBetween} from '../../logic/calendar/dates';
 import {getLocalDate, getLocalTime} from '../../logic/calendar/timeZones';
 import {translate} from '../../logic/localization/translate';
+import {isActiveCommit} from '../../logic/prayer/sharedRequests';
 import {useFormatters} from '../../services/useFormatters';
 import {useFormatInstant} from './useFormatInstant';
 
@@ -16,7 +17,7 @@ export function useLastPrayed(request) {
   const {formatTime} = useFormatters();
   const formatInstant = useFormatInstant();
 
-  if (!commit) {
+  if (!isActiveCommit(commit)) {
     const date = formatInstant(request.createdAt);
     const caption = isPending
       ? ''

@@ -1,8 +1,8 @@
+import {MAX_UPDATE_COUNT} from '@streamside/functions/domain/prayerRequests';
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createFakeClock} from '../../../dev/fakes/clock';
 import {createPrayerMember} from '../../../dev/seed/prayerMember.mjs';
-import {MAX_UPDATE_COUNT} from '../../../logic/prayer/requestForm';
 import {fillField, pressButton} from '../../support/accountActions';
 import {renderApp} from '../../support/renderApp';
 

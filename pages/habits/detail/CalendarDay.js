@@ -52,7 +52,8 @@ export function CalendarDay({day, isToday, isGrace, onPress}) {
   return (
     <AppPressable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      isDisabled={status === 'future'}
+      role={onPress ? 'button' : 'img'}
+      isDisabled={!onPress || status === 'future'}
       onPress={() => onPress(day)}
       style={styles.touchTarget}
       testID={`habitDetail.day.${date}`}>

@@ -1,22 +1,23 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {IconButton} from '../../../components/buttons/IconButton';
 import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
 import {getMonthStart} from '../../../logic/calendar/dates';
-import {buildMonthGrid, listWeekdays} from '../../../logic/calendar/monthGrid';
+import {buildMonthGrid} from '../../../logic/calendar/monthGrid';
 import {translate} from '../../../logic/localization/translate';
 import {useServices} from '../../../services/ServicesContext';
 import {useFormatters} from '../../../services/useFormatters';
 import {SPACING} from '../../../styles/metrics';
 import {CalendarDay} from './CalendarDay';
+import {WeekGrid} from './WeekGrid';
 
 /** Renders one month at a time, up to the current one. `getDay(date)` returns a habit day. */
 export function HabitCalendar({today, graceDates = [], getDay, onDayPress}) {
   const {locale} = useServices();
-  const {formatDate, formatWeekday} = useFormatters();
+  const {formatDate} = useFormatters();
   const [monthOffset, setMonthOffset] = useState(0);
   const monthStart = getMonthStart(today, monthOffset);
   const firstWeekday = locale.getFirstWeekday();
@@ -44,33 +45,18 @@ export function HabitCalendar({today, graceDates = [], getDay, onDayPress}) {
           onPress={() => setMonthOffset(monthOffset + 1)}
         />
       </Row>
-      <Row gap={0} aria-hidden style={styles.weekdays}>
-        {listWeekdays(firstWeekday).map((weekday) => (
-          <AppText
-            key={weekday}
-            variant="caption"
-            align="center"
-            style={styles.cell}>
-            {formatWeekday(weekday, 'narrow')}
-          </AppText>
-        ))}
-      </Row>
-      {buildMonthGrid(monthStart, firstWeekday).map((dates, rowIndex) => (
-        <Row key={rowIndex} gap={0}>
-          {dates.map((date, columnIndex) => (
-            <View key={columnIndex} style={styles.cell}>
-              {date && (
-                <CalendarDay
-                  day={getDay(date)}
-                  isToday={date === today}
-                  isGrace={graceDates.includes(date)}
-                  onPress={onDayPress}
-                />
-              )}
-            </View>
-          ))}
-        </Row>
-      ))}
+      <WeekGrid
+        weeks={buildMonthGrid(monthStart, firstWeekday)}
+        firstWeekday={firstWeekday}
+        renderCell={(date) => (
+          <CalendarDay
+            day={getDay(date)}
+            isToday={date === today}
+            isGrace={graceDates.includes(date)}
+            onPress={onDayPress}
+          />
+        )}
+      />
       <AppText variant="caption" align="center" style={styles.hint}>
         {translate('habits.calendar.hint')}
       </AppText>
@@ -81,7 +67,5 @@ export function HabitCalendar({today, graceDates = [], getDay, onDayPress}) {
 const styles = StyleSheet.create({
   card: {gap: 0, padding: SPACING.sm},
   month: {flex: 1, paddingLeft: SPACING.sm},
-  weekdays: {paddingBottom: SPACING.xs},
-  cell: {flex: 1},
   hint: {padding: SPACING.sm},
 });

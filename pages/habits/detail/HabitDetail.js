@@ -2,6 +2,7 @@ import {Page} from '../../../components/layout/Page';
 import {Sheet} from '../../../components/popups/Sheet';
 import {translate} from '../../../logic/localization/translate';
 import {useFormatters} from '../../../services/useFormatters';
+import {HabitSharingCard} from '../../activity/habit/HabitSharingCard';
 import {DayCounter} from './DayCounter';
 import {HabitActions} from './HabitActions';
 import {HabitCalendar} from './HabitCalendar';
@@ -34,6 +35,7 @@ export function HabitDetail({habit, counts, onDelete}) {
         getDay={getDay}
         onDayPress={editDay}
       />
+      <HabitSharingCard habit={habit} streakLength={progress?.streak.length} />
       {daySheet.isOpen && (
         <Sheet
           title={formatDate(daySheet.value, 'full')}

@@ -2,11 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 
 import {translate} from '../../../logic/localization/translate';
 import {useFormatInstant} from '../useFormatInstant';
+import {useIsOwnRequest} from '../useIsOwnRequest';
 import {NoteCard} from './NoteCard';
 
 export function AnswerCard({request}) {
   const navigation = useNavigation();
   const formatInstant = useFormatInstant();
+  const isOwn = useIsOwnRequest(request);
+
+  function openEditor() {
+    navigation.navigate('PrayerAnswerEditor', {requestId: request.id});
+  }
 
   return (
     <NoteCard
@@ -17,9 +23,7 @@ export function AnswerCard({request}) {
       })}
       text={request.answerNote}
       editLabel={translate('prayer.answer.editTitle')}
-      onEdit={() =>
-        navigation.navigate('PrayerAnswerEditor', {requestId: request.id})
-      }
+      onEdit={isOwn ? openEditor : undefined}
     />
   );
 }

@@ -7,7 +7,7 @@ import {AppText} from '../../../components/text/AppText';
 import {LinkedText} from '../../../components/text/LinkedText';
 import {SPACING} from '../../../styles/metrics';
 
-/** Renders a dated update or answer with its edit button. */
+/** Renders a dated update or answer with an edit button if `onEdit` is given. */
 export function NoteCard({
   heading,
   text,
@@ -22,14 +22,16 @@ export function NoteCard({
         <AppText variant="overline" color={color} style={styles.heading}>
           {heading}
         </AppText>
-        <IconButton
-          icon="pencil-outline"
-          label={editLabel}
-          color={color}
-          size={20}
-          onPress={onEdit}
-          style={styles.editButton}
-        />
+        {onEdit && (
+          <IconButton
+            icon="pencil-outline"
+            label={editLabel}
+            color={color}
+            size={20}
+            onPress={onEdit}
+            style={styles.editButton}
+          />
+        )}
       </Row>
       {Boolean(text) && <LinkedText variant="writing">{text}</LinkedText>}
     </Card>

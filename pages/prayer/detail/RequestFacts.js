@@ -4,26 +4,32 @@ import {ListCard} from '../../../components/lists/ListCard';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Avatar} from '../../../components/media/Avatar';
 import {IconTile} from '../../../components/media/IconTile';
-import {useUserField} from '../../../data/users';
 import {translate} from '../../../logic/localization/translate';
+import {OwnAvatar} from '../../media/OwnAvatar';
+import {AddedByRow} from '../shared/AddedByRow';
 import {useFormatInstant} from '../useFormatInstant';
+import {useIsOwnRequest} from '../useIsOwnRequest';
 import {useLastPrayed} from '../useLastPrayed';
 
 /** Renders who added `request`, who asked for it, and when the member last prayed. */
 export function RequestFacts({request}) {
-  const displayName = useUserField('displayName');
+  const isOwn = useIsOwnRequest(request);
   const formatInstant = useFormatInstant();
   const {caption, hasPrayed} = useLastPrayed(request);
   const name = request.requestedForName;
 
   return (
     <ListCard>
-      <ListRow
-        leading={<Avatar name={displayName} size={36} />}
-        title={translate('prayer.detail.addedByMe')}
-        titleVariant="bodyMedium"
-        subtitle={formatInstant(request.createdAt)}
-      />
+      {isOwn ? (
+        <ListRow
+          leading={<OwnAvatar size={36} />}
+          title={translate('prayer.detail.addedByMe')}
+          titleVariant="bodyMedium"
+          subtitle={formatInstant(request.createdAt)}
+        />
+      ) : (
+        <AddedByRow request={request} />
+      )}
       {Boolean(name) && (
         <ListRow
           leading={<Avatar name={name} seed={name} size={36} />}

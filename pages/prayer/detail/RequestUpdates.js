@@ -8,6 +8,7 @@ import {SectionHeader} from '../../../components/text/SectionHeader';
 import {translate} from '../../../logic/localization/translate';
 import {listUpdates} from '../../../logic/prayer/requestUpdates';
 import {useFormatInstant} from '../useFormatInstant';
+import {useIsOwnRequest} from '../useIsOwnRequest';
 import {NoteCard} from './NoteCard';
 
 const PAGE_SIZE = 10;
@@ -15,6 +16,7 @@ const PAGE_SIZE = 10;
 export function RequestUpdates({request}) {
   const navigation = useNavigation();
   const formatInstant = useFormatInstant();
+  const isOwn = useIsOwnRequest(request);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const updates = listUpdates(request);
 
@@ -33,17 +35,20 @@ export function RequestUpdates({request}) {
         heading={date}
         text={text}
         editLabel={translate('prayer.updates.editLabel', {date})}
-        onEdit={() => openEditor(id)}
+        onEdit={isOwn ? () => openEditor(id) : undefined}
       />
     );
   }
 
+  if (!isOwn && updates.length === 0) {
+    return null;
+  }
   return (
     <>
       <SectionHeader
         title={translate('prayer.updates.title')}
         actionLabel={translate('prayer.updates.add')}
-        onAction={() => openEditor()}
+        onAction={isOwn ? () => openEditor() : undefined}
         testID="prayerDetail.updates"
       />
       {updates.length === 0 && (

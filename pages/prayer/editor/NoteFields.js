@@ -1,6 +1,7 @@
+import {MAX_NOTE_LENGTH} from '@streamside/functions/domain/prayerRequests';
+
 import {FormTextField} from '../../../components/inputs/FormTextField';
 import {AppText} from '../../../components/text/AppText';
-import {MAX_NOTE_LENGTH} from '../../../logic/prayer/requestForm';
 
 /** Renders the title of `request` and the `text` field of its update or answer. */
 export function NoteFields({request, ...fieldProps}) {

@@ -10,6 +10,7 @@ import {
   MAX_TITLE_LENGTH,
   requestSchema,
 } from '../../../logic/prayer/requestForm';
+import {AudienceField} from './AudienceField';
 import {EditorPage} from './EditorPage';
 import {PassageField} from './PassageField';
 import {useEditorForm} from './useEditorForm';
@@ -78,6 +79,7 @@ export function RequestForm({requestId, defaultValues}) {
         returnKeyType="done"
         testID="prayerEditor.forWhom"
       />
+      <AudienceField control={form.control} />
     </EditorPage>
   );
 }

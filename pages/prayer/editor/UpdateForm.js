@@ -1,13 +1,11 @@
+import {MAX_UPDATE_COUNT} from '@streamside/functions/domain/prayerRequests';
 import {useState} from 'react';
 
 import {Page} from '../../../components/layout/Page';
 import {LimitReachedState} from '../../../components/states/LimitReachedState';
 import {useSavePrayerUpdate} from '../../../data/prayerRequests';
 import {translate} from '../../../logic/localization/translate';
-import {
-  MAX_UPDATE_COUNT,
-  updateSchema,
-} from '../../../logic/prayer/requestForm';
+import {updateSchema} from '../../../logic/prayer/requestForm';
 import {listUpdates} from '../../../logic/prayer/requestUpdates';
 import {DeleteUpdateButton} from './DeleteUpdateButton';
 import {EditorPage} from './EditorPage';

@@ -2,22 +2,17 @@ import {useState} from 'react';
 
 import {Page} from '../../../components/layout/Page';
 import {usePrayerCommits} from '../../../data/prayerCommits';
-import {usePrayerRequests} from '../../../data/prayerRequests';
+import {useGuidedCandidates} from '../../../data/sharedPrayers';
 import {selectGuidedRequests} from '../../../logic/prayer/guidedPrayer';
-import {listRequestsByStatus} from '../../../logic/prayer/requestLists';
 import {useServices} from '../../../services/ServicesContext';
 import {NoOpenRequestsState} from '../NoOpenRequestsState';
 import {GuidedSession} from './GuidedSession';
 import {GuidedSetup} from './GuidedSetup';
 import {NightScene} from './NightScene';
 
-function selectOpenRequests(requests) {
-  return listRequestsByStatus(requests, 'open');
-}
-
 export function GuidedPrayerPage() {
   const {clock} = useServices();
-  const {data: requests} = usePrayerRequests({select: selectOpenRequests});
+  const requests = useGuidedCandidates();
   const {data: commits} = usePrayerCommits();
   // The selection is fixed at the start, because each prayer changes the order.
   const [session, setSession] = useState(null);

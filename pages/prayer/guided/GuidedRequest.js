@@ -7,10 +7,13 @@ import {listUpdates} from '../../../logic/prayer/requestUpdates';
 import {SPACING} from '../../../styles/metrics';
 import {ForNameOverline} from '../ForNameOverline';
 import {RequestPassage} from '../RequestPassage';
+import {GuidedSharing} from '../shared/GuidedSharing';
 import {useFormatInstant} from '../useFormatInstant';
+import {useIsOwnRequest} from '../useIsOwnRequest';
 
 export function GuidedRequest({request}) {
   const formatInstant = useFormatInstant();
+  const isOwn = useIsOwnRequest(request);
   const [latestUpdate] = listUpdates(request);
 
   return (
@@ -28,6 +31,7 @@ export function GuidedRequest({request}) {
           {request.details}
         </LinkedText>
       )}
+      {!isOwn && <GuidedSharing request={request} />}
       {latestUpdate && (
         <View style={styles.update}>
           <AppText variant="overline" align="center">

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -16,10 +15,14 @@ import {useFormatters} from '../../../services/useFormatters';
 import {SPACING} from '../../../styles/metrics';
 import {ForNameOverline} from '../ForNameOverline';
 import {RequestPendingMarker} from '../RequestPendingMarker';
+import {AddedByText} from '../shared/AddedByText';
+import {useIsOwnRequest} from '../useIsOwnRequest';
+import {useOpenRequest} from '../useOpenRequest';
 
 /** Renders one timeline entry, with a month heading unless `previousAnsweredAt` is in the same month. */
 export const AnsweredRow = memo(({request, previousAnsweredAt, testID}) => {
-  const navigation = useNavigation();
+  const openRequest = useOpenRequest(request);
+  const isOwn = useIsOwnRequest(request);
   const timeZone = useTimeZone();
   const {formatDate} = useFormatters();
   const date = getLocalDate(request.answeredAt, timeZone);
@@ -38,16 +41,12 @@ export const AnsweredRow = memo(({request, previousAnsweredAt, testID}) => {
         <SectionHeader title={formatDate(date, 'monthYear')} />
       )}
       <TimelineRow date={date}>
-        <Card
-          onPress={() =>
-            navigation.navigate('PrayerDetail', {requestId: request.id})
-          }
-          style={styles.card}
-          testID={testID}>
+        <Card onPress={openRequest} style={styles.card} testID={testID}>
           <ForNameOverline request={request} numberOfLines={1} />
           <AppText variant="subheadline" numberOfLines={3}>
             {request.title}
           </AppText>
+          {!isOwn && <AddedByText request={request} variant="caption" />}
           {Boolean(request.answerNote) && (
             <AppText variant="writing" numberOfLines={4}>
               {request.answerNote}

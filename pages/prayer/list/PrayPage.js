@@ -1,3 +1,4 @@
+import {getCommitId} from '@streamside/functions/domain/prayerCommits';
 import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from '../../../components/buttons/IconButton';
@@ -10,19 +11,21 @@ import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {EmptyListState} from '../EmptyListState';
 import {NoOpenRequestsState} from '../NoOpenRequestsState';
+import {NoSharedRequestsState} from '../shared/NoSharedRequestsState';
+import {SharedRequestCard} from '../shared/SharedRequestCard';
 import {AnsweredRow} from './AnsweredRow';
 import {GuidedPrayerCard} from './GuidedPrayerCard';
 import {RequestRow} from './RequestRow';
 import {usePrayerList} from './usePrayerList';
 
-const STATUSES = ['open', 'answered'];
+const TABS = ['open', 'shared', 'answered'];
 
 export function PrayPage({navigation}) {
   const {
     requests,
     openCount,
-    status,
-    setStatus,
+    tab,
+    setTab,
     isSearching,
     toggleSearch,
     query,
@@ -61,12 +64,12 @@ export function PrayPage({navigation}) {
       )}
       <SegmentedControl
         aria-label={translate('prayer.list.tabsLabel')}
-        options={STATUSES.map((value) => ({
+        options={TABS.map((value) => ({
           value,
           label: translate(`prayer.list.tabs.${value}`),
         }))}
-        value={status}
-        onChange={setStatus}
+        value={tab}
+        onChange={setTab}
         testID="pray.tabs"
       />
     </View>
@@ -74,6 +77,9 @@ export function PrayPage({navigation}) {
 
   function renderRequest({item, index}) {
     const testID = `pray.request.${item.id}`;
+    if (tab === 'shared') {
+      return <SharedRequestCard request={item} testID={testID} />;
+    }
     return item.status === 'answered' ? (
       <AnsweredRow
         request={item}
@@ -89,7 +95,10 @@ export function PrayPage({navigation}) {
     if (query.trim()) {
       return <EmptyListState listName="search" />;
     }
-    if (status === 'open') {
+    if (tab === 'shared') {
+      return <NoSharedRequestsState />;
+    }
+    if (tab === 'open') {
       return <NoOpenRequestsState />;
     }
     return (
@@ -98,7 +107,7 @@ export function PrayPage({navigation}) {
         color="accent"
         actionLabel={translate('prayer.empty.answered.action')}
         actionVariant="tonal"
-        onAction={() => setStatus('open')}
+        onAction={() => setTab('open')}
       />
     );
   }
@@ -126,8 +135,8 @@ export function PrayPage({navigation}) {
           // A new key resets the scroll offset when the search opens or closes.
           key={isSearching}
           data={requests}
-          keyExtractor={(request) => request.id}
-          getItemType={(request) => request.status}
+          keyExtractor={getCommitId}
+          getItemType={() => tab}
           renderItem={renderRequest}
           ListHeaderComponent={listHeader}
           ListEmptyComponent={renderEmptyState()}

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {hasAudience} from '@streamside/functions/domain/prayerRequests';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
@@ -11,6 +12,7 @@ import {SPACING} from '../../../styles/metrics';
 import {ForNameOverline} from '../ForNameOverline';
 import {PrayedButton} from '../PrayedButton';
 import {RequestPendingMarker} from '../RequestPendingMarker';
+import {AudienceCaption} from '../shared/AudienceCaption';
 import {useLastPrayed} from '../useLastPrayed';
 
 /** Reads its own commit, so that “I prayed” renders no other row. */
@@ -38,6 +40,7 @@ export const RequestRow = memo(({request, testID}) => {
             {request.details}
           </AppText>
         )}
+        {hasAudience(request) && <AudienceCaption request={request} />}
         <RequestPendingMarker request={request} />
       </AppPressable>
       <Row gap={SPACING.sm} isWrapping style={styles.footer}>

@@ -1,0 +1,86 @@
+import {FieldPath} from 'firebase-admin/firestore';
+
+import {SHARED_HABIT_DAY_COUNT} from '../domain/activities.js';
+import {isLiveRecord} from '../domain/records.js';
+import {
+  createUnavailableActivityRefusal,
+  requireVisibleActivity,
+} from './requireVisibleActivity.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Returns the `YYYY-MM-DD` date of `now`. Rules accept any text as `timeZone`; an unknown one is UTC. */
+function getLocalDate(now, timeZone = 'UTC') {
+  try {
+    return new Intl.DateTimeFormat('sv-SE', {timeZone}).format(now);
+  } catch {
+    return getLocalDate(now);
+  }
+}
+
+/** Returns the entries of `history`, a map by effective date, that apply from `firstDate` on. */
+function trimHistory(history = {}, firstDate) {
+  return Object.fromEntries(
+    Object.keys(history)
+      .sort()
+      .map((date) => [date < firstDate ? firstDate : date, history[date]]),
+  );
+}
+
+/**
+ * Resolves `{habit, counts, firstDate, today}` for the owner's last
+ * `SHARED_HABIT_DAY_COUNT` days, and nothing about earlier ones. It reads the
+ * owner's records on each call, so no copy of them exists.
+ */
+export function readSharedHabit({
+  firestore,
+  userId,
+  input: {ownerId, activityId},
+  now,
+}) {
+  return firestore.runTransaction(
+    async (transaction) => {
+      const {habitId} = await requireVisibleActivity({
+        firestore,
+        transaction,
+        userId,
+        ownerId,
+        activityId,
+      });
+      const [owner, habitSnapshot] = await transaction.getAll(
+        firestore.doc(`users/${ownerId}`),
+        firestore.doc(`users/${ownerId}/habits/${habitId}`),
+      );
+      const habit = habitSnapshot.data();
+      if (!habit || !isLiveRecord(habit)) {
+        throw createUnavailableActivityRefusal({ownerId, activityId});
+      }
+      const today = getLocalDate(now, owner.get('timeZone'));
+      const firstDate = getLocalDate(
+        Date.parse(today) - (SHARED_HABIT_DAY_COUNT - 1) * DAY_MS,
+      );
+      const {docs} = await transaction.get(
+        firestore
+          .collection(`users/${ownerId}/habitLogs`)
+          .orderBy(FieldPath.documentId())
+          .startAt(`${habitId}_${firstDate}`)
+          .endAt(`${habitId}_${today}`),
+      );
+      const logs = docs.map((snapshot) => snapshot.data()).filter(isLiveRecord);
+      return {
+        habit: {
+          name: habit.name,
+          discipline: habit.discipline,
+          startDate: habit.startDate < firstDate ? firstDate : habit.startDate,
+          scheduleHistory: trimHistory(habit.scheduleHistory, firstDate),
+          targetHistory: trimHistory(habit.targetHistory, firstDate),
+          pauseHistory: trimHistory(habit.pauseHistory, firstDate),
+        },
+        counts: Object.fromEntries(logs.map(({date, count}) => [date, count])),
+        firstDate,
+        today,
+      };
+    },
+    {readOnly: true},
+  );
+}

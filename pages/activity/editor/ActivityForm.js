@@ -1,0 +1,65 @@
+import {MAX_ACTIVITY_TEXT_LENGTH} from '@streamside/functions/domain/activities';
+
+import {FormTextField} from '../../../components/inputs/FormTextField';
+import {Card} from '../../../components/layout/Card';
+import {useSnackbar} from '../../../components/popups/useSnackbar';
+import {Notice} from '../../../components/states/Notice';
+import {OfflineBanner} from '../../../components/states/OfflineBanner';
+import {useShareActivity} from '../../../data/activities';
+import {createActivitySchema} from '../../../logic/activity/activities';
+import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
+import {translate} from '../../../logic/localization/translate';
+import {EditorPage} from '../../prayer/editor/EditorPage';
+import {useEditorForm} from '../../prayer/editor/useEditorForm';
+import {ActivitySubject} from '../ActivitySubject';
+
+/** Shows `activity` as friends will see it, and shares it with the member's text. */
+export function ActivityForm({activity}) {
+  const {showSnackbar} = useSnackbar();
+  const mutation = useShareActivity();
+  const isPost = activity.kind === 'post';
+  const form = useEditorForm({
+    schema: createActivitySchema(activity.kind),
+    defaultValues: {text: activity.text},
+    mutation,
+    getVariables: ({values}) => ({...activity, ...values}),
+    onSaved: () => showSnackbar({message: translate('activity.editor.done')}),
+  });
+
+  return (
+    <EditorPage
+      form={form}
+      title={translate(`activity.editor.titles.${activity.kind}`)}
+      saveLabel={translate('activity.editor.submit')}
+      testID="activityEditor">
+      <OfflineBanner message={translate('activity.editor.offline')} />
+      {mutation.error && (
+        <Notice
+          tone="error"
+          message={getRefusalMessage(mutation.error, 'activity')}
+        />
+      )}
+      {!isPost && (
+        <Card>
+          <ActivitySubject activity={activity} />
+        </Card>
+      )}
+      <FormTextField
+        control={form.control}
+        name="text"
+        label={translate(
+          isPost ? 'activity.editor.postLabel' : 'activity.editor.noteLabel',
+        )}
+        placeholder={
+          isPost ? translate('activity.editor.postPlaceholder') : undefined
+        }
+        helper={translate('activity.editor.audience')}
+        errorValues={{max: MAX_ACTIVITY_TEXT_LENGTH}}
+        variant="writing"
+        multiline
+        autoFocus={isPost}
+        testID="activityEditor.text"
+      />
+    </EditorPage>
+  );
+}

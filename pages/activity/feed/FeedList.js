@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {VirtualList} from '../../../components/lists/VirtualList';
+import {usePopup} from '../../../components/popups/usePopup';
+import {EmptyState} from '../../../components/states/EmptyState';
+import {OfflineBanner} from '../../../components/states/OfflineBanner';
+import {useFeedItems} from '../../../data/activities';
+import {translate} from '../../../logic/localization/translate';
+import {useIsOnline} from '../../../services/useIsOnline';
+import {SPACING} from '../../../styles/metrics';
+import {LiveQueryGate} from '../../sync/LiveQueryGate';
+import {FeedCard} from './FeedCard';
+import {FeedItemMenu} from './FeedItemMenu';
+
+const PAGE_SIZE = 20;
+
+export function FeedList({filter}) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const [itemCount, setItemCount] = useState(PAGE_SIZE);
+  const query = useFeedItems({filter, itemCount});
+  const menu = usePopup();
+  const items = query.error ? [] : (query.data ?? []);
+  const isHabitFilter = filter === 'habits';
+
+  function loadNextPage() {
+    if (items.length === itemCount) {
+      setItemCount(itemCount + PAGE_SIZE);
+    }
+  }
+
+  const offlineBanner = (
+    <View style={styles.banner}>
+      <OfflineBanner message={translate('activity.offlineBanner')} />
+    </View>
+  );
+  const emptyState = (
+    <LiveQueryGate query={query} offlineMessage={translate('activity.offline')}>
+      <EmptyState
+        icon={isHabitFilter ? 'calendar-heart' : 'hand-heart-outline'}
+        title={translate(`activity.empty.${filter}.title`)}
+        message={translate(`activity.empty.${filter}.message`)}
+        actionLabel={translate(`activity.empty.${filter}.action`)}
+        onAction={() =>
+          navigation.navigate(isHabitFilter ? 'Habits' : 'ActivityEditor')
+        }
+        testID="activity.empty"
+      />
+    </LiveQueryGate>
+  );
+
+  return (
+    <>
+      <VirtualList
+        data={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.kind}
+        renderItem={({item}) => (
+          <FeedCard item={item} onMenuPress={menu.open} />
+        )}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={
+          !isOnline && items.length > 0 ? offlineBanner : null
+        }
+        ListEmptyComponent={emptyState}
+        testID="activity.list"
+      />
+      <FeedItemMenu menu={menu} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {paddingBottom: SPACING.md},
+});

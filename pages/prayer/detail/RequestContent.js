@@ -1,0 +1,46 @@
+import {StyleSheet, View} from 'react-native';
+
+import {Notice} from '../../../components/states/Notice';
+import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
+import {translate} from '../../../logic/localization/translate';
+import {SPACING} from '../../../styles/metrics';
+import {RequestPassage} from '../RequestPassage';
+import {RequestPendingMarker} from '../RequestPendingMarker';
+import {AnswerCard} from './AnswerCard';
+import {RequestFacts} from './RequestFacts';
+
+/** Renders the part of a detail page that the owner and the audience of `request` both see. */
+export function RequestContent({request}) {
+  return (
+    <>
+      <View style={styles.heading}>
+        <AppText variant="display" role="heading">
+          {request.title}
+        </AppText>
+        {Boolean(request.details) && (
+          <LinkedText variant="writing">{request.details}</LinkedText>
+        )}
+        <RequestPendingMarker request={request} />
+      </View>
+      {request.status === 'archived' && (
+        <Notice
+          tone="info"
+          icon="archive-outline"
+          message={translate('prayer.detail.archived')}
+        />
+      )}
+      {Boolean(request.answeredAt) && <AnswerCard request={request} />}
+      {Boolean(request.osis) && <RequestPassage osis={request.osis} />}
+      <RequestFacts request={request} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
+});
