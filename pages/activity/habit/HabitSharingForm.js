@@ -40,7 +40,7 @@ export function HabitSharingForm({habit}) {
           <MemberRow
             key={userId}
             userId={userId}
-            subtitle={translate(`friends.roles.${role}`)}
+            subtitle={translate(`friends.accepted.${role}`)}
             {...getCheckRowProps({
               id: userId,
               selectedIds,
