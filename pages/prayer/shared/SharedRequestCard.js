@@ -40,7 +40,7 @@ export const SharedRequestCard = memo(({request, groupId, testID}) => {
         style={styles.summary}
         testID={testID}>
         <Row gap={SPACING.sm}>
-          <ProfileAvatar userId={ownerId} size={36} />
+          <ProfileAvatar userId={request.addedById} size={36} />
           <View style={styles.byline}>
             <AddedByText
               request={request}
