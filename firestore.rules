@@ -202,6 +202,30 @@ service cloud.firestore {
         allow read: if isUser(userId);
       }
 
+      match /activities/{activityId} {
+        function isValidActivity(activity) {
+          return activity.keys().hasOnly(['kind', 'title', 'text', 'discipline', 'dayCount', 'habitId', 'audienceIds'])
+            && activityId.matches('[A-Za-z0-9-]{1,128}')
+            && activity.kind in ['post', 'milestone', 'answer', 'habit']
+            && isText(activity.title, activity.kind == 'post' ? 0 : 1, 120)
+            && isText(activity.text, activity.kind == 'post' ? 1 : 0, 1000)
+            && (activity.kind in ['milestone', 'habit']
+              ? activity.discipline in getDisciplines().concat(['custom'])
+              : activity.discipline == null)
+            && (activity.kind == 'milestone' ? isIntegerBetween(activity.dayCount, 1, 36500) : activity.dayCount == null)
+            && (activity.kind == 'habit' ? activity.habitId.matches('[A-Za-z0-9]{1,64}') : activity.habitId == null)
+            && activity.audienceIds is list
+            && activity.audienceIds.size() <= 100;
+        }
+
+        allow read, delete: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidActivity(request.resource.data);
+      }
+
+      match /feedItems/{copyId} {
+        allow read: if isUser(userId);
+      }
+
       match /habits/{habitId} {
         function isValidHabit(habit) {
           return isSyncedRecord(habit, [

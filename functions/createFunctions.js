@@ -2,12 +2,14 @@ import {initializeApp} from 'firebase-admin/app';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import {createChatFunctions} from './chat/createChatFunctions.js';
+import {createActivityFunctions} from './activity/createActivityFunctions.js';
 import {createFriendFunctions} from './friends/createFriendFunctions.js';
 import {createGroupFunctions} from './groups/createGroupFunctions.js';
 import {createMediaFunctions} from './media/createMediaFunctions.js';
 import {createNotificationFunctions} from './notifications/createNotificationFunctions.js';
 import {createProfileFunctions} from './profiles/createProfileFunctions.js';
 import {createRetentionFunctions} from './retention/createRetentionFunctions.js';
+import {createSharedPrayerFunctions} from './sharedPrayer/createSharedPrayerFunctions.js';
 
 /**
  * Returns every Cloud Function, keyed by its deployed name. `services` are the
@@ -21,6 +23,8 @@ export function createFunctions(services) {
     ...createProfileFunctions(dependencies),
     ...createFriendFunctions(dependencies),
     ...createGroupFunctions(dependencies),
+    ...createSharedPrayerFunctions(dependencies),
+    ...createActivityFunctions(dependencies),
     ...createNotificationFunctions(dependencies),
     ...createRetentionFunctions(dependencies),
   };

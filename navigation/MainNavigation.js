@@ -16,6 +16,7 @@ import {GROUP_ROUTES} from './routes/groupRoutes';
 import {PROFILE_ROUTES} from './routes/profileRoutes';
 import {CHAT_ROUTES} from './routes/chatRoutes';
 import {FEED_ROUTES} from './routes/feedRoutes';
+import {ACTIVITY_ROUTES} from './routes/activityRoutes';
 import {NEARBY_ROUTES} from './routes/nearbyRoutes';
 import {REPORT_ROUTES} from './routes/reportRoutes';
 import {ASSISTANT_ROUTES} from './routes/assistantRoutes';
@@ -41,6 +42,7 @@ const MAIN_ROUTES = [
   ...PROFILE_ROUTES,
   ...CHAT_ROUTES,
   ...FEED_ROUTES,
+  ...ACTIVITY_ROUTES,
   ...NEARBY_ROUTES,
   ...REPORT_ROUTES,
   ...ASSISTANT_ROUTES,

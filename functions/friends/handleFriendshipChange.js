@@ -1,3 +1,5 @@
+import {rebuildFeedsOfPair} from '../activity/rebuildFeedItems.js';
+import {rebuildPrayersOfPair} from '../sharedPrayer/rebuildAffectedPrayers.js';
 import {updateFriendshipNotifications} from './updateFriendshipNotifications.js';
 
 /**
@@ -7,4 +9,6 @@ import {updateFriendshipNotifications} from './updateFriendshipNotifications.js'
  */
 export async function handleFriendshipChange(change) {
   await updateFriendshipNotifications(change);
+  await rebuildPrayersOfPair(change);
+  await rebuildFeedsOfPair(change);
 }

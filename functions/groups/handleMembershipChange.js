@@ -1,3 +1,4 @@
+import {rebuildPrayersOfMembers} from '../sharedPrayer/rebuildAffectedPrayers.js';
 import {queryPendingHandoffs} from './groupReferences.js';
 import {readRole} from './requireRole.js';
 
@@ -18,4 +19,5 @@ async function cancelHandoffsToFormerMembers({firestore, groupId}) {
  */
 export async function handleMembershipChange(change) {
   await cancelHandoffsToFormerMembers(change);
+  await rebuildPrayersOfMembers(change);
 }

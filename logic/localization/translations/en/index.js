@@ -1,4 +1,5 @@
 import account from './account.json';
+import activity from './activity.json';
 import assistant from './assistant.json';
 import billing from './billing.json';
 import challenges from './challenges.json';
@@ -35,6 +36,7 @@ import today from './today.json';
 
 export const en = {
   account,
+  activity,
   assistant,
   billing,
   challenges,
