@@ -21,6 +21,17 @@ export function getHabitContent(habit) {
   };
 }
 
+function getReminderBody({linkType, groupName}) {
+  if (linkType === 'group') {
+    return groupName ?? translate('feed.reminders.label');
+  }
+  return translate(
+    linkType === 'prayer'
+      ? 'notifications.prayer.body'
+      : 'notifications.reminder.body',
+  );
+}
+
 export function getReminderContent(reminder, {showsPrayerText}) {
   const isPrayer = reminder.linkType === 'prayer';
   return {
@@ -30,9 +41,7 @@ export function getReminderContent(reminder, {showsPrayerText}) {
       isPrayer && !showsPrayerText
         ? translate('notifications.prayer.title')
         : reminder.title,
-    body: translate(
-      isPrayer ? 'notifications.prayer.body' : 'notifications.reminder.body',
-    ),
+    body: getReminderBody(reminder),
     path: `reminders?reminderId=${reminder.id}`,
   };
 }

@@ -1,7 +1,7 @@
 import {addDays} from '../calendar/dates';
 import {getInstant, getLocalDate} from '../calendar/timeZones';
 import {listDueHabits} from '../habits/habitState';
-import {hasOccurrenceOnDate, parseDueAt} from '../reminders/recurrence';
+import {listOccurrenceInstants} from '../reminders/occurrenceTimes';
 import {getOpenOccurrence} from '../reminders/reminderState';
 import {
   getHabitContent,
@@ -46,19 +46,14 @@ function listReminderNotifications({occurrences, date, settings, timeZone}) {
     if (date < openDate) {
       return [];
     }
-    const instants =
+    const snoozeInstants =
       isSnoozed && date === openDate ? [reminder.snoozedUntil] : [];
-    if (hasOccurrenceOnDate(reminder, date)) {
-      const instant = getInstant({
-        date,
-        time: parseDueAt(reminder).time,
-        timeZone,
-      });
-      if (!isSnoozed || instant > reminder.snoozedUntil) {
-        instants.push(instant);
-      }
-    }
-    return instants.map((fireAt) =>
+    const instants = listOccurrenceInstants({
+      reminder,
+      localDate: date,
+      timeZone,
+    }).filter((instant) => !isSnoozed || instant > reminder.snoozedUntil);
+    return [...snoozeInstants, ...instants].map((fireAt) =>
       createOneTimeNotification(getReminderContent(reminder, settings), fireAt),
     );
   });

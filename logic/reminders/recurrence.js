@@ -4,8 +4,6 @@
  */
 import {addDays, getMonthEnd, getWeekday} from '../calendar/dates';
 
-export const REPEAT_RULES = ['once', 'daily', 'weekly', 'monthly'];
-
 const MAX_GAP_DAYS = 31;
 
 export function parseDueAt({dueAt}) {

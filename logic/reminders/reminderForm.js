@@ -1,34 +1,16 @@
+import {reminderDetailsSchema} from '@streamside/functions/domain/reminders';
 import {z} from 'zod';
 
 import {getWeekday} from '../calendar/dates';
 import {getLocalDate, getLocalTime} from '../calendar/timeZones';
-import {createTextSchema} from '../forms/textSchema';
-import {parseDueAt, REPEAT_RULES} from './recurrence';
-import {PRIORITIES} from './reminderList';
-
-export const MAX_TITLE_LENGTH = 120;
+import {parseDueAt} from './recurrence';
 
 const HOUR_MS = 60 * 60 * 1000;
 const REOPENED_FIELDS = {done: false, doneOn: null, snoozedUntil: null};
 
-export const reminderSchema = z
-  .object({
-    title: createTextSchema({
-      maxLength: MAX_TITLE_LENGTH,
-      requiredKey: 'reminders.errors.titleRequired',
-      tooLongKey: 'reminders.errors.tooLong',
-    }),
-    date: z.iso.date('reminders.errors.dateInvalid'),
-    time: z.iso.time(),
-    repeat: z.enum(REPEAT_RULES),
-    days: z.array(z.int().min(0).max(6)),
-    priority: z.enum(PRIORITIES),
-    requestId: z.string().nullable(),
-  })
-  .refine(({repeat, days}) => repeat !== 'weekly' || days.length > 0, {
-    path: ['days'],
-    error: 'reminders.errors.daysRequired',
-  });
+export const reminderSchema = reminderDetailsSchema.safeExtend({
+  requestId: z.string().nullable(),
+});
 
 /** Returns the form values of a reminder at the next full hour, for the prayer `request` if given. */
 export function getNewReminderValues({request, now, timeZone}) {

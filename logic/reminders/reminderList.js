@@ -1,8 +1,8 @@
-import {addDays} from '../calendar/dates';
-import {hasOccurrenceOnDate} from './recurrence';
-import {getOpenOccurrence, isReminderDone} from './reminderState';
+import {PRIORITIES} from '@streamside/functions/domain/reminders';
 
-export const PRIORITIES = ['high', 'normal', 'low'];
+import {addDays} from '../calendar/dates';
+import {listOccurrenceInstants} from './occurrenceTimes';
+import {getOpenOccurrence, isReminderDone} from './reminderState';
 
 const SECTION_NAMES = ['earlier', 'today', 'tomorrow', 'later', 'done'];
 
@@ -46,21 +46,22 @@ export function isEntryDue({date, isDone}, today) {
   return !isDone && date <= today;
 }
 
-function isCheckedOffToday({reminder, date}, today) {
+function isCheckedOffToday({reminder, date}, today, timeZone) {
   return (
     reminder.doneOn === today &&
-    (date <= today || hasOccurrenceOnDate(reminder, today))
+    (date <= today ||
+      listOccurrenceInstants({reminder, localDate: today, timeZone}).length > 0)
   );
 }
 
 /** Returns the entries of Today: due today, then due earlier, then checked off today. */
-export function listTodayEntries(entries, today) {
+export function listTodayEntries(entries, today, timeZone) {
   const dueEntries = entries.filter((entry) => isEntryDue(entry, today));
   return [
     ...dueEntries.filter(({date}) => date === today),
     ...dueEntries.filter(({date}) => date < today),
     ...entries.filter(
-      (entry) => entry.isDone && isCheckedOffToday(entry, today),
+      (entry) => entry.isDone && isCheckedOffToday(entry, today, timeZone),
     ),
   ];
 }

@@ -5,6 +5,11 @@
 import {addDays} from '../calendar/dates';
 import {getInstant, getLocalDate, getLocalTime} from '../calendar/timeZones';
 import {
+  getOccurrenceInstant,
+  getScheduleDate,
+  isInOtherTimeZone,
+} from './occurrenceTimes';
+import {
   findLatestOccurrence,
   findNextOccurrence,
   parseDueAt,
@@ -19,19 +24,28 @@ export const SNOOZE_OPTIONS = [
 
 const MINUTE_MS = 60 * 1000;
 
-function getOpenDate(reminder, today) {
+/** Returns the schedule date of the open occurrence. */
+function getOpenDate({reminder, today, timeZone}) {
   if (reminder.repeat === 'once') {
     return parseDueAt(reminder).date;
   }
   const doneThrough = reminder.doneThrough ?? '';
-  const latestDate = findLatestOccurrence(reminder, today);
+  const currentDate = getScheduleDate({reminder, localDate: today, timeZone});
+  const latestDate = findLatestOccurrence(reminder, currentDate);
   if (latestDate && latestDate > doneThrough) {
     return latestDate;
   }
   return findNextOccurrence(
     reminder,
-    doneThrough > today ? doneThrough : today,
+    doneThrough > currentDate ? doneThrough : currentDate,
   );
+}
+
+function getLocalDateAndTime(instant, timeZone) {
+  return {
+    date: getLocalDate(instant, timeZone),
+    time: getLocalTime(instant, timeZone),
+  };
 }
 
 /**
@@ -40,16 +54,14 @@ function getOpenDate(reminder, today) {
  */
 export function getOpenOccurrence({reminder, today, timeZone}) {
   const {snoozedUntil} = reminder;
-  const date = getOpenDate(reminder, today);
-  const {time} = parseDueAt(reminder);
-  if (snoozedUntil && snoozedUntil > getInstant({date, time, timeZone})) {
-    return {
-      date: getLocalDate(snoozedUntil, timeZone),
-      time: getLocalTime(snoozedUntil, timeZone),
-      isSnoozed: true,
-    };
+  const date = getOpenDate({reminder, today, timeZone});
+  const getOpenInstant = () => getOccurrenceInstant({reminder, date, timeZone});
+  if (snoozedUntil && snoozedUntil > getOpenInstant()) {
+    return {...getLocalDateAndTime(snoozedUntil, timeZone), isSnoozed: true};
   }
-  return {date, time, isSnoozed: false};
+  return isInOtherTimeZone(reminder, timeZone)
+    ? {...getLocalDateAndTime(getOpenInstant(), timeZone), isSnoozed: false}
+    : {date, time: parseDueAt(reminder).time, isSnoozed: false};
 }
 
 /** A repeating reminder counts as done until the end of the day of its check-off. */
@@ -58,7 +70,7 @@ export function isReminderDone(reminder, today) {
 }
 
 /** Returns the changes that check or uncheck `reminder`. Safe to repeat. */
-export function buildDoneChanges({reminder, isDone, today}) {
+export function buildDoneChanges({reminder, isDone, today, timeZone}) {
   if (isDone === isReminderDone(reminder, today)) {
     return {};
   }
@@ -67,7 +79,7 @@ export function buildDoneChanges({reminder, isDone, today}) {
     return {done: isDone, doneOn};
   }
   const doneThrough = isDone
-    ? getOpenDate(reminder, today)
+    ? getOpenDate({reminder, today, timeZone})
     : addDays(reminder.doneThrough, -1);
   return {doneOn, doneThrough, snoozedUntil: null};
 }

@@ -11,10 +11,14 @@ import {isVisual} from './describeAttachment';
 import {RemoveAttachmentSheet} from './RemoveAttachmentSheet';
 import {VoiceNote} from './VoiceNote';
 
-/** Shows photos and videos, then voice notes. With `onRemove`, each can be removed. */
-export function AttachmentList({attachments, onRemove, style}) {
+/**
+ * Shows photos and videos, then voice notes. With `onRemove`, each can be removed.
+ * `onDetach` does so without a question, and leaves the files to the caller.
+ */
+export function AttachmentList({attachments, onRemove, onDetach, style}) {
   const {colors} = useTheme();
   const removal = usePopup();
+  const handleRemove = onRemove ? removal.open : onDetach;
   const visuals = attachments.filter(isVisual);
   const voiceNotes = attachments.filter((attachment) => !isVisual(attachment));
   const voiceColors = {
@@ -28,21 +32,18 @@ export function AttachmentList({attachments, onRemove, style}) {
   return (
     <View style={[styles.list, style]} testID="attachments">
       {visuals.length > 0 && (
-        <AttachmentGrid
-          attachments={visuals}
-          onRemove={onRemove && removal.open}
-        />
+        <AttachmentGrid attachments={visuals} onRemove={handleRemove} />
       )}
       {voiceNotes.map((attachment) => (
         <Row key={attachment.id} gap={0} style={[styles.voiceRow, voiceColors]}>
           <VoiceNote attachment={attachment} style={styles.voiceNote} />
-          {onRemove && (
+          {handleRemove && (
             <IconButton
               icon="close"
               size={20}
               color="onSurfaceVariant"
               label={translate('media.kinds.audio.remove')}
-              onPress={() => removal.open(attachment)}
+              onPress={() => handleRemove(attachment)}
             />
           )}
         </Row>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import {LinkRow} from '../../components/lists/LinkRow';
 import {SectionHeader} from '../../components/text/SectionHeader';
-import {useToday} from '../../data/localTime';
+import {useTimeZone, useToday} from '../../data/localTime';
 import {useReminderEntries} from '../../data/reminders';
 import {useUserField} from '../../data/users';
 import {translate} from '../../logic/localization/translate';
@@ -16,11 +16,14 @@ const MAX_ROW_COUNT = 5;
 export function DueRemindersSection() {
   const navigation = useNavigation();
   const today = useToday();
+  const timeZone = useTimeZone();
   const hidesCompleted = useUserField('hidesCompleted');
   const notifiesMorning = useUserField('notifiesMorning');
-  const entries = listTodayEntries(useReminderEntries() ?? [], today).filter(
-    ({isDone}) => !(isDone && hidesCompleted),
-  );
+  const entries = listTodayEntries(
+    useReminderEntries() ?? [],
+    today,
+    timeZone,
+  ).filter(({isDone}) => !(isDone && hidesCompleted));
   const overflowCount = entries.length - MAX_ROW_COUNT;
 
   return (

@@ -6,8 +6,8 @@ import {ListRow} from '../../components/lists/ListRow';
 import {IconTile} from '../../components/media/IconTile';
 import {PendingMarker} from '../../components/states/PendingMarker';
 import {useIsAwaitingRetry} from '../../data/sync/syncHooks';
+import {ReminderDetail} from './ReminderDetail';
 import {useReminderCaption} from './useReminderCaption';
-import {WeekdayDots} from './WeekdayDots';
 
 const PRIORITY_COLORS = {
   high: 'accent',
@@ -18,6 +18,9 @@ const PRIORITY_COLORS = {
 function getIcon({reminder, isSnoozed}) {
   if (reminder.linkType === 'prayer') {
     return 'hands-pray';
+  }
+  if (reminder.linkType === 'group') {
+    return 'account-group-outline';
   }
   return isSnoozed ? 'bell-sleep-outline' : 'bell-outline';
 }
@@ -54,7 +57,7 @@ export const ReminderRow = memo(function ReminderRow({
         />
       }
       testID={testID}>
-      {reminder.repeat === 'weekly' && <WeekdayDots days={reminder.days} />}
+      <ReminderDetail reminder={reminder} />
       {isPending && <PendingMarker />}
     </ListRow>
   );

@@ -58,29 +58,42 @@ export function ReminderSheet({entry, onClose}) {
           snoozeReminder(reminder, snoozedUntil),
         )}
       />
-      <ListCard>
-        {requestId && (
-          <LinkedRequestRow
-            requestId={requestId}
+      {reminder.linkType === 'group' ? (
+        <ListCard>
+          <ListRow
+            icon="account-group-outline"
+            title={reminder.groupName}
+            subtitle={translate('feed.reminders.label')}
             onPress={createClosingHandler(() =>
-              navigation.navigate('PrayerDetail', {requestId}),
+              navigation.navigate('GroupReminders', {groupId: reminder.linkId}),
             )}
           />
-        )}
-        <ListRow
-          icon="pencil-outline"
-          title={translate('common.edit')}
-          hasChevron={false}
-          onPress={createClosingHandler(() => editor.open(reminder))}
-        />
-        <ListRow
-          icon="trash-can-outline"
-          title={translate('common.delete')}
-          isDestructive
-          hasChevron={false}
-          onPress={createClosingHandler(() => removeReminder(reminder.id))}
-        />
-      </ListCard>
+        </ListCard>
+      ) : (
+        <ListCard>
+          {requestId && (
+            <LinkedRequestRow
+              requestId={requestId}
+              onPress={createClosingHandler(() =>
+                navigation.navigate('PrayerDetail', {requestId}),
+              )}
+            />
+          )}
+          <ListRow
+            icon="pencil-outline"
+            title={translate('common.edit')}
+            hasChevron={false}
+            onPress={createClosingHandler(() => editor.open(reminder))}
+          />
+          <ListRow
+            icon="trash-can-outline"
+            title={translate('common.delete')}
+            isDestructive
+            hasChevron={false}
+            onPress={createClosingHandler(() => removeReminder(reminder.id))}
+          />
+        </ListCard>
+      )}
     </Sheet>
   );
 }

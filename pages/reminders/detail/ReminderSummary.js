@@ -6,12 +6,14 @@ import {WeekdayDots} from '../WeekdayDots';
 
 export function ReminderSummary({entry}) {
   const caption = useReminderCaption(entry);
-  const {repeat, days} = entry.reminder;
+  const {repeat, days, linkType} = entry.reminder;
 
   return (
     <View>
       <AppText color="onSurfaceVariant">{caption}</AppText>
-      {repeat === 'weekly' && <WeekdayDots days={days} />}
+      {repeat === 'weekly' && linkType !== 'group' && (
+        <WeekdayDots days={days} />
+      )}
     </View>
   );
 }

@@ -10,15 +10,16 @@ import {translate} from '../../../logic/localization/translate';
 import {useClockValue} from '../../../services/useClockValue';
 import {SPACING} from '../../../styles/metrics';
 
-export function DueFields({control}) {
+/** `timeZone` is the zone of the entered time, and defaults to the member's. */
+export function DueFields({control, timeZone}) {
   const {field: dateField, fieldState} = useController({control, name: 'date'});
   const {field: timeField} = useController({control, name: 'time'});
   const isOneTime = useWatch({control, name: 'repeat'}) === 'once';
-  const timeZone = useTimeZone();
+  const memberTimeZone = useTimeZone();
   const dueInstant = getInstant({
     date: dateField.value,
     time: timeField.value,
-    timeZone,
+    timeZone: timeZone ?? memberTimeZone,
   });
   const hasElapsed = useClockValue((now) => isOneTime && dueInstant <= now);
 

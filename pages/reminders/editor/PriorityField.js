@@ -1,8 +1,8 @@
+import {PRIORITIES} from '@streamside/functions/domain/reminders';
 import {useController} from 'react-hook-form';
 
 import {SegmentedControl} from '../../../components/inputs/SegmentedControl';
 import {translate} from '../../../logic/localization/translate';
-import {PRIORITIES} from '../../../logic/reminders/reminderList';
 
 export function PriorityField({control}) {
   const {field} = useController({control, name: 'priority'});

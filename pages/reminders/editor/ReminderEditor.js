@@ -1,12 +1,10 @@
 import {Keyboard} from 'react-native';
 
 import {Button} from '../../../components/buttons/Button';
-import {FormTextField} from '../../../components/inputs/FormTextField';
 import {DiscardSheet} from '../../../components/popups/DiscardSheet';
 import {Sheet} from '../../../components/popups/Sheet';
 import {usePopup} from '../../../components/popups/usePopup';
 import {translate} from '../../../logic/localization/translate';
-import {MAX_TITLE_LENGTH} from '../../../logic/reminders/reminderForm';
 import {MutedKindNotice} from '../../notifications/MutedKindNotice';
 import {
   BLOCKED_PERMISSIONS,
@@ -17,6 +15,7 @@ import {PriorityField} from './PriorityField';
 import {RepeatField} from './RepeatField';
 import {RequestField} from './RequestField';
 import {RequestPicker} from './RequestPicker';
+import {TitleField} from './TitleField';
 import {useReminderForm} from './useReminderForm';
 
 /** Edits `reminder`, or creates one, for the prayer `request` if given. Mount it only while open. */
@@ -55,16 +54,9 @@ export function ReminderEditor({reminder, request, onClose}) {
           />
         }
         testID="reminderEditor">
-        <FormTextField
+        <TitleField
           control={control}
-          name="title"
-          label={translate('reminders.editor.title')}
           placeholder={translate('reminders.editor.titlePlaceholder')}
-          errorValues={{maxLength: MAX_TITLE_LENGTH}}
-          autoCapitalize="sentences"
-          autoComplete="off"
-          returnKeyType="done"
-          testID="reminderEditor.title"
         />
         <DueFields control={control} />
         <RepeatField control={control} />

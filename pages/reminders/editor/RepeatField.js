@@ -1,9 +1,10 @@
+import {REPEAT_RULES} from '@streamside/functions/domain/reminders';
 import {useController, useWatch} from 'react-hook-form';
 
 import {SegmentedControl} from '../../../components/inputs/SegmentedControl';
 import {WeekdaySelector} from '../../../components/inputs/WeekdaySelector';
 import {translate} from '../../../logic/localization/translate';
-import {getDayOfMonth, REPEAT_RULES} from '../../../logic/reminders/recurrence';
+import {getDayOfMonth} from '../../../logic/reminders/recurrence';
 
 const SHORTEST_MONTH_LENGTH = 28;
 

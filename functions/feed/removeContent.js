@@ -1,0 +1,70 @@
+import {GROUP_ROLES, MODERATOR_ROLES} from '../domain/groups.js';
+import {listStoragePaths} from '../domain/media.js';
+import {parsePostAttachments} from '../domain/posts.js';
+import {requireRole} from '../groups/requireRole.js';
+import {getMediaReference, isOwner} from '../media/mediaRecords.js';
+import {getCommentReference, getPostReference} from './feedReferences.js';
+
+/** Refuses everyone but the author and moderators. Any member passes for an absent document, so a retry succeeds. */
+async function readRemovableContent({reference, ...request}) {
+  const snapshot = await request.transaction.get(reference);
+  const isModeration =
+    snapshot.exists && snapshot.get('authorId') !== request.userId;
+  await requireRole({
+    ...request,
+    roles: isModeration ? MODERATOR_ROLES : GROUP_ROLES,
+  });
+  return snapshot;
+}
+
+/** A client wrote the paths, so only the author's uploads to this group are returned. */
+async function readPostFiles({firestore, transaction, post}) {
+  const files = await Promise.all(
+    parsePostAttachments(post)
+      .flatMap(listStoragePaths)
+      .filter((path) => isOwner(post.authorId, path))
+      .map((path) => transaction.get(getMediaReference(firestore, path))),
+  );
+  return files.filter((file) => file.get('scope.id') === post.groupId);
+}
+
+/** Deletes a post or resource with its comments and reactions, and marks its files for deletion. */
+export async function removePost({firestore, userId, input}) {
+  const {groupId} = input;
+  const reference = getPostReference(firestore, input);
+  // The post goes first, because rules accept no comment or reaction without it.
+  await firestore.runTransaction(async (transaction) => {
+    const snapshot = await readRemovableContent({
+      firestore,
+      transaction,
+      groupId,
+      userId,
+      reference,
+    });
+    if (snapshot.exists) {
+      const files = await readPostFiles({
+        firestore,
+        transaction,
+        post: snapshot.data(),
+      });
+      files.forEach(({ref}) => transaction.update(ref, {status: 'removed'}));
+      transaction.delete(reference);
+    }
+  });
+  await firestore.recursiveDelete(reference);
+}
+
+export async function removeComment({firestore, userId, input}) {
+  const {groupId} = input;
+  const reference = getCommentReference(firestore, input);
+  await firestore.runTransaction(async (transaction) => {
+    await readRemovableContent({
+      firestore,
+      transaction,
+      groupId,
+      userId,
+      reference,
+    });
+    transaction.delete(reference);
+  });
+}

@@ -1,0 +1,80 @@
+import {useNavigation} from '@react-navigation/native';
+import {isModerator} from '@streamside/functions/domain/groups';
+
+import {ActionSheet} from '../../components/popups/ActionSheet';
+import {usePopup} from '../../components/popups/usePopup';
+import {useSnackbar} from '../../components/popups/useSnackbar';
+import {usePinPost, useRemovePost} from '../../data/feed/posts';
+import {useSession} from '../../data/session/SessionContext';
+import {translate} from '../../logic/localization/translate';
+import {BlockSheet} from '../friends/BlockSheet';
+import {createBlockAction} from '../friends/createBlockAction';
+import {createEditAction, createRemoveAction} from './contentActions';
+import {RemovalSheet} from './RemovalSheet';
+import {useShowRefusal} from './useShowRefusal';
+
+/** Shows the actions on the post in the popup `menu`. Keep it mounted: its sheets outlast the menu and the post. */
+export function PostActions({group, menu, onRemoved}) {
+  const navigation = useNavigation();
+  const {userId} = useSession();
+  const {showSnackbar} = useSnackbar();
+  const showRefusal = useShowRefusal();
+  const {mutate: pinPost} = usePinPost();
+  const removeMutation = useRemovePost();
+  const removal = usePopup();
+  const block = usePopup();
+
+  function listActions(post) {
+    const input = {groupId: group.id, postId: post.id};
+    const isAuthor = post.authorId === userId;
+    const canModerate = isModerator(group.role);
+    const pinKey = post.pinned ? 'feed.unpin' : 'feed.pin';
+    const textKey = `feed.${post.kind}.${isAuthor ? 'delete' : 'remove'}`;
+    return [
+      canModerate && {
+        icon: post.pinned ? 'pin-off-outline' : 'pin-outline',
+        label: translate(`${pinKey}.action`),
+        onPress: () =>
+          pinPost(
+            {...input, pinned: !post.pinned},
+            {
+              onSuccess: () =>
+                showSnackbar({message: translate(`${pinKey}.done`)}),
+              onError: showRefusal,
+            },
+          ),
+      },
+      isAuthor &&
+        createEditAction(() => navigation.navigate('PostEditor', input)),
+      (isAuthor || canModerate) &&
+        createRemoveAction(textKey, () => removal.open({textKey, input})),
+      !isAuthor &&
+        !post.isHidden &&
+        createBlockAction(() => block.open(post.authorId)),
+    ].filter(Boolean);
+  }
+
+  return (
+    <>
+      {menu.isOpen && (
+        <ActionSheet
+          title={translate(`feed.${menu.value.kind}.actions`)}
+          actions={listActions(menu.value)}
+          onClose={menu.close}
+          testID="postActions"
+        />
+      )}
+      {removal.isOpen && (
+        <RemovalSheet
+          {...removal.value}
+          mutation={removeMutation}
+          onClose={removal.close}
+          onRemoved={onRemoved}
+        />
+      )}
+      {block.isOpen && (
+        <BlockSheet userId={block.value} onClose={block.close} />
+      )}
+    </>
+  );
+}

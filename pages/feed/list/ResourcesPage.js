@@ -1,0 +1,23 @@
+import {Page} from '../../../components/layout/Page';
+import {translate} from '../../../logic/localization/translate';
+import {GroupGate} from '../../groups/GroupGate';
+import {NewPostButton} from './NewPostButton';
+import {PostList} from './PostList';
+
+export function ResourcesPage({route}) {
+  const {groupId} = route.params;
+  return (
+    <GroupGate key={groupId} groupId={groupId}>
+      {(group) => (
+        <Page
+          title={translate('feed.resources')}
+          subtitle={group.name}
+          isScrollable={false}
+          floatingButton={<NewPostButton groupId={groupId} kind="resource" />}
+          testID="resources.page">
+          <PostList group={group} kind="resource" />
+        </Page>
+      )}
+    </GroupGate>
+  );
+}

@@ -1,0 +1,20 @@
+import {useHiddenUserIds} from '../../data/blocks';
+import {useOwnReaction} from '../../data/feed/reactions';
+import {useSession} from '../../data/session/SessionContext';
+import {summarizeResponses} from '../../logic/feed/visibility';
+import {useShowRefusal} from './useShowRefusal';
+
+/** Returns the fields of `summarizeResponses` and `useOwnReaction` for `post`. */
+export function useResponses(post) {
+  const {userId} = useSession();
+  const hiddenUserIds = useHiddenUserIds();
+  const showRefusal = useShowRefusal();
+  const {hasReacted, toggleReaction} = useOwnReaction(post, {
+    onError: showRefusal,
+  });
+  return {
+    ...summarizeResponses({post, userId, hasReacted, hiddenUserIds}),
+    hasReacted,
+    toggleReaction,
+  };
+}
