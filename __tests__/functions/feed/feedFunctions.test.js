@@ -208,6 +208,7 @@ describe('the summary', () => {
 
 describe('comment notifications', () => {
   test('reach the author and the other commenters who can open the post', async () => {
+    await firestore.doc('users/author').set({});
     await createTestBlock({firestore, userId: 'author', otherId: 'blocked'});
     const {comment, runTrigger} = await createPost({
       commenterIds: ['member', 'host', 'removed', 'blocked'],

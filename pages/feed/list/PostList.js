@@ -6,7 +6,6 @@ import {Button} from '../../../components/buttons/Button';
 import {VirtualList} from '../../../components/lists/VirtualList';
 import {usePopup} from '../../../components/popups/usePopup';
 import {EmptyState} from '../../../components/states/EmptyState';
-import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {SectionHeader} from '../../../components/text/SectionHeader';
 import {useHiddenUserIds} from '../../../data/blocks';
 import {useModeratorRoles, usePosts} from '../../../data/feed/posts';
@@ -62,7 +61,6 @@ export function PostList({group, kind, header}) {
         ListHeaderComponent={
           <View style={styles.header}>
             {header}
-            {data && <OfflineBanner message={translate('feed.offlineList')} />}
             <SectionHeader title={translate(`feed.${kind}.section`)} />
           </View>
         }

@@ -1,4 +1,5 @@
 import {Page} from '../../../components/layout/Page';
+import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {translate} from '../../../logic/localization/translate';
 import {GroupGate} from '../../groups/GroupGate';
 import {NewPostButton} from './NewPostButton';
@@ -15,7 +16,11 @@ export function ResourcesPage({route}) {
           isScrollable={false}
           floatingButton={<NewPostButton groupId={groupId} kind="resource" />}
           testID="resources.page">
-          <PostList group={group} kind="resource" />
+          <PostList
+            group={group}
+            kind="resource"
+            header={<OfflineBanner message={translate('feed.offlineList')} />}
+          />
         </Page>
       )}
     </GroupGate>
