@@ -321,8 +321,19 @@ service cloud.firestore {
             && isOptionalInstant(reminder, 'snoozedUntil');
         }
 
+        // The member's own check-off and snooze of a group's reminder.
+        function isValidGroupReminderState(state) {
+          return isSyncedRecord(state, ['done', 'doneOn', 'doneThrough', 'snoozedUntil'])
+            && state.get('done', false) is bool
+            && (state.get('doneOn', null) == null || isDate(state.doneOn))
+            && (state.get('doneThrough', null) == null || isDate(state.doneThrough))
+            && isOptionalInstant(state, 'snoozedUntil');
+        }
+
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidReminder(request.resource.data);
+        allow create, update: if isUser(userId) && (reminderId.matches('.*_.*')
+          ? isValidGroupReminderState(request.resource.data)
+          : isValidReminder(request.resource.data));
       }
 
       match /readingPlans/{planId} {
@@ -432,6 +443,84 @@ service cloud.firestore {
 
       match /memberships/{userId} {
         allow read: if isGroupMember(groupId);
+      }
+
+      match /reminders/{reminderId} {
+        allow read: if isGroupMember(groupId);
+      }
+
+      // Pinning and removal, an author's own included, go through the server.
+      match /posts/{postId} {
+        function isNewContent(id, fields) {
+          let content = request.resource.data;
+          return isGroupMember(groupId)
+            && id.matches('[A-Za-z0-9]{1,64}')
+            && content.keys().hasOnly(fields.concat(['authorId', 'createdAt', 'isEdited']))
+            && content.authorId == request.auth.uid
+            && content.createdAt == request.time
+            && content.isEdited == false;
+        }
+
+        function isEditByAuthor(fields) {
+          return isGroupMember(groupId)
+            && resource.data.authorId == request.auth.uid
+            && request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields.concat(['isEdited']))
+            && request.resource.data.isEdited == true;
+        }
+
+        function getPostContentFields() {
+          return ['title', 'body', 'url', 'osis', 'attachments'];
+        }
+
+        function isValidPost(post) {
+          return post.kind in ['post', 'resource']
+            && isText(post.title, 0, 120)
+            && isText(post.body, 0, 5000)
+            && isText(post.url, 0, 2048)
+            && post.url.matches('(https?://.+)?')
+            && isText(post.osis, 0, 2000)
+            && post.attachments is list
+            && post.attachments.size() <= 10
+            && (post.kind == 'post' || post.title.trim() != '')
+            && (post.attachments.size() > 0
+              || (post.kind == 'post' ? post.body.trim() : post.url + post.osis) != '');
+        }
+
+        function hasParentPost() {
+          return exists(/databases/$(database)/documents/groups/$(groupId)/posts/$(postId));
+        }
+
+        allow read: if isGroupMember(groupId);
+        allow create: if isNewContent(postId, getPostContentFields().concat([
+            'groupId', 'kind', 'pinned', 'commenterIds', 'reactorIds'
+          ]))
+          && request.resource.data.groupId == groupId
+          && request.resource.data.pinned == false
+          && request.resource.data.commenterIds == []
+          && request.resource.data.reactorIds == []
+          && isValidPost(request.resource.data);
+        allow update: if isEditByAuthor(getPostContentFields()) && isValidPost(request.resource.data);
+
+        match /comments/{commentId} {
+          function isValidComment(comment) {
+            return isText(comment.body, 1, 2000) && comment.body.trim() != '';
+          }
+
+          allow read: if isGroupMember(groupId);
+          allow create: if isNewContent(commentId, ['body'])
+            && isValidComment(request.resource.data)
+            && hasParentPost();
+          allow update: if isEditByAuthor(['body']) && isValidComment(request.resource.data);
+        }
+
+        match /reactions/{userId} {
+          allow read: if isGroupMember(groupId);
+          allow create, update: if isUser(userId)
+            && isGroupMember(groupId)
+            && request.resource.data == {'userId': userId}
+            && hasParentPost();
+          allow delete: if isUser(userId) && isGroupMember(groupId);
+        }
       }
 
       match /hostHandoffs/{handoffId} {

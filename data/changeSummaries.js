@@ -18,7 +18,10 @@ const SUMMARY_READERS = {
   journalRevisions: () => ({kind: 'journalRevision'}),
   challengeEnrollments: ({title}) => ({kind: 'challenge', name: title}),
   readMarkers: () => ({kind: 'readMarker'}),
-  reminders: ({title}) => ({kind: 'reminder', name: title}),
+  reminders: ({title}) => ({
+    kind: title ? 'reminder' : 'groupReminder',
+    name: title,
+  }),
   prayerRequests: ({title}) => ({kind: 'prayerRequest', name: title}),
   prayerCommits: () => ({kind: 'prayerCommit'}),
   snapshotResults: () => ({kind: 'snapshotResult'}),

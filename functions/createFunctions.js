@@ -3,8 +3,10 @@ import {getFirestore} from 'firebase-admin/firestore';
 
 import {createChatFunctions} from './chat/createChatFunctions.js';
 import {createActivityFunctions} from './activity/createActivityFunctions.js';
+import {createFeedFunctions} from './feed/createFeedFunctions.js';
 import {createFriendFunctions} from './friends/createFriendFunctions.js';
 import {createGroupFunctions} from './groups/createGroupFunctions.js';
+import {createGroupReminderFunctions} from './groupReminders/createGroupReminderFunctions.js';
 import {createMediaFunctions} from './media/createMediaFunctions.js';
 import {createNotificationFunctions} from './notifications/createNotificationFunctions.js';
 import {createProfileFunctions} from './profiles/createProfileFunctions.js';
@@ -19,6 +21,8 @@ export function createFunctions(services) {
   const dependencies = {...services, firestore: getFirestore(initializeApp())};
   return {
     ...createChatFunctions(dependencies),
+    ...createFeedFunctions(dependencies),
+    ...createGroupReminderFunctions(dependencies),
     ...createMediaFunctions(dependencies),
     ...createProfileFunctions(dependencies),
     ...createFriendFunctions(dependencies),

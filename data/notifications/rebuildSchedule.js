@@ -5,6 +5,7 @@ import {hasFinishedFirstRun} from '../../logic/account/firstRun';
 import {getLocalDate} from '../../logic/calendar/timeZones';
 import {computeSchedule} from '../../logic/notifications/schedule';
 import {computeScheduleChanges} from '../../logic/notifications/scheduleChanges';
+import {combineReminders} from '../../logic/reminders/groupReminders';
 import {readHabitDay} from '../habitLogs';
 import {getDeviceTimeZone, getSelectedTimeZone} from '../localTime';
 import {ACCOUNT_KEY} from '../session/sessionManager';
@@ -17,6 +18,8 @@ export const SCHEDULE_COLLECTIONS = [
   'habits',
   'habitLogs',
   'reminders',
+  'groupReminders',
+  'groupMemberships',
 ];
 
 // The open app and a background fetch share the device's one schedule.
@@ -36,9 +39,17 @@ async function readSchedule({
   const settings = applyUserDefaults(user);
   const timeZone = getSelectedTimeZone(settings) ?? deviceTimeZone;
   const today = getLocalDate(now, timeZone);
-  const reminders = (await store.listRecords('reminders')).filter(isLiveRecord);
-  const habits = (await store.listRecords('habits')).filter(
-    (habit) => isLiveRecord(habit) && habit.reminderTime,
+  const listLiveRecords = async (collection) =>
+    (await store.listRecords(collection)).filter(isLiveRecord);
+  const reminders = combineReminders({
+    records: await listLiveRecords('reminders'),
+    groupReminders: await listLiveRecords('groupReminders'),
+    groups: await listLiveRecords('groupMemberships'),
+    today,
+    timeZone,
+  });
+  const habits = (await listLiveRecords('habits')).filter(
+    (habit) => habit.reminderTime,
   );
   const days = await Promise.all(
     habits.map((habit) => readHabitDay(store, {habit, today})),

@@ -1,6 +1,7 @@
 import {createTestGroup} from './groups.mjs';
 import {createMember} from './members.mjs';
 import {createTestProfile} from './profiles.mjs';
+import {seedSampleFeed} from './sampleFeed.mjs';
 
 export const SAMPLE_GROUP_ID = 'sampleGroup';
 export const SAMPLE_INVITE_CODE = 'ABCD2345';
@@ -56,6 +57,14 @@ export async function seedSampleGroups({hostId, timeZone, now}) {
     cohostIds: [cohostId],
     memberIds,
     now: createdAt,
+  });
+  await seedSampleFeed({
+    groupId: SAMPLE_GROUP_ID,
+    hostId,
+    cohostId,
+    memberIds,
+    now,
+    timeZone,
   });
 
   const ministry = {type: 'ministry', hostId: cohostId, now: createdAt};

@@ -53,6 +53,7 @@ const SCHEMAS = [
   // IDs are `<habitId>_<YYYY-MM-DD>`: one partition per habit and year.
   {name: 'habitLogs', getPartition: (id) => id.slice(0, -'-MM-DD'.length)},
   {name: 'reminders'},
+  createGroupSchema('groupReminders', 'reminders'),
   {name: 'notifications', writer: 'server'},
   {name: 'cachedProfiles', scope: 'device'},
   {name: 'announcements', scope: 'device'},

@@ -11,6 +11,13 @@ export function GroupTiles({group}) {
   return (
     <Card style={styles.card}>
       <GroupTile
+        icon="folder-outline"
+        color="bible"
+        label={translate('feed.resources')}
+        routeName="Resources"
+        params={params}
+      />
+      <GroupTile
         icon="account-multiple-outline"
         color="serving"
         label={translate('groups.members.title')}
