@@ -9,7 +9,6 @@ import {
   openEntry,
   openJournal,
   pasteInBody,
-  tapInsertAction,
 } from '../support/journal';
 
 const records = {
