@@ -1,6 +1,10 @@
+import {hasOpenReport} from '../reports/reportedMedia.js';
 import {UPLOAD_TIMEOUT_MS} from './mediaRecords.js';
 
 async function deleteMedia(mediaBucket, snapshot) {
+  if (hasOpenReport(snapshot.data())) {
+    return;
+  }
   // The precondition fails if the upload was resumed after the query.
   await snapshot.ref.update(
     {status: 'removed'},

@@ -1,3 +1,4 @@
+import {hasOpenReport} from '../reports/reportedMedia.js';
 import {
   getMediaReference,
   requireBucket,
@@ -19,6 +20,9 @@ export async function removeMedia({
   }
   requireBucket(mediaBucket);
   await snapshot.ref.update({status: 'removed'});
+  if (hasOpenReport(snapshot.data())) {
+    return;
+  }
   await mediaBucket.deleteObject(storagePath);
   // A recent upload URL could recreate the object, so its record stays in the
   // quota until deleteUnusedMedia has deleted the object again.

@@ -1,4 +1,5 @@
 import {createRefusal} from '../callable/refusal.js';
+import {canReviewMedia} from '../reports/reportedMedia.js';
 import {getMediaReference, requireBucket} from './mediaRecords.js';
 import {MEDIA_SCOPES} from './scopes.js';
 
@@ -19,7 +20,8 @@ export async function signMediaDownload({
 }) {
   requireBucket(mediaBucket);
   const snapshot = await getMediaReference(firestore, storagePath).get();
-  if (!(await canReadMedia({firestore, userId, media: snapshot.data()}))) {
+  const access = {firestore, userId, media: snapshot.data()};
+  if (!(await canReadMedia(access)) && !(await canReviewMedia(access))) {
     throw createRefusal({
       code: 'not-found',
       reason: 'media-not-found',

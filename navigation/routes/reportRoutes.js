@@ -1,1 +1,8 @@
-export const REPORT_ROUTES = [];
+export const REPORT_ROUTES = [
+  {
+    name: 'GroupReports',
+    path: 'groups/:groupId/reports',
+    getComponent: () =>
+      require('../../pages/reports/queue/GroupReportsPage').GroupReportsPage,
+  },
+];

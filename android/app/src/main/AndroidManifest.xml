@@ -6,6 +6,10 @@
   <uses-permission android:name="android.permission.VIBRATE"/>
   <uses-permission android:name="android.permission.CAMERA"/>
   <uses-permission android:name="android.permission.RECORD_AUDIO"/>
+  <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION"/>
+
+  <!-- Declared by Mapbox. Nearby needs coarse location only. -->
+  <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" tools:node="remove"/>
 
   <!-- Declared by NetInfo and expo-file-system, and unused by the app. -->
   <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove"/>

@@ -1,0 +1,59 @@
+import {getCellCenter, roundToCell} from '@streamside/functions/domain/mapGrid';
+import {keepPreviousData, useMutation, useQuery} from '@tanstack/react-query';
+import {doc} from 'firebase/firestore';
+
+import {isLocationRequired} from '../logic/nearby/presence';
+import {useServices} from '../services/ServicesContext';
+import {callFunction} from './backend/callFunction';
+import {useFunctionMutation} from './backend/useFunctionMutation';
+import {useHiddenUserIds} from './blocks';
+import {useLiveQuery} from './liveQuery';
+import {useSession} from './session/SessionContext';
+
+/** Listens to the member's own presence; `data` is null while Nearby is off. */
+export function useMapPresence() {
+  const {userId} = useSession();
+  return useLiveQuery({
+    key: ['mapPresence', userId],
+    createSource: (firestore) => doc(firestore, 'mapPresence', userId),
+  });
+}
+
+/** Returns a mutation of `{settings, movesPin}`, which reads the device's location only when it must. */
+export function useSaveMapPresence(presence, options) {
+  const {backend, location} = useServices();
+  return useMutation({
+    async mutationFn({settings, movesPin}) {
+      const {precision} = settings;
+      const cell =
+        movesPin || isLocationRequired(presence, precision)
+          ? await location.readCell(precision)
+          : roundToCell(getCellCenter(presence), precision);
+      await callFunction(backend, 'saveMapPresence', {...settings, ...cell});
+    },
+    ...options,
+  });
+}
+
+export function useDeleteMapPresence() {
+  return useFunctionMutation('deleteMapPresence');
+}
+
+/** Returns `{data, error, retry}` of the callable `listNearbyPeople` for `{region, churchText, groupId}`. */
+export function useNearbyPeople(filters) {
+  const {backend} = useServices();
+  const hiddenUserIds = useHiddenUserIds();
+  const {data, error, refetch} = useQuery({
+    queryKey: ['nearbyPeople', useSession().userId, filters],
+    queryFn: () => callFunction(backend, 'listNearbyPeople', filters),
+    // The result on screen can predate a block.
+    select: ({people, isTruncated}) => ({
+      people: people.filter(({userId}) => !hiddenUserIds.has(userId)),
+      isTruncated,
+    }),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    retry: false,
+  });
+  return {data, error, retry: refetch};
+}

@@ -1,0 +1,26 @@
+import {createRefusal} from '../callable/refusal.js';
+import {getProfileReference} from '../profiles/profileRecords.js';
+import {assertCleanText} from '../safety/assertCleanText.js';
+
+export function getPresenceReference(firestore, userId) {
+  return firestore.doc(`mapPresence/${userId}`);
+}
+
+export async function saveMapPresence({firestore, userId, input, now}) {
+  assertCleanText({cityName: input.cityName, churchName: input.churchName});
+  if (!(await getProfileReference(firestore, userId).get()).exists) {
+    throw createRefusal({
+      reason: 'profile-required',
+      message: `user ${userId} has no public profile`,
+    });
+  }
+  await getPresenceReference(firestore, userId).set({
+    ...input,
+    userId,
+    updatedAt: now,
+  });
+}
+
+export async function deleteMapPresence({firestore, userId}) {
+  await getPresenceReference(firestore, userId).delete();
+}

@@ -1,0 +1,3 @@
+export function joinTexts(texts) {
+  return texts.filter(Boolean).join('\n');
+}

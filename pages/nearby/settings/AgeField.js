@@ -1,0 +1,18 @@
+import {useController} from 'react-hook-form';
+
+import {CheckboxField} from '../../../components/inputs/CheckboxField';
+import {translate} from '../../../logic/localization/translate';
+
+export function AgeField({control}) {
+  const {field, fieldState} = useController({control, name: 'isAge18OrOver'});
+
+  return (
+    <CheckboxField
+      label={translate('nearby.settings.age')}
+      isChecked={field.value}
+      onChange={field.onChange}
+      error={fieldState.error && translate(fieldState.error.message)}
+      testID="nearbySettings.age"
+    />
+  );
+}

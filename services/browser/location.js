@@ -1,0 +1,6 @@
+import {readLocationCell} from '../locationCell';
+
+export const location = {
+  openSettings: null,
+  readCell: (precision) => readLocationCell(navigator.geolocation, precision),
+};
