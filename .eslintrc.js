@@ -1,7 +1,9 @@
 const PHONE_ONLY_PACKAGES = [
   '@dr.pogodin/react-native-fs',
   '@react-native-community/datetimepicker',
+  '@react-native-community/geolocation',
   '@react-native-google-signin/google-signin',
+  '@rnmapbox/maps',
   'expo-file-system',
   'expo-splash-screen',
   'react-native-background-fetch',

@@ -576,6 +576,11 @@ service cloud.firestore {
       }
     }
 
+    // saveMapPresence filters the names, and listNearbyPeople applies visibility and blocks.
+    match /mapPresence/{userId} {
+      allow get: if isUser(userId);
+    }
+
     // Content collections hold published items and tombstones only.
     match /themes/{themeId} {
       allow read: if isSignedIn();

@@ -9,13 +9,12 @@ import {createNativeServices} from './services/native';
 import {registerBackgroundFetch} from './services/native/backgroundFetch';
 import {redactUncaughtErrors} from './services/native/uncaughtErrors';
 
-const {firebaseConfig, googleWebClientId, googleIosClientId} =
-  readConfiguration();
+const {firebaseConfig, ...serviceConfiguration} = readConfiguration();
 
 redactUncaughtErrors();
 
 const services = {
-  ...createNativeServices({googleWebClientId, googleIosClientId}),
+  ...createNativeServices(serviceConfiguration),
   backend: createNativeBackend(firebaseConfig),
   openMediaStore,
 };

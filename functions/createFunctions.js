@@ -8,8 +8,10 @@ import {createFriendFunctions} from './friends/createFriendFunctions.js';
 import {createGroupFunctions} from './groups/createGroupFunctions.js';
 import {createGroupReminderFunctions} from './groupReminders/createGroupReminderFunctions.js';
 import {createMediaFunctions} from './media/createMediaFunctions.js';
+import {createNearbyFunctions} from './nearby/createNearbyFunctions.js';
 import {createNotificationFunctions} from './notifications/createNotificationFunctions.js';
 import {createProfileFunctions} from './profiles/createProfileFunctions.js';
+import {createReportFunctions} from './reports/createReportFunctions.js';
 import {createRetentionFunctions} from './retention/createRetentionFunctions.js';
 import {createSharedPrayerFunctions} from './sharedPrayer/createSharedPrayerFunctions.js';
 
@@ -29,7 +31,9 @@ export function createFunctions(services) {
     ...createGroupFunctions(dependencies),
     ...createSharedPrayerFunctions(dependencies),
     ...createActivityFunctions(dependencies),
+    ...createNearbyFunctions(dependencies),
     ...createNotificationFunctions(dependencies),
+    ...createReportFunctions(dependencies),
     ...createRetentionFunctions(dependencies),
   };
 }

@@ -4,6 +4,7 @@ import {createFakeClock} from '../../dev/fakes/clock';
 import {createFakeCrashReporter} from '../../dev/fakes/crashReporter';
 import {createFakeFiles} from '../../dev/fakes/files';
 import {createFakeGoogleSignIn} from '../../dev/fakes/googleSignIn';
+import {createFakeLocation} from '../../dev/fakes/location';
 import {createFakeMedia} from '../../dev/fakes/media';
 import {openFakeMediaStore} from '../../dev/fakes/mediaStore';
 import {createFakeNetwork} from '../../dev/fakes/network';
@@ -36,6 +37,7 @@ export function createTestServices(overrides) {
       getUses24HourClock: () => false,
       getFirstWeekday: () => 0,
     },
+    location: createFakeLocation(),
     media: createFakeMedia(files),
     network: createFakeNetwork(),
     openMediaStore: openFakeMediaStore,
@@ -43,6 +45,7 @@ export function createTestServices(overrides) {
     readAssetBase64: async () => '',
     push: createFakePush(),
     pdf: createFakePdf(files),
+    RegionMap: null,
     splashScreen: {hide: jest.fn()},
     WebView: (props) => <View aria-label={props.title} {...props} />,
     ...overrides,

@@ -7,6 +7,7 @@ import {createBrowserServices} from '../../services/browser';
 import {WebView} from '../../services/browser/WebView';
 import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
 import {createFakeGoogleSignIn} from '../fakes/googleSignIn';
+import {FakeRegionMap} from '../fakes/map/FakeRegionMap';
 import {createFakeWebView} from '../fakes/webView';
 import {createFakePush} from '../fakes/push';
 
@@ -20,6 +21,7 @@ const services = {
   openMediaStore,
   WebView: createFakeWebView(WebView),
   push: window.fakePush,
+  RegionMap: FakeRegionMap,
 };
 
 function Root() {

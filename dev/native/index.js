@@ -19,7 +19,9 @@ const {scriptURL} =
 const metroHost = new URL(scriptURL).hostname;
 
 const services = {
-  ...createNativeServices(),
+  ...createNativeServices({
+    mapboxAccessToken: process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN,
+  }),
   backend: connectEmulators(
     createNativeBackend(EMULATOR_FIREBASE_CONFIG),
     metroHost,

@@ -3,12 +3,15 @@ import {adminAuth} from './admin.mjs';
 import {writeContentItem} from './contentDocuments.mjs';
 import {createMember, TEST_PASSWORD} from './members.mjs';
 import {
+  SAMPLE_GROUP_ID,
   SAMPLE_INVITE_CODE,
   SAMPLE_PEOPLE,
   seedSampleGroups,
 } from './sampleGroups.mjs';
 import {attachSamplePhoto} from './samplePhoto.mjs';
+import {seedSamplePins} from './samplePins.mjs';
 import {loadSampleRecords} from './sampleRecords.mjs';
+import {seedSampleReport} from './sampleReports.mjs';
 import {SAMPLE_VIDEO} from './sampleVideo.mjs';
 
 const NEW_MEMBER_EMAIL = 'new@example.com';
@@ -46,6 +49,13 @@ export async function seedTestLogins() {
   if (sampleMember) {
     await attachSamplePhoto(sampleMember.uid);
     await seedSampleGroups({hostId: sampleMember.uid, timeZone, now});
+    await seedSamplePins({userId: sampleMember.uid});
+    await seedSampleReport({
+      groupId: SAMPLE_GROUP_ID,
+      authorId: 'samplePeter',
+      reporterId: 'sampleMiriam',
+      now,
+    });
   }
 }
 

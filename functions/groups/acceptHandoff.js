@@ -1,4 +1,5 @@
 import {createRefusal} from '../callable/refusal.js';
+import {rerouteGroupReports} from '../reports/reportRouting.js';
 import {
   getBanReference,
   getGroupReference,
@@ -73,6 +74,7 @@ export async function acceptHandoff(request) {
     applyChanges: (transaction, group) =>
       transferHosting({firestore, transaction, group, userId, now}),
   });
+  await rerouteGroupReports({firestore, groupId: input.groupId, now});
   const subgroups = await querySubgroups(firestore, input.groupId).get();
   for (const {id} of subgroups.docs) {
     await handleMembershipChange({

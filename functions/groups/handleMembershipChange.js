@@ -1,3 +1,4 @@
+import {rerouteGroupReports} from '../reports/reportRouting.js';
 import {rebuildPrayersOfMembers} from '../sharedPrayer/rebuildAffectedPrayers.js';
 import {queryPendingHandoffs} from './groupReferences.js';
 import {readRole} from './requireRole.js';
@@ -20,4 +21,5 @@ async function cancelHandoffsToFormerMembers({firestore, groupId}) {
 export async function handleMembershipChange(change) {
   await cancelHandoffsToFormerMembers(change);
   await rebuildPrayersOfMembers(change);
+  await rerouteGroupReports(change);
 }

@@ -9,6 +9,8 @@ import {useSession} from '../../data/session/SessionContext';
 import {translate} from '../../logic/localization/translate';
 import {BlockSheet} from '../friends/BlockSheet';
 import {createBlockAction} from '../friends/createBlockAction';
+import {createReportAction} from '../reports/createReportAction';
+import {ReportSheet} from '../reports/ReportSheet';
 import {createEditAction, createRemoveAction} from './contentActions';
 import {RemovalSheet} from './RemovalSheet';
 import {useShowRefusal} from './useShowRefusal';
@@ -22,6 +24,7 @@ export function PostActions({group, menu, onRemoved}) {
   const {mutate: pinPost} = usePinPost();
   const removeMutation = useRemovePost();
   const removal = usePopup();
+  const report = usePopup();
   const block = usePopup();
 
   function listActions(post) {
@@ -49,6 +52,8 @@ export function PostActions({group, menu, onRemoved}) {
       (isAuthor || canModerate) &&
         createRemoveAction(textKey, () => removal.open({textKey, input})),
       !isAuthor &&
+        createReportAction(() => report.open({kind: 'post', ...input})),
+      !isAuthor &&
         !post.isHidden &&
         createBlockAction(() => block.open(post.authorId)),
     ].filter(Boolean);
@@ -71,6 +76,9 @@ export function PostActions({group, menu, onRemoved}) {
           onClose={removal.close}
           onRemoved={onRemoved}
         />
+      )}
+      {report.isOpen && (
+        <ReportSheet target={report.value} onClose={report.close} />
       )}
       {block.isOpen && (
         <BlockSheet userId={block.value} onClose={block.close} />

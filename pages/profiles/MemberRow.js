@@ -4,8 +4,8 @@ import {ListRow} from '../../components/lists/ListRow';
 import {useDisplayName} from '../../data/profiles';
 import {ProfileAvatar} from './ProfileAvatar';
 
-/** Renders a `ListRow` with a member's photo and name, which opens their profile card. */
-export function MemberRow({userId, ...rowProps}) {
+/** Renders a `ListRow` with a member's photo and name, which opens their profile card. A report from there goes to `groupId`, if given. */
+export function MemberRow({userId, groupId, ...rowProps}) {
   const navigation = useNavigation();
   const name = useDisplayName(userId);
 
@@ -13,7 +13,7 @@ export function MemberRow({userId, ...rowProps}) {
     <ListRow
       leading={<ProfileAvatar userId={userId} />}
       title={name}
-      onPress={() => navigation.navigate('Profile', {userId})}
+      onPress={() => navigation.navigate('Profile', {userId, groupId})}
       {...rowProps}
     />
   );

@@ -8,6 +8,7 @@ import {DateTimePicker} from './DateTimePicker';
 import {files} from './files';
 import {haptics} from './haptics';
 import {locale} from './locale';
+import {location} from './location';
 import {media} from './media/media';
 import {network} from './network';
 import {readAssetBase64} from './readAssetBase64';
@@ -29,12 +30,14 @@ export function createBrowserServices() {
     googleSignIn: unavailableGoogleSignIn,
     haptics,
     locale,
+    location,
     media,
     network,
     openStorage,
     readAssetBase64,
     push: createPush(systemClock),
     pdf,
+    RegionMap: null,
     splashScreen,
     stackConfiguration,
     WebView,

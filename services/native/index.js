@@ -3,11 +3,13 @@ import {openStorage} from '../storage';
 import {systemClock} from '../systemClock';
 import {bibleText} from './bibleText';
 import {crashReporter} from './crashReporter';
+import {createRegionMap} from './createRegionMap';
 import {DateTimePicker} from './DateTimePicker';
 import {files} from './files';
 import {createGoogleSignIn} from './googleSignIn';
 import {haptics} from './haptics';
 import {locale} from './locale';
+import {location} from './location';
 import {media} from './media/media';
 import {createNetwork} from './network';
 import {readAssetBase64} from './readAssetBase64';
@@ -20,6 +22,7 @@ import {WebView} from './WebView';
 export function createNativeServices({
   googleWebClientId,
   googleIosClientId,
+  mapboxAccessToken,
 } = {}) {
   return {
     bibleText,
@@ -34,12 +37,14 @@ export function createNativeServices({
     }),
     haptics,
     locale,
+    location,
     media,
     network: createNetwork(),
     openStorage,
     readAssetBase64,
     push: createPush(systemClock),
     pdf,
+    RegionMap: createRegionMap(mapboxAccessToken),
     splashScreen: createSplashScreen(),
     WebView,
   };

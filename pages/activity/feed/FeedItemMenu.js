@@ -8,6 +8,8 @@ import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
 import {translate} from '../../../logic/localization/translate';
 import {BlockSheet} from '../../friends/BlockSheet';
 import {createBlockAction} from '../../friends/createBlockAction';
+import {createReportAction} from '../../reports/createReportAction';
+import {ReportSheet} from '../../reports/ReportSheet';
 
 /** Renders the actions on the feed item that is the value of the popup `menu`. */
 export function FeedItemMenu({menu}) {
@@ -15,11 +17,17 @@ export function FeedItemMenu({menu}) {
   const {showSnackbar} = useSnackbar();
   const withdrawal = useWithdrawActivity();
   const withdrawalSheet = usePopup();
+  const reportSheet = usePopup();
   const blockSheet = usePopup();
 
   function listActions({ownerId, activityId}) {
     if (ownerId !== userId) {
-      return [createBlockAction(() => blockSheet.open(ownerId))];
+      return [
+        createReportAction(() =>
+          reportSheet.open({kind: 'activity', ownerId, activityId}),
+        ),
+        createBlockAction(() => blockSheet.open(ownerId)),
+      ];
     }
     return [
       {
@@ -68,6 +76,9 @@ export function FeedItemMenu({menu}) {
         onClose={withdrawalSheet.close}
         testID="activity.withdrawalSheet"
       />
+      {reportSheet.isOpen && (
+        <ReportSheet target={reportSheet.value} onClose={reportSheet.close} />
+      )}
       {blockSheet.isOpen && (
         <BlockSheet userId={blockSheet.value} onClose={blockSheet.close} />
       )}

@@ -8,6 +8,8 @@ import {useSession} from '../../../data/session/SessionContext';
 import {translate} from '../../../logic/localization/translate';
 import {BlockSheet} from '../../friends/BlockSheet';
 import {createBlockAction} from '../../friends/createBlockAction';
+import {createReportAction} from '../../reports/createReportAction';
+import {ReportSheet} from '../../reports/ReportSheet';
 import {RemoveMessageSheet} from './RemoveMessageSheet';
 
 /** Renders the actions of `menu.value`, a message, and the confirmations that they open. */
@@ -15,6 +17,7 @@ export function MessageActions({conversationId, groupRole, menu, onReply}) {
   const {userId} = useSession();
   const {showSnackbar} = useSnackbar();
   const removal = usePopup();
+  const report = usePopup();
   const block = usePopup();
 
   async function copyText(text) {
@@ -41,6 +44,10 @@ export function MessageActions({conversationId, groupRole, menu, onReply}) {
         isDestructive: true,
         onPress: () => removal.open(message),
       },
+      !isOwn &&
+        createReportAction(() =>
+          report.open({kind: 'message', conversationId, messageId: message.id}),
+        ),
       !isOwn && createBlockAction(() => block.open(message.authorId)),
     ].filter(Boolean);
   }
@@ -61,6 +68,9 @@ export function MessageActions({conversationId, groupRole, menu, onReply}) {
           message={removal.value}
           onClose={removal.close}
         />
+      )}
+      {report.isOpen && (
+        <ReportSheet target={report.value} onClose={report.close} />
       )}
       {block.isOpen && (
         <BlockSheet userId={block.value} onClose={block.close} />

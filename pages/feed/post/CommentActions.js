@@ -7,6 +7,8 @@ import {useSession} from '../../../data/session/SessionContext';
 import {translate} from '../../../logic/localization/translate';
 import {BlockSheet} from '../../friends/BlockSheet';
 import {createBlockAction} from '../../friends/createBlockAction';
+import {createReportAction} from '../../reports/createReportAction';
+import {ReportSheet} from '../../reports/ReportSheet';
 import {createEditAction, createRemoveAction} from '../contentActions';
 import {RemovalSheet} from '../RemovalSheet';
 import {CommentEditor} from './CommentEditor';
@@ -17,6 +19,7 @@ export function CommentActions({group, post, menu}) {
   const removeMutation = useRemoveComment();
   const editor = usePopup();
   const removal = usePopup();
+  const report = usePopup();
   const block = usePopup();
 
   function listActions(comment) {
@@ -27,6 +30,8 @@ export function CommentActions({group, post, menu}) {
       isAuthor && createEditAction(() => editor.open(comment)),
       (isAuthor || isModerator(group.role)) &&
         createRemoveAction(textKey, () => removal.open({textKey, input})),
+      !isAuthor &&
+        createReportAction(() => report.open({kind: 'comment', ...input})),
       !isAuthor &&
         !comment.isHidden &&
         createBlockAction(() => block.open(comment.authorId)),
@@ -56,6 +61,9 @@ export function CommentActions({group, post, menu}) {
           mutation={removeMutation}
           onClose={removal.close}
         />
+      )}
+      {report.isOpen && (
+        <ReportSheet target={report.value} onClose={report.close} />
       )}
       {block.isOpen && (
         <BlockSheet userId={block.value} onClose={block.close} />

@@ -4,7 +4,7 @@ import {useSession} from '../../../data/session/SessionContext';
 import {translate} from '../../../logic/localization/translate';
 import {MemberRow} from '../../profiles/MemberRow';
 
-export function GroupMemberRow({userId, isManageable, onManage}) {
+export function GroupMemberRow({userId, groupId, isManageable, onManage}) {
   const {userId: ownId} = useSession();
   const {data: profile} = useProfile(userId);
   const name = useDisplayName(userId);
@@ -12,6 +12,7 @@ export function GroupMemberRow({userId, isManageable, onManage}) {
   return (
     <MemberRow
       userId={userId}
+      groupId={groupId}
       subtitle={profile?.handle && `@${profile.handle}`}
       value={userId === ownId ? translate('groups.members.you') : undefined}
       trailing={

@@ -41,6 +41,7 @@ export function MemberList({group}) {
         renderRow={(member) => (
           <GroupMemberRow
             userId={member.userId}
+            groupId={group.id}
             isManageable={canRemoveMember(group.role, member.role)}
             onManage={() => menuPopup.open(member)}
           />

@@ -8,6 +8,7 @@ import {LandscapeTile} from '../../../components/media/LandscapeTile';
 import {usePopup} from '../../../components/popups/usePopup';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {translate} from '../../../logic/localization/translate';
+import {GroupReportsRow} from '../../reports/GroupReportsRow';
 import {LeaveGroupSheet} from '../LeaveGroupSheet';
 import {HostingSection} from './HostingSection';
 import {InviteSection} from './InviteSection';
@@ -37,6 +38,7 @@ export function GroupSettings({group}) {
           title={translate('groups.settings.members')}
           onPress={() => openPage('GroupMembers')}
         />
+        <GroupReportsRow groupId={group.id} />
         <ListRow
           icon="account-cancel-outline"
           title={translate('groups.bans.title')}

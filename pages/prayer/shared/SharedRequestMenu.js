@@ -9,6 +9,8 @@ import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
 import {translate} from '../../../logic/localization/translate';
 import {BlockSheet} from '../../friends/BlockSheet';
 import {createBlockAction} from '../../friends/createBlockAction';
+import {createReportAction} from '../../reports/createReportAction';
+import {ReportSheet} from '../../reports/ReportSheet';
 import {useStepBackAction} from './useStepBackAction';
 
 /** `removal` is the mutation that `onRemove(group)` starts. */
@@ -17,6 +19,7 @@ export function SharedRequestMenu({request, removal, onRemove}) {
   const stepBackAction = useStepBackAction(request);
   const menu = usePopup();
   const removalSheet = usePopup();
+  const reportSheet = usePopup();
   const blockSheet = usePopup();
   const removalActions = groups
     .filter(({id, role}) => request.groupIds.includes(id) && isModerator(role))
@@ -33,6 +36,14 @@ export function SharedRequestMenu({request, removal, onRemove}) {
     request.status === 'answered' &&
       stepBackAction && {...stepBackAction, icon: 'undo-variant'},
     ...removalActions,
+    createReportAction(() =>
+      reportSheet.open({
+        kind: 'prayer',
+        ownerId: request.addedById,
+        requestId: request.id,
+        groupId: request.groupIds[0],
+      }),
+    ),
     createBlockAction(() => blockSheet.open()),
   ];
 
@@ -65,6 +76,9 @@ export function SharedRequestMenu({request, removal, onRemove}) {
           onClose={removalSheet.close}
           testID="sharedPrayer.removalSheet"
         />
+      )}
+      {reportSheet.isOpen && (
+        <ReportSheet target={reportSheet.value} onClose={reportSheet.close} />
       )}
       {blockSheet.isOpen && (
         <BlockSheet userId={request.addedById} onClose={blockSheet.close} />

@@ -1,3 +1,5 @@
+import {useRoute} from '@react-navigation/native';
+
 import {ListCard} from '../../../components/lists/ListCard';
 import {ListRow} from '../../../components/lists/ListRow';
 import {usePopup} from '../../../components/popups/usePopup';
@@ -5,9 +7,13 @@ import {translate} from '../../../logic/localization/translate';
 import {BlockSheet} from '../../friends/BlockSheet';
 import {createBlockAction} from '../../friends/createBlockAction';
 import {PersonConfirmationSheet} from '../../friends/PersonConfirmationSheet';
+import {createReportAction} from '../../reports/createReportAction';
+import {ReportSheet} from '../../reports/ReportSheet';
 
 export function ProfileActions({userId, isFriend, isBlocked}) {
+  const {groupId} = useRoute().params;
   const removal = usePopup();
+  const report = usePopup();
   const block = usePopup();
   const actions = [
     isFriend && {
@@ -15,6 +21,9 @@ export function ProfileActions({userId, isFriend, isBlocked}) {
       label: translate('friends.removeFriendship.action'),
       onPress: () => removal.open(),
     },
+    createReportAction(() =>
+      report.open({kind: 'person', memberId: userId, groupId}),
+    ),
     !isBlocked && createBlockAction(() => block.open()),
   ].filter(Boolean);
 
@@ -39,6 +48,9 @@ export function ProfileActions({userId, isFriend, isBlocked}) {
           isDestructive
           onClose={removal.close}
         />
+      )}
+      {report.isOpen && (
+        <ReportSheet target={report.value} onClose={report.close} />
       )}
       {block.isOpen && <BlockSheet userId={userId} onClose={block.close} />}
     </>
