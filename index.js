@@ -3,7 +3,7 @@ import {registerRootComponent} from 'expo';
 import {App} from './App';
 import {createNativeBackend} from './data/backend/createNativeBackend';
 import {openMediaStore} from './data/media/mediaStore';
-import {rebuildScheduleFromStorage} from './data/notifications/rebuildSchedule';
+import {runBackgroundFetch} from './data/notifications/runBackgroundFetch';
 import {readConfiguration} from './services/configuration';
 import {createNativeServices} from './services/native';
 import {registerBackgroundFetch} from './services/native/backgroundFetch';
@@ -20,7 +20,7 @@ const services = {
 };
 
 registerBackgroundFetch({
-  runTask: () => rebuildScheduleFromStorage(services),
+  runTask: () => runBackgroundFetch(services),
   crashReporter: services.crashReporter,
 });
 

@@ -11,11 +11,13 @@ import {
   SPACING,
   TAB_BAR_HEIGHT,
 } from '../styles/metrics';
+import {TabBadge} from './TabBadge';
 import {TABS} from './tabs';
 
 function TabButton({tab, isSelected, onPress}) {
   const {colors} = useTheme();
   const label = translate(tab.labelKey);
+  const unreadCount = tab.useUnreadCount?.() ?? 0;
   const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
   const backgroundColor = isSelected ? colors.primaryContainer : colors.surface;
 
@@ -23,12 +25,20 @@ function TabButton({tab, isSelected, onPress}) {
     <AppPressable
       role="tab"
       aria-label={label}
+      accessibilityHint={
+        unreadCount > 0
+          ? translate('inbox.unreadCount', {count: unreadCount})
+          : undefined
+      }
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
       testID={`tabBar.${tab.name}`}>
       <View style={[styles.indicator, {backgroundColor}]}>
         <AppIcon name={tab.icon} color={color} />
+        {unreadCount > 0 && (
+          <TabBadge count={unreadCount} testID={`tabBar.${tab.name}.badge`} />
+        )}
       </View>
       <AppText
         variant="badge"

@@ -8,8 +8,6 @@ import {computeScheduleChanges} from '../../logic/notifications/scheduleChanges'
 import {combineReminders} from '../../logic/reminders/groupReminders';
 import {readHabitDay} from '../habitLogs';
 import {getDeviceTimeZone, getSelectedTimeZone} from '../localTime';
-import {ACCOUNT_KEY} from '../session/sessionManager';
-import {openLocalStore} from '../sync/localStore';
 import {applyUserDefaults} from '../users';
 
 /** The collections that the schedule is computed from. */
@@ -104,20 +102,6 @@ export function rebuildSchedule({
       await push.schedulePrayerReminder(notification);
     }
   });
-}
-
-/** Rebuilds the schedule from the signed-in account's storage, without React or a session. */
-export async function rebuildScheduleFromStorage(services) {
-  const {clock, openStorage} = services;
-  const account = JSON.parse(await openStorage('device').getItem(ACCOUNT_KEY));
-  if (account) {
-    const {userId} = account;
-    const store = await openLocalStore({
-      storage: openStorage(`account-${userId}`),
-      clock,
-    });
-    await rebuildSchedule({services, store, userId});
-  }
 }
 
 /** Cancels pending and displayed notifications, after any rebuild that is under way. */

@@ -1,15 +1,19 @@
 import {startAttachmentCleanup} from '../media/attachmentCleanup';
-import {openLocalStore} from '../sync/localStore';
 import {invalidateQueriesOnChange} from '../sync/queryInvalidation';
 import {createRemoteStore} from '../sync/remoteStore';
 import {startSync} from '../sync/syncEngine';
+import {
+  closeAccountStore,
+  openAccountStorage,
+  openAccountStore,
+} from './accountStore';
 
 /** Opens the local store of `account` (`{userId, email}`) and starts its sync. */
 export async function openSession({account, services, queryClient}) {
   const {userId} = account;
   const {backend, clock, network} = services;
-  const storage = services.openStorage(`account-${userId}`);
-  const store = await openLocalStore({storage, clock});
+  const storage = openAccountStorage(services, userId);
+  const store = await openAccountStore(services, userId);
   const mediaStore = await services.openMediaStore({userId, storage, services});
   const stopAttachmentCleanup = startAttachmentCleanup({
     userId,
@@ -35,7 +39,7 @@ export async function openSession({account, services, queryClient}) {
       stopInvalidation();
       stopAttachmentCleanup();
       mediaStore.close();
-      await store.close();
+      await closeAccountStore(services, store);
     },
     deleteLocalData: () =>
       Promise.all([storage.clear(), mediaStore.removeLocalCopies()]),

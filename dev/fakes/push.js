@@ -36,6 +36,10 @@ export function createFakePush({
       calls.push({method: 'schedulePrayerReminder', notification});
       pending.set(notification.id, notification);
     },
+    async displayNotification(notification) {
+      calls.push({method: 'displayNotification', notification});
+      messages.emit(notification);
+    },
     listPending: async () =>
       [...pending.values()].sort(
         (first, second) => first.fireAt - second.fireAt,

@@ -1,6 +1,6 @@
 import {isMediaParticipant} from '../chat/isMediaParticipant.js';
-
 import {isMediaGroupMember} from '../feed/isMediaGroupMember.js';
+import {listHiddenUserIds} from '../friends/relationships.js';
 
 /**
  * Who may add a file to each scope, and who besides its owner may read it. Each
@@ -10,5 +10,9 @@ export const MEDIA_SCOPES = {
   private: {canWrite: () => true, canRead: () => false},
   conversation: {canWrite: isMediaParticipant, canRead: isMediaParticipant},
   group: {canWrite: isMediaGroupMember, canRead: isMediaGroupMember},
-  profile: {canWrite: ({media}) => media.kind === 'image', canRead: () => true},
+  profile: {
+    canWrite: ({media}) => media.kind === 'image',
+    canRead: async ({firestore, userId, media}) =>
+      !(await listHiddenUserIds({firestore, userId})).includes(media.ownerId),
+  },
 };

@@ -41,7 +41,7 @@ export async function saveProfile({firestore, userId, input, now}) {
       transaction.delete(getHandleReference(firestore, user.profile.handle));
     }
     const changes = {displayName, isFindable};
-    const {versions} = applyChanges({
+    const {versions = {}} = applyChanges({
       collection: 'users',
       record: user,
       changes,

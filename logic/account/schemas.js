@@ -36,4 +36,5 @@ export const onboardingSchema = nameSchema.extend({
   // null follows the device's time zone.
   selectedTimeZone: z.string().nullable(),
   morningReminderTime: z.string(),
+  isFindable: z.boolean(),
 });

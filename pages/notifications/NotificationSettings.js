@@ -36,13 +36,16 @@ export function NotificationSettings() {
           icon="checkbox-marked-circle-outline"
         />
         <UserSwitchRow field="notifiesReminders" icon="bell-outline" />
+        <UserSwitchRow field="notifiesInbox" icon="account-group-outline" />
         <UserSwitchRow field="showsPrayerText" icon="cellphone-lock" />
       </ListCard>
-      {!push.firesWhenClosed && (
-        <AppText variant="caption" align="center">
-          {translate('notifications.browserLimit')}
-        </AppText>
-      )}
+      <AppText variant="caption" align="center">
+        {translate(
+          push.firesWhenClosed
+            ? 'inbox.backgroundLimit'
+            : 'notifications.browserLimit',
+        )}
+      </AppText>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import {translate} from '../../logic/localization/translate';
 import {FormHeading} from '../account/FormHeading';
 import {NameField} from '../account/NameField';
+import {FindableField} from '../profiles/FindableField';
 import {StepIllustration} from './StepIllustration';
 
 export function NameStep({control, onSubmit}) {
@@ -15,6 +16,10 @@ export function NameStep({control, onSubmit}) {
         control={control}
         onSubmitEditing={onSubmit}
         testID="onboarding.name"
+      />
+      <FindableField
+        control={control}
+        subtitle={translate('profiles.findable.beforeProfile')}
       />
     </>
   );

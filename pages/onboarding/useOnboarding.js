@@ -19,6 +19,7 @@ export function useOnboarding() {
     resolver: zodResolver(onboardingSchema),
     defaultValues: {
       displayName: useUserField('displayName'),
+      isFindable: useUserField('isFindable'),
       selectedTimeZone: useSelectedTimeZone(),
       morningReminderTime: useUserField('morningReminderTime'),
     },

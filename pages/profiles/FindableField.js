@@ -3,11 +3,15 @@ import {useController} from 'react-hook-form';
 import {ListCard} from '../../components/lists/ListCard';
 import {FindableRow} from './FindableRow';
 
-export function FindableField({control}) {
+export function FindableField({control, subtitle}) {
   const {field} = useController({control, name: 'isFindable'});
   return (
     <ListCard>
-      <FindableRow value={field.value} onChange={field.onChange} />
+      <FindableRow
+        subtitle={subtitle}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </ListCard>
   );
 }

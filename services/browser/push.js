@@ -55,6 +55,8 @@ export function createPush(clock) {
     schedulePrayerReminder: async (notification) => {
       pending.set(notification.id, notification);
     },
+    displayNotification: async (notification) =>
+      displayNotification(notification),
     listPending: async () => [...pending.values()],
     cancelPending: async (id) => {
       pending.delete(id);

@@ -34,28 +34,34 @@ function escapeText(text) {
     : text;
 }
 
-async function scheduleNotification(notification, now) {
-  const {id, kind, title, body, fireAt, repeatsDaily} = notification;
+/** Creates the Android channel of `notification`, and resolves the library's form of it. */
+async function prepareNotification(notification) {
+  const {id, kind, title, body} = notification;
   await notifee.createChannel({
     id: kind,
     name: translate(`notifications.${kind}.channel`),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
-  await notifee.createTriggerNotification(
-    {
-      id,
-      title: escapeText(title),
-      body: escapeText(body),
-      data: {json: JSON.stringify(notification)},
-      android: {
-        channelId: kind,
-        smallIcon: 'notification_icon',
-        color: LIGHT_COLORS.primary,
-        pressAction: {id: 'default'},
-      },
-      ios: {sound: 'default', threadId: kind},
+  return {
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
+    data: {json: JSON.stringify(notification)},
+    android: {
+      channelId: kind,
+      smallIcon: 'notification_icon',
+      color: LIGHT_COLORS.primary,
+      pressAction: {id: 'default'},
     },
+    ios: {sound: 'default', threadId: kind},
+  };
+}
+
+async function scheduleNotification(notification, now) {
+  const {fireAt, repeatsDaily} = notification;
+  await notifee.createTriggerNotification(
+    await prepareNotification(notification),
     {
       type: TriggerType.TIMESTAMP,
       timestamp: Math.max(fireAt, now + MIN_DELAY_MS),
@@ -79,7 +85,7 @@ export function createPush(clock) {
   let isListening = false;
 
   async function handleEvent({type, detail}) {
-    if (type === EventType.DELIVERED) {
+    if (type === EventType.DELIVERED && parseNotification(detail).fireAt) {
       messages.emit(parseNotification(detail));
     } else if (type === EventType.PRESS) {
       presses.emit(parseNotification(detail));
@@ -110,6 +116,13 @@ export function createPush(clock) {
     openSettings: () => Linking.openSettings(),
     schedulePrayerReminder: (notification) =>
       scheduleNotification(notification, clock.getNow()),
+    // iOS reports no delivery in the background, so this emits the message itself.
+    async displayNotification(notification) {
+      await notifee.displayNotification(
+        await prepareNotification(notification),
+      );
+      messages.emit(notification);
+    },
     listPending: async () =>
       (await notifee.getTriggerNotifications()).map(parseNotification),
     cancelPending: (id) => notifee.cancelTriggerNotification(id),

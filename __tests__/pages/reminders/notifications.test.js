@@ -7,7 +7,7 @@ import {
 } from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
-import {rebuildScheduleFromStorage} from '../../../data/notifications/rebuildSchedule';
+import {runBackgroundFetch} from '../../../data/notifications/runBackgroundFetch';
 import {createFakePush} from '../../../dev/fakes/push';
 import {createHabitRecords} from '../../../dev/seed/habitRecords.mjs';
 import {createMember} from '../../../dev/seed/members.mjs';
@@ -90,11 +90,11 @@ test('after a flight from Chicago to Paris, a daily reminder fires at 07:00 in P
 test('a background fetch refills the schedule three weeks after the app closed', async () => {
   const services = await launchApp();
   await expectNextTime(services.push, 'reminder', '2027-01-23T07:00-06:00');
-  screen.unmount();
+  await act(async () => screen.unmount());
 
   services.clock.setTime('2027-02-12T12:00-06:00');
   services.push.deliverDueNotifications(services.clock.getNow());
-  await rebuildScheduleFromStorage(services);
+  await runBackgroundFetch(services);
 
   expect(await services.push.listPending()).toHaveLength(60);
   await expectNextTime(services.push, 'reminder', '2027-02-13T07:00-06:00');

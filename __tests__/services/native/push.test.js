@@ -122,3 +122,17 @@ test.each(['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'])(
     );
   },
 );
+
+test('a displayed notification reaches onMessage once', async () => {
+  const push = createPush(clock);
+  const listener = jest.fn();
+  push.onMessage(listener);
+  const item = {id: 'item', kind: 'inbox', title: 'Title', body: 'Body'};
+
+  await push.displayNotification(item);
+  const [notification] = notifee.displayNotification.mock.lastCall;
+  const [handleEvent] = notifee.onForegroundEvent.mock.lastCall;
+  await handleEvent({type: EventType.DELIVERED, detail: {notification}});
+
+  expect(listener.mock.calls).toEqual([[item]]);
+});

@@ -1,0 +1,192 @@
+import {getPairId} from '../../../functions/domain/friends';
+import {
+  acceptFriendship,
+  MAX_REQUESTS_PER_HOUR,
+  removeFriendship,
+  requestFriendship,
+} from '../../../functions/friends/friendRequests';
+import {
+  listFriendIds,
+  readFriendship,
+} from '../../../functions/friends/relationships';
+import {
+  callAs,
+  createPerson,
+  expectRefusal,
+  fillRateLimit,
+  firestore,
+  listNotifications,
+  readDocument,
+} from '../../support/people';
+
+let senderId;
+let recipientId;
+let conversationPath;
+
+function sendRequest(overrides) {
+  return callAs(senderId, requestFriendship, {
+    otherId: recipientId,
+    kind: 'friend',
+    ...overrides,
+  });
+}
+
+function acceptRequest() {
+  return callAs(recipientId, acceptFriendship, {otherId: senderId});
+}
+
+async function becomeFriends() {
+  await sendRequest();
+  await acceptRequest();
+}
+
+function removeAsSender() {
+  return callAs(senderId, removeFriendship, {otherId: recipientId});
+}
+
+beforeEach(async () => {
+  [senderId, recipientId] = await Promise.all([createPerson(), createPerson()]);
+  conversationPath = `conversations/${getPairId(senderId, recipientId)}`;
+});
+
+describe('requestFriendship', () => {
+  test.each(['friend', 'mentor', 'accountability'])(
+    'notifies the recipient of a %s request',
+    async (kind) => {
+      await sendRequest({kind});
+
+      expect(await listNotifications(recipientId)).toMatchObject([
+        {type: `${kind}Request`, actorId: senderId},
+      ]);
+    },
+  );
+
+  test('makes no friend before acceptance', async () => {
+    await sendRequest();
+
+    expect(await listFriendIds({firestore, userId: senderId})).toEqual([]);
+  });
+
+  test('leaves an accepted friendship in place when repeated', async () => {
+    await becomeFriends();
+
+    await sendRequest();
+
+    expect(await listFriendIds({firestore, userId: senderId})).toEqual([
+      recipientId,
+    ]);
+  });
+
+  test('refuses a request that crosses one from the other member', async () => {
+    await callAs(recipientId, requestFriendship, {
+      otherId: senderId,
+      kind: 'mentor',
+    });
+
+    await expectRefusal(sendRequest(), 'request-received');
+  });
+
+  test('refuses a request to oneself', () =>
+    expectRefusal(sendRequest({otherId: senderId}), 'person-unavailable'));
+
+  test('refuses an unknown recipient', () =>
+    expectRefusal(sendRequest({otherId: 'unknown'}), 'person-unavailable'));
+
+  test('refuses a caller without a profile', () =>
+    expectRefusal(
+      callAs('unknown', requestFriendship, {
+        otherId: recipientId,
+        kind: 'friend',
+      }),
+      'profile-required',
+    ));
+
+  test('is rate-limited', async () => {
+    await fillRateLimit(senderId, 'requestFriendship', MAX_REQUESTS_PER_HOUR);
+
+    await expectRefusal(sendRequest(), 'rate-limited');
+  });
+});
+
+describe('acceptFriendship', () => {
+  test('creates the conversation', async () => {
+    await becomeFriends();
+
+    expect(await readDocument(conversationPath)).toMatchObject({
+      kind: 'dm',
+      participantIds: [senderId, recipientId].sort(),
+    });
+  });
+
+  test('notifies the sender once when repeated', async () => {
+    await becomeFriends();
+
+    await acceptRequest();
+
+    expect(await listNotifications(senderId)).toMatchObject([
+      {type: 'accepted'},
+    ]);
+  });
+
+  test('keeps the conversation of an earlier friendship', async () => {
+    await becomeFriends();
+    await firestore.doc(conversationPath).update({lastMessageAt: 5});
+    await removeAsSender();
+
+    await becomeFriends();
+
+    expect(await readDocument(conversationPath)).toMatchObject({
+      lastMessageAt: 5,
+      participantIds: [senderId, recipientId].sort(),
+    });
+  });
+
+  test('refuses the sender of the request', async () => {
+    await sendRequest();
+
+    await expectRefusal(
+      callAs(senderId, acceptFriendship, {otherId: recipientId}),
+      'request-not-found',
+    );
+  });
+
+  test('refuses without a request', () =>
+    expectRefusal(acceptRequest(), 'request-not-found'));
+});
+
+describe('removeFriendship', () => {
+  test('declining deletes the request', async () => {
+    await sendRequest();
+
+    await callAs(recipientId, removeFriendship, {otherId: senderId});
+
+    expect(
+      await readFriendship({firestore, userId: senderId, otherId: recipientId}),
+    ).toBeNull();
+  });
+
+  test('cancelling withdraws the notification', async () => {
+    await sendRequest();
+
+    await removeAsSender();
+
+    expect(await listNotifications(recipientId)).toEqual([]);
+  });
+
+  test('a request after a cancelled one notifies again', async () => {
+    await sendRequest();
+    await removeAsSender();
+
+    await sendRequest();
+
+    expect(await listNotifications(recipientId)).toHaveLength(1);
+  });
+
+  test('removing a friend ends access to the conversation', async () => {
+    await becomeFriends();
+
+    await removeAsSender();
+
+    expect((await readDocument(conversationPath)).participantIds).toEqual([]);
+  });
+});

@@ -1,0 +1,33 @@
+import {getAccountStore} from '../session/accountStore';
+import {ACCOUNT_KEY} from '../session/sessionManager';
+import {pullOnce} from '../sync/pullOnce';
+import {createRemoteStore} from '../sync/remoteStore';
+import {announceInbox, INBOX_COLLECTIONS} from './announceInbox';
+import {rebuildSchedule, SCHEDULE_COLLECTIONS} from './rebuildSchedule';
+
+/** iOS ends a background fetch after 30 seconds. */
+const PULL_TIMEOUT_MS = 15_000;
+
+/** Pulls the signed-in account's changes, rebuilds the schedule and announces the inbox. Needs no React tree. */
+export async function runBackgroundFetch(services) {
+  const {backend, clock, network, openStorage} = services;
+  const account = JSON.parse(await openStorage('device').getItem(ACCOUNT_KEY));
+  if (!account) {
+    return;
+  }
+  const {userId} = account;
+  const store = await getAccountStore(services, userId);
+  if (network.getIsOnline()) {
+    await pullOnce({
+      collections: [
+        ...new Set([...SCHEDULE_COLLECTIONS, ...INBOX_COLLECTIONS]),
+      ],
+      store,
+      remoteStore: createRemoteStore({firestore: backend.firestore, userId}),
+      clock,
+      timeoutMs: PULL_TIMEOUT_MS,
+    });
+  }
+  await rebuildSchedule({services, store, userId});
+  await announceInbox({services, store, userId});
+}
