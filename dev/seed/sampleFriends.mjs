@@ -1,68 +1,35 @@
-import {handleFriendshipChange} from '../../functions/friends/handleFriendshipChange.js';
+import {updateFriendshipNotifications} from '../../functions/friends/updateFriendshipNotifications.js';
 import {adminFirestore} from './admin.mjs';
-import {createMember} from './members.mjs';
 import {createTestFriendship} from './profiles.mjs';
+import {writeSampleDirectMessages} from './sampleMessages.mjs';
 
 const HOUR_MS = 60 * 60 * 1000;
 
-export const SAMPLE_FRIEND_EMAIL = 'friend@example.com';
-
-/** The sample member sent each request, unless `isReceived`. Without a `kind` there is none. */
-const PEOPLE = [
-  {
-    userId: 'sampleFriend',
-    email: SAMPLE_FRIEND_EMAIL,
-    displayName: 'José Álvarez',
-    handle: 'jose_a',
-    kind: 'friend',
-    ageHours: 30,
-  },
-  {
-    userId: 'sampleMentor',
-    displayName: 'Ruth Okafor',
-    handle: 'ruth',
-    kind: 'mentor',
-    ageHours: 400,
-  },
-  {
-    userId: 'samplePartner',
-    displayName: 'Hannah Kim',
-    handle: 'hannahk',
-    kind: 'accountability',
-    ageHours: 170,
-  },
-  {
-    userId: 'sampleRequester',
-    displayName: 'Caleb Wright',
-    handle: 'caleb_w',
-    kind: 'friend',
-    status: 'pending',
-    isReceived: true,
-    ageHours: 1,
-  },
-  {userId: 'sampleStranger', displayName: 'Lydia Chen', handle: 'lydia'},
+/** Members of the sample group. The sample member sent each request, except the pending one. */
+const FRIENDSHIPS = [
+  {friendId: 'sampleMiriam', kind: 'friend', ageHours: 900},
+  {friendId: 'sampleRuth', kind: 'mentor', ageHours: 400},
+  {friendId: 'sampleDaniel', kind: 'accountability', ageHours: 200},
+  {friendId: 'sampleJose', kind: 'friend', ageHours: 30},
+  {friendId: 'sampleCaleb', kind: 'friend', status: 'pending', ageHours: 1},
 ];
 
-/** Creates the friends of `userId`, an unanswered request, and a findable stranger. */
-export async function seedSampleFriends({userId, now, timeZone}) {
-  for (const person of PEOPLE) {
-    const {userId: otherId, email, displayName, handle, kind, status} = person;
-    await createMember({
-      userId: otherId,
-      email,
-      user: {displayName, timeZone},
-      profile: {handle, isFindable: true},
+export async function seedSampleFriends({userId, now}) {
+  for (const {friendId, kind, status, ageHours} of FRIENDSHIPS) {
+    const userIds =
+      status === 'pending' ? [friendId, userId] : [userId, friendId];
+    const [senderId, recipientId] = userIds;
+    await createTestFriendship({
+      userId: senderId,
+      otherId: recipientId,
+      kind,
+      status,
     });
-    if (kind) {
-      const pair = person.isReceived
-        ? {userId: otherId, otherId: userId}
-        : {userId, otherId};
-      await createTestFriendship({...pair, kind, status});
-      await handleFriendshipChange({
-        firestore: adminFirestore,
-        userIds: [userId, otherId],
-        now: now - person.ageHours * HOUR_MS,
-      });
-    }
+    await updateFriendshipNotifications({
+      firestore: adminFirestore,
+      userIds,
+      now: now - ageHours * HOUR_MS,
+    });
   }
+  await writeSampleDirectMessages({userId, friendId: 'sampleDaniel', now});
 }

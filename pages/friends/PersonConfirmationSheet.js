@@ -1,10 +1,9 @@
 import {useDisplayName} from '../../data/profiles';
 import {FunctionConfirmationSheet} from '../sync/FunctionConfirmationSheet';
 
-/** Confirms, then calls `functionName` about `userId`. Its text is at `friends.<functionName>`. */
+/** Renders a `FunctionConfirmationSheet` for a callable that takes `userId` as its `otherId`. */
 export function PersonConfirmationSheet({userId, ...sheetProps}) {
   const name = useDisplayName(userId);
-
   return (
     <FunctionConfirmationSheet
       feature="friends"
