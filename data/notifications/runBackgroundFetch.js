@@ -1,3 +1,5 @@
+import {disableNetwork, enableNetwork} from 'firebase/firestore';
+
 import {getAccountStore} from '../session/accountStore';
 import {ACCOUNT_KEY} from '../session/sessionManager';
 import {pullOnce} from '../sync/pullOnce';
@@ -18,6 +20,9 @@ export async function runBackgroundFetch(services) {
   const {userId} = account;
   const store = await getAccountStore(services, userId);
   if (network.getIsOnline()) {
+    // After a suspension, Firestore reports its last results as current until its stream restarts.
+    await disableNetwork(backend.firestore);
+    await enableNetwork(backend.firestore);
     await pullOnce({
       collections: [
         ...new Set([...SCHEDULE_COLLECTIONS, ...INBOX_COLLECTIONS]),
