@@ -1,6 +1,7 @@
 import {useDeviceTimeZoneSync} from '../data/localTime';
 import {VersePreviewHost} from '../pages/scripture/VersePreviewHost';
 import {ChatTasks} from './ChatTasks';
+import {CommunitySync} from './CommunitySync';
 import {NotificationRouter} from './NotificationRouter';
 import {RouteStack} from './RouteStack';
 import {LEGAL_ROUTES} from './routes/accountRoutes';
@@ -63,6 +64,7 @@ export function MainNavigation({startRouteName}) {
     <ThemedNavigationContainer routes={MAIN_ROUTES} initialState={initialState}>
       <RouteStack routes={MAIN_ROUTES} />
       <NotificationRouter />
+      <CommunitySync />
       <VersePreviewHost />
       <ChatTasks />
     </ThemedNavigationContainer>

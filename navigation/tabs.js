@@ -1,4 +1,6 @@
-/** Each tab is a stack of the `routes` that keep the tab bar visible. */
+import {useUnreadInboxCount} from '../data/inbox';
+
+/** Each tab is a stack of the `routes` that keep the tab bar visible. `useUnreadCount` feeds its badge. */
 export const TABS = [
   {
     name: 'TodayTab',
@@ -54,6 +56,7 @@ export const TABS = [
     name: 'MoreTab',
     labelKey: 'navigation.tabs.more',
     icon: 'dots-horizontal',
+    useUnreadCount: useUnreadInboxCount,
     routes: [
       {
         name: 'More',

@@ -3,7 +3,7 @@ import {TurboModuleRegistry} from 'react-native';
 
 import {App} from '../../App';
 import {createNativeBackend} from '../../data/backend/createNativeBackend';
-import {rebuildScheduleFromStorage} from '../../data/notifications/rebuildSchedule';
+import {runBackgroundFetch} from '../../data/notifications/runBackgroundFetch';
 import {createNativeServices} from '../../services/native';
 import {WebView} from '../../services/native/WebView';
 import {registerBackgroundFetch} from '../../services/native/backgroundFetch';
@@ -33,7 +33,7 @@ const services = {
 };
 
 registerBackgroundFetch({
-  runTask: () => rebuildScheduleFromStorage(services),
+  runTask: () => runBackgroundFetch(services),
   crashReporter: services.crashReporter,
 });
 

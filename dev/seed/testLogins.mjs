@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import {adminAuth} from './admin.mjs';
 import {writeContentItem} from './contentDocuments.mjs';
 import {createMember, TEST_PASSWORD} from './members.mjs';
+import {seedSampleFriends} from './sampleFriends.mjs';
 import {
   SAMPLE_GROUP_ID,
   SAMPLE_INVITE_CODE,
@@ -49,6 +50,7 @@ export async function seedTestLogins() {
   if (sampleMember) {
     await attachSamplePhoto(sampleMember.uid);
     await seedSampleGroups({hostId: sampleMember.uid, timeZone, now});
+    await seedSampleFriends({userId: sampleMember.uid, now});
     await seedSamplePins({userId: sampleMember.uid});
     await seedSampleReport({
       groupId: SAMPLE_GROUP_ID,

@@ -3,6 +3,8 @@ import {Page} from '../../components/layout/Page';
 import {LinkRow} from '../../components/lists/LinkRow';
 import {ListSection} from '../../components/lists/ListSection';
 import {translate} from '../../logic/localization/translate';
+import {FriendsRow} from '../friends/FriendsRow';
+import {InboxRow} from '../inbox/InboxRow';
 import {RemindersRow} from '../reminders/RemindersRow';
 import {ReadingPlansRow} from '../readingPlans/ReadingPlansRow';
 import {SnapshotRow} from '../snapshot/SnapshotRow';
@@ -53,6 +55,10 @@ export function MorePage({navigation}) {
         />
         <SnapshotRow />
         <ReadingPlansRow />
+      </ListSection>
+      <ListSection title={translate('more.sections.connect')}>
+        <InboxRow />
+        <FriendsRow />
       </ListSection>
       <ListSection title={translate('more.sections.you')}>
         <RemindersRow />

@@ -8,6 +8,8 @@ import {useUpdateUser, useUserField} from '../../data/users';
 import {translate} from '../../logic/localization/translate';
 import {BibleSettingRow} from '../scripture/BibleSettingRow';
 import {NotificationSettings} from '../notifications/NotificationSettings';
+import {BlockedPeopleRow} from '../friends/blocked/BlockedPeopleRow';
+import {PublicProfileRow} from '../profiles/PublicProfileRow';
 import {AppearanceRow} from './AppearanceRow';
 import {ProfilePhotoRow} from './ProfilePhotoRow';
 import {SignOutRow} from './SignOutRow';
@@ -37,6 +39,10 @@ export function SettingsPage() {
           value={selectedTimeZone}
           onChange={(timeZone) => updateUser(getTimeZoneFields(timeZone))}
         />
+      </ListSection>
+      <ListSection title={translate('settings.sections.people')}>
+        <PublicProfileRow />
+        <BlockedPeopleRow />
       </ListSection>
       <NotificationSettings />
       <ListSection title={translate('settings.sections.display')}>
