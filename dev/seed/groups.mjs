@@ -63,3 +63,14 @@ export async function createTestGroup({
   }
   return group;
 }
+
+/** Writes an open offer of `group` to `toId`, but no notification. */
+export function createTestHandoff(group, toId) {
+  return adminFirestore.collection(`groups/${group.id}/hostHandoffs`).add({
+    groupId: group.id,
+    fromId: group.hostId,
+    toId,
+    status: 'pending',
+    createdAt: Date.now(),
+  });
+}

@@ -1,0 +1,145 @@
+import {createNamedMember} from '../../dev/seed/groupMembers.mjs';
+import {
+  createTestGroup,
+  createTestHandoff,
+  createTestId,
+} from '../../dev/seed/groups.mjs';
+import {SAMPLE_PEOPLE} from '../../dev/seed/sampleGroups.mjs';
+import {adminFirestore, captureScreen, goOffline, test} from '../support';
+import {
+  enterInviteCode,
+  openGroupHome,
+  openGroupsTab,
+  tapButton,
+} from '../support/groups';
+
+const NARROW_VIEWPORT = {width: 320, height: 640};
+
+async function captureWhenVisible(page, text, name) {
+  await page.getByText(text).last().waitFor();
+  await captureScreen(page, `groups/${name}`);
+}
+
+/** Writes profiles without accounts, and without reserving their handles. */
+function createProfiles() {
+  return Promise.all(
+    SAMPLE_PEOPLE.map(async ({displayName, handle}) => {
+      const userId = createTestId();
+      await adminFirestore
+        .doc(`profiles/${userId}`)
+        .set({displayName, handle, avatarUrl: null});
+      return userId;
+    }),
+  );
+}
+
+async function createGroups({extraMemberIds = [], ...options} = {}) {
+  const ana = await createNamedMember('Ana Ruiz');
+  const [danielId, ...memberIds] = await createProfiles();
+  const group = await createTestGroup({
+    description: 'Supper and the Gospel of John, every Tuesday.',
+    hostId: ana.uid,
+    cohostIds: [danielId],
+    memberIds: [...memberIds, ...extraMemberIds],
+    ...options,
+  });
+  const ministry = {type: 'ministry', hostId: danielId};
+  const pantry = await createTestGroup({
+    ...ministry,
+    name: 'Riverbend Food Pantry',
+    memberIds: [ana.uid],
+    memberCount: 9,
+  });
+  await createTestGroup({
+    ...ministry,
+    parentId: pantry.id,
+    name: 'Saturday drivers',
+    memberIds: [ana.uid],
+    memberCount: 5,
+  });
+  await createTestGroup({
+    ...ministry,
+    parentId: pantry.id,
+    name: 'Friday sorters',
+    memberCount: 4,
+  });
+  return {ana, group, pantry};
+}
+
+test('joining and creating', async ({page}) => {
+  const {group} = await createGroups({memberCount: 30});
+  await openGroupsTab(page, await createNamedMember('Noah'));
+  await captureWhenVisible(page, 'Grow together', 'empty');
+  await tapButton(page, 'Join with a code');
+  await enterInviteCode(page, 'WXYZ-1000');
+  await captureWhenVisible(page, 'No group has this code', 'join');
+  await enterInviteCode(page, group.inviteCode);
+  await tapButton(page, 'Join group');
+  await captureWhenVisible(page, 'This group is full', 'preview-full');
+  await page.getByTestId('groupPreview.page.backButton').tap();
+  await tapButton(page, 'Start a group');
+  await page
+    .getByLabel('Group name')
+    .fill('Northside Young Adults Thursday Morning Prayer');
+  await captureWhenVisible(page, 'New group', 'editor');
+  await page.getByTestId('groupEditor.saveButton').tap();
+  await captureWhenVisible(page, 'just you so far', 'home-new');
+  await page.goto('/join/WXYZ-1000');
+  await captureWhenVisible(page, 'did not open', 'link-refused');
+});
+
+test('hosting', async ({page}) => {
+  const {ana, group} = await createGroups();
+  await openGroupsTab(page, ana);
+  await captureWhenVisible(page, 'Saturday drivers', 'list');
+  await tapButton(page, 'Create group');
+  await captureWhenVisible(page, 'Your plan', 'upgrade');
+  await tapButton(page, 'Not now');
+  await page.getByTestId(`groups.row.${group.id}`).tap();
+  await captureWhenVisible(page, '14 members', 'home');
+  await tapButton(page, 'Invite people');
+  await captureWhenVisible(page, 'Copy code', 'invite');
+  await page.getByTestId('invite.closeButton').tap();
+  await tapButton(page, 'Group settings');
+  await page.getByText('Hand off hosting').tap();
+  await page.getByText('Daniel Okafor').tap();
+  await captureWhenVisible(page, 'Send offer', 'handoff');
+  await tapButton(page, 'Send offer');
+  await page.getByTestId('groupHandoff.page').waitFor({state: 'detached'});
+  await captureWhenVisible(page, 'Cancel offer', 'settings');
+  await page.getByText('Members and roles').tap();
+  await captureWhenVisible(page, 'Caleb Foster', 'members');
+  await tapButton(page, 'Manage Caleb Foster');
+  await captureWhenVisible(page, 'Make Co-host', 'member-menu');
+  await page.getByText('Remove and ban').tap();
+  await page.getByTestId('banMember.confirmButton').tap();
+  await page.getByTestId('groupMembers.page.backButton').tap();
+  await page.getByText('Banned people').tap();
+  await captureWhenVisible(page, 'Lift ban', 'bans');
+});
+
+test('subgroups and offline', async ({page}) => {
+  const {ana, pantry} = await createGroups();
+  await openGroupHome(page, ana, pantry);
+  await page.getByTestId('groupHome.tile.Subgroups').tap();
+  await captureWhenVisible(page, 'Friday sorters', 'subgroups');
+  await page.getByTestId('subgroups.page.backButton').tap();
+  await goOffline(page);
+  await page.getByTestId('groupHome.tile.GroupMembers').tap();
+  await captureWhenVisible(page, 'needs a connection', 'members-offline');
+});
+
+test('a full group with an offer, 320 points wide', async ({openDevice}) => {
+  const noah = await createNamedMember('Noah');
+  const {ana, group} = await createGroups({
+    extraMemberIds: [noah.uid],
+    memberCount: 30,
+  });
+  await createTestHandoff(group, noah.uid);
+  const hostPage = await openDevice({viewport: NARROW_VIEWPORT});
+  await openGroupHome(hostPage, ana, group);
+  await captureWhenVisible(hostPage, 'You asked Noah', 'home-full-320');
+  const recipientPage = await openDevice({viewport: NARROW_VIEWPORT});
+  await openGroupHome(recipientPage, noah, group);
+  await captureWhenVisible(recipientPage, 'Ana Ruiz asked you', 'offer-320');
+});
