@@ -11,12 +11,13 @@ import {
   signIn,
   test,
 } from './support';
+import {tapButton} from './support/account';
+import {getBubble, sendText} from './support/chat';
 import {
   enterInviteCode,
   offerHandoff,
   openGroupHome,
   openGroupsTab,
-  tapButton,
 } from './support/groups';
 
 async function readGroup({id}) {
@@ -138,4 +139,39 @@ test('a group opens after an offline restart', async ({page}) => {
   await expect(
     page.getByRole('heading', {name: 'Tuesday Table'}),
   ).toBeVisible();
+});
+
+test('two members chat and pray live', async ({page, openDevice}) => {
+  const {ana, miriam, group} = await createHostedGroup();
+  const miriamPage = await openDevice();
+  await Promise.all([
+    openGroupHome(page, ana, group),
+    openGroupsTab(miriamPage, miriam),
+  ]);
+
+  await page.getByTestId('groupHome.tile.Chat').tap();
+  await sendText(page, 'How is your mother?');
+  const groupRow = miriamPage.getByTestId(`groups.row.${group.id}`);
+  await expect(groupRow.getByRole('img', {name: /^1 /})).toBeVisible();
+  await groupRow.tap();
+  await miriamPage.getByTestId('groupHome.tile.Chat').tap();
+  await expect(getBubble(miriamPage, 'How is your mother?')).toBeVisible();
+  await sendText(miriamPage, 'Her surgery is on Monday');
+  await expect(getBubble(page, 'Her surgery is on Monday')).toBeVisible();
+
+  for (const memberPage of [page, miriamPage]) {
+    await tapButton(memberPage, 'Back');
+    await memberPage.getByTestId('groupHome.tile.GroupPrayers').tap();
+  }
+  await miriamPage
+    .getByTestId('groupPrayers.page')
+    .getByRole('button', {name: /request/})
+    .tap();
+  await miriamPage.getByLabel('Title').fill('Mom’s surgery');
+  await miriamPage.getByTestId('prayerEditor.saveButton').tap();
+  await page.getByText('Mom’s surgery').tap();
+  await page.getByTestId('sharedPrayer.prayedButton').tap();
+  await expect(miriamPage.getByTestId('groupPrayers.page')).toContainText(
+    '1 praying',
+  );
 });

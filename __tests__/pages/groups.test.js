@@ -16,10 +16,14 @@ async function pressConfirmButton(testID) {
   await userEvent.press(await screen.findByTestId(`${testID}.confirmButton`));
 }
 
+async function openGroupsTab() {
+  await userEvent.press(await screen.findByRole('tab', {name: /^Groups/}));
+}
+
 async function renderOffer(options) {
   const {ana, miriam, group} = await createHostedGroup(options);
-  await createTestHandoff(group, miriam.uid);
-  await renderApp({member: miriam, path: `groups/${group.id}`});
+  const {clock} = await renderApp({member: miriam, path: `groups/${group.id}`});
+  await createTestHandoff({group, toId: miriam.uid, now: clock.getNow()});
 }
 
 test('a blank group name shows its error', async () => {
@@ -37,6 +41,7 @@ test('a renamed group shows in My groups', async () => {
   await fillField('Group name', 'Friday Table');
 
   await pressButton('Save');
+  await openGroupsTab();
 
   expect(await screen.findByText('Friday Table')).toBeOnTheScreen();
 });
@@ -86,7 +91,7 @@ test.each([
   ['leaveGroup', 'miriam', '', 'Leave group'],
   ['closeGroup', 'ana', '/settings', 'Close group'],
 ])(
-  '%s returns to an empty My groups',
+  '%s exits the page and removes the group from My groups',
   async (functionName, memberName, pathSuffix, label) => {
     const {group, ...members} = await createHostedGroup();
     await renderApp({
@@ -96,6 +101,7 @@ test.each([
     await pressButton(label);
 
     await pressConfirmButton(functionName);
+    await openGroupsTab();
 
     expect(await screen.findByText('Grow together')).toBeOnTheScreen();
   },

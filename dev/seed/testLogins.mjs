@@ -3,6 +3,7 @@ import {adminAuth} from './admin.mjs';
 import {writeContentItem} from './contentDocuments.mjs';
 import {createMember, TEST_PASSWORD} from './members.mjs';
 import {seedSampleFriends} from './sampleFriends.mjs';
+import {seedGroupContent} from './sampleGroupContent.mjs';
 import {
   SAMPLE_GROUP_ID,
   SAMPLE_INVITE_CODE,
@@ -51,6 +52,7 @@ export async function seedTestLogins() {
     await attachSamplePhoto(sampleMember.uid);
     await seedSampleGroups({hostId: sampleMember.uid, timeZone, now});
     await seedSampleFriends({userId: sampleMember.uid, now});
+    await seedGroupContent({userId: sampleMember.uid, timeZone, today, now});
     await seedSamplePins({userId: sampleMember.uid});
     await seedSampleReport({
       groupId: SAMPLE_GROUP_ID,

@@ -4,14 +4,12 @@ import {
   createTestHandoff,
   createTestId,
 } from '../../dev/seed/groups.mjs';
+import {DEFAULT_TIME_ZONE} from '../../dev/seed/members.mjs';
+import {seedSampleFeed} from '../../dev/seed/sampleFeed.mjs';
 import {SAMPLE_PEOPLE} from '../../dev/seed/sampleGroups.mjs';
 import {adminFirestore, captureScreen, goOffline, test} from '../support';
-import {
-  enterInviteCode,
-  openGroupHome,
-  openGroupsTab,
-  tapButton,
-} from '../support/groups';
+import {tapButton} from '../support/account';
+import {enterInviteCode, openGroupHome, openGroupsTab} from '../support/groups';
 
 const NARROW_VIEWPORT = {width: 320, height: 640};
 
@@ -63,7 +61,7 @@ async function createGroups({extraMemberIds = [], ...options} = {}) {
     name: 'Friday sorters',
     memberCount: 4,
   });
-  return {ana, group, pantry};
+  return {ana, danielId, memberIds, group, pantry};
 }
 
 test('joining and creating', async ({page}) => {
@@ -89,7 +87,15 @@ test('joining and creating', async ({page}) => {
 });
 
 test('hosting', async ({page}) => {
-  const {ana, group} = await createGroups();
+  const {ana, danielId, memberIds, group} = await createGroups();
+  await seedSampleFeed({
+    groupId: group.id,
+    hostId: ana.uid,
+    cohostId: danielId,
+    memberIds,
+    now: Date.now(),
+    timeZone: DEFAULT_TIME_ZONE,
+  });
   await openGroupsTab(page, ana);
   await captureWhenVisible(page, 'Saturday drivers', 'list');
   await tapButton(page, 'Create group');
@@ -135,7 +141,7 @@ test('a full group with an offer, 320 points wide', async ({openDevice}) => {
     extraMemberIds: [noah.uid],
     memberCount: 30,
   });
-  await createTestHandoff(group, noah.uid);
+  await createTestHandoff({group, toId: noah.uid});
   const hostPage = await openDevice({viewport: NARROW_VIEWPORT});
   await openGroupHome(hostPage, ana, group);
   await captureWhenVisible(hostPage, 'You asked Noah', 'home-full-320');

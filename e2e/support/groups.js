@@ -1,8 +1,5 @@
+import {tapButton} from './account';
 import {signIn} from './signIn';
-
-export function tapButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true}).tap();
-}
 
 export async function openGroupsTab(page, member) {
   await signIn(page, member);

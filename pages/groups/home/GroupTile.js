@@ -19,7 +19,7 @@ export function GroupTile({icon, color, label, routeName, params, badge}) {
         <IconTile icon={icon} color={color} />
         <View style={styles.badge}>{badge}</View>
       </View>
-      <AppText variant="badge" color="onSurfaceVariant">
+      <AppText variant="caption" style={styles.label}>
         {label}
       </AppText>
     </AppPressable>
@@ -35,5 +35,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 1,
     paddingVertical: 10,
   },
+  label: {fontSize: 12},
   badge: {position: 'absolute', top: -6, right: -10},
 });

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/layout/Card';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
+import {ConversationBadge} from '../../chat/ConversationBadge';
 import {GroupTile} from './GroupTile';
 
 export function GroupTiles({group}) {
@@ -10,6 +11,21 @@ export function GroupTiles({group}) {
 
   return (
     <Card style={styles.card}>
+      <GroupTile
+        icon="chat-outline"
+        color="prayer"
+        label={translate('chat.title')}
+        routeName="Chat"
+        params={{conversationId: group.id}}
+        badge={<ConversationBadge conversationId={group.id} />}
+      />
+      <GroupTile
+        icon="hands-pray"
+        color="journaling"
+        label={translate('sharedPrayer.group.title')}
+        routeName="GroupPrayers"
+        params={params}
+      />
       <GroupTile
         icon="folder-outline"
         color="bible"

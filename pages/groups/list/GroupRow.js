@@ -5,6 +5,7 @@ import {ListRow} from '../../../components/lists/ListRow';
 import {LandscapeTile} from '../../../components/media/LandscapeTile';
 import {describeGroup} from '../../../logic/groups/groupText';
 import {translate} from '../../../logic/localization/translate';
+import {ConversationBadge} from '../../chat/ConversationBadge';
 
 const TILE_SIZE = 64;
 const NESTED_TILE_SIZE = 40;
@@ -27,6 +28,7 @@ export function GroupRow({group, isNested = false}) {
       subtitle={
         isNested ? translate('groups.list.subgroup') : describeGroup(group)
       }
+      indicator={<ConversationBadge conversationId={group.id} />}
       onPress={() => navigation.navigate('GroupHome', {groupId: group.id})}
       testID={`groups.row.${group.id}`}
     />
