@@ -5,6 +5,7 @@ import {ListSection} from '../../components/lists/ListSection';
 import {translate} from '../../logic/localization/translate';
 import {FriendsRow} from '../friends/FriendsRow';
 import {InboxRow} from '../inbox/InboxRow';
+import {NearbyRow} from '../nearby/NearbyRow';
 import {RemindersRow} from '../reminders/RemindersRow';
 import {ReadingPlansRow} from '../readingPlans/ReadingPlansRow';
 import {SnapshotRow} from '../snapshot/SnapshotRow';
@@ -59,6 +60,7 @@ export function MorePage({navigation}) {
       <ListSection title={translate('more.sections.connect')}>
         <InboxRow />
         <FriendsRow />
+        <NearbyRow />
       </ListSection>
       <ListSection title={translate('more.sections.you')}>
         <RemindersRow />
