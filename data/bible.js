@@ -1,4 +1,4 @@
-import {useQueries, useQuery} from '@tanstack/react-query';
+import {useQueries, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 
 import {BOOKS} from '../logic/scripture/books';
@@ -60,6 +60,33 @@ export function useSearchableBooks({enabled}) {
   });
 }
 
+/** `books` are the chapters of each of `listBookIds(ranges)`. */
+function listBookVerses(ranges, books) {
+  const chaptersByBookId = Object.fromEntries(
+    listBookIds(ranges).map((bookId, index) => [bookId, books[index]]),
+  );
+  return listVerses(ranges, chaptersByBookId);
+}
+
+/** Returns `readVerses(osis)`, which resolves the verses that the member's translation has. */
+export function useReadVerses() {
+  const {bibleText} = useServices();
+  const queryClient = useQueryClient();
+  const translation = useBibleTranslation();
+
+  return async (osis) => {
+    const {ranges} = resolvePassage(osis, translation);
+    const books = await Promise.all(
+      listBookIds(ranges).map((bookId) =>
+        queryClient.fetchQuery(
+          createBookQuery(bibleText, {translation, bookId}),
+        ),
+      ),
+    );
+    return listBookVerses(ranges, books).filter(({text}) => text);
+  };
+}
+
 function combineBookQueries({ranges, missingMessage}, queries) {
   if (missingMessage) {
     return {status: 'missing', missingMessage};
@@ -71,10 +98,10 @@ function combineBookQueries({ranges, missingMessage}, queries) {
   if (queries.some(({isPending}) => isPending)) {
     return {status: 'loading'};
   }
-  const chaptersByBookId = Object.fromEntries(
-    listBookIds(ranges).map((bookId, index) => [bookId, queries[index].data]),
+  const allVerses = listBookVerses(
+    ranges,
+    queries.map(({data}) => data),
   );
-  const allVerses = listVerses(ranges, chaptersByBookId);
   const verses = allVerses.filter(({text}) => text);
   return verses.length > 0
     ? {status: 'ready', verses, text: verses.map(({text}) => text).join(' ')}

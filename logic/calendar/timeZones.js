@@ -1,6 +1,6 @@
 /**
- * The only module that imports moment-timezone. It carries its own zone data,
- * whereas Hermes's Intl rejects some valid zone names.
+ * The app's only module that imports moment-timezone. It carries its own zone
+ * data, whereas Hermes's Intl rejects some valid zone names.
  */
 import moment from 'moment-timezone';
 

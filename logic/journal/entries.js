@@ -1,3 +1,5 @@
+import {truncateText} from '@streamside/functions/domain/truncateText';
+
 import {translate} from '../localization/translate';
 import {getPlainText, sanitizeHtml} from './richText';
 
@@ -7,14 +9,6 @@ export const MAX_BODY_LENGTH = 300_000;
 const MAX_PROMPT_LENGTH = 2000;
 const MAX_EXCERPT_LENGTH = 160;
 const MAX_LABEL_LENGTH = 60;
-
-/** Shortens `text` to `maxLength` with an ellipsis, without splitting a surrogate pair. */
-function truncateText(text, maxLength) {
-  if (text.length <= maxLength) {
-    return text;
-  }
-  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
-}
 
 /** Returns the beginning of `text` without its empty lines. */
 export function createExcerpt(text) {

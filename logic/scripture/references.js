@@ -69,13 +69,18 @@ export function parseReferences(text) {
   return parseUnvalidatedReferences(text).map(validateOsis).filter(Boolean);
 }
 
-function findParagraphReferences(paragraph) {
+/** Returns the parser's unvalidated `{osis, startIndex, endIndex}` matches in one paragraph. */
+export function listProseMatches(paragraph) {
   const maskedText = paragraph.replace(AMBIGUOUS_WORD_PATTERN, (word) =>
     'x'.repeat(word.length),
   );
+  return listMatches(maskedText);
+}
+
+function findParagraphReferences(paragraph) {
   const references = [];
   let hasExplicitVerse = false;
-  for (const match of listMatches(maskedText)) {
+  for (const match of listProseMatches(paragraph)) {
     const source = paragraph.slice(match.startIndex, match.endIndex);
     // The "18" of "John 3:16, 18" continues the previous match.
     const isContinuation = hasExplicitVerse && !/[a-z]/i.test(source);

@@ -1,1 +1,8 @@
-export const ASSISTANT_ROUTES = [];
+export const ASSISTANT_ROUTES = [
+  {
+    name: 'Assistant',
+    path: 'assistant',
+    getComponent: () =>
+      require('../../pages/assistant/AssistantPage').AssistantPage,
+  },
+];

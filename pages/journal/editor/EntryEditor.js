@@ -7,6 +7,7 @@ import {DiscardGuard} from '../../../components/popups/DiscardGuard';
 import {buildPromptFields} from '../../../logic/journal/entries';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
+import {JournalGuidanceButton} from '../../assistant/JournalGuidanceButton';
 import {AttachmentComposer} from '../../media/AttachmentComposer';
 import {AttachmentList} from '../../media/AttachmentList';
 import {UploadMarker} from '../../media/UploadMarker';
@@ -75,6 +76,7 @@ export function EntryEditor({initialEntry}) {
         )}
       </Card>
       {!entry.bodyHtml && <InsertChips actions={insertion.actions} />}
+      <JournalGuidanceButton editor={editor} />
       <InsertSheets insertion={insertion} />
       <LengthLimitSheet popup={body.limitPopup} />
       <AttachmentComposer composer={composer} />

@@ -52,6 +52,11 @@ export function useVerseActions(osis) {
       icon: 'hands-pray',
       onPress: () => navigation.push('PrayerEditor', {osis}),
     },
+    {
+      name: 'ask',
+      icon: 'creation-outline',
+      onPress: () => navigation.push('Assistant', {osis}),
+    },
     {name: 'copy', icon: 'content-copy', onPress: copyQuotation},
     {name: 'share', icon: 'share-variant-outline', onPress: shareQuotation},
     {

@@ -1,0 +1,7 @@
+/** Shortens `text` to `maxLength` with an ellipsis, without splitting a surrogate pair. */
+export function truncateText(text, maxLength) {
+  if (text.length <= maxLength) {
+    return text;
+  }
+  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}

@@ -1,0 +1,33 @@
+import {EmptyState} from '../../../components/states/EmptyState';
+import {translate} from '../../../logic/localization/translate';
+import {LiveQueryGate} from '../../sync/LiveQueryGate';
+import {Suggestions} from './Suggestions';
+
+/** Renders the suggestions, or the state that prevents asking. */
+export function EmptyThread({
+  assistant: {statusQuery, status, thread, mode, setText},
+}) {
+  if (status && !status.isAvailable) {
+    return (
+      <EmptyState
+        icon="creation-outline"
+        title={translate('assistant.unavailable.title')}
+        message={translate('assistant.unavailable.message')}
+      />
+    );
+  }
+  const query = status
+    ? thread
+    : {error: statusQuery.error, retry: statusQuery.refetch};
+  return (
+    <LiveQueryGate
+      query={query}
+      offlineMessage={translate('assistant.offline')}>
+      <Suggestions
+        mode={mode}
+        canAsk={status?.remainingCount > 0}
+        onSelect={setText}
+      />
+    </LiveQueryGate>
+  );
+}
