@@ -90,7 +90,7 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      // Only the server writes plan, planExpiresAt, limits, profile, blockedUserIds and hiddenUserIds.
+      // Only the server writes plan, planExpiresAt, limits, assistantConsent, profile, blockedUserIds and hiddenUserIds.
       function getOwnerFields() {
         return [
           'versions', 'updatedAt', 'createdAt', 'consent', 'onboardedAt',
@@ -144,6 +144,14 @@ service cloud.firestore {
       allow update: if isUser(userId)
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(getOwnerFields())
         && isValidUser(request.resource.data);
+
+      match /assistantMessages/{messageId} {
+        allow read: if isUser(userId);
+      }
+
+      match /assistantUsage/{usageId} {
+        allow read: if isUser(userId);
+      }
 
       match /groupMemberships/{groupId} {
         allow read: if isUser(userId);

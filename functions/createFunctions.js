@@ -1,6 +1,7 @@
 import {initializeApp} from 'firebase-admin/app';
 import {getFirestore} from 'firebase-admin/firestore';
 
+import {createAssistantFunctions} from './assistant/createAssistantFunctions.js';
 import {createChatFunctions} from './chat/createChatFunctions.js';
 import {createActivityFunctions} from './activity/createActivityFunctions.js';
 import {createFeedFunctions} from './feed/createFeedFunctions.js';
@@ -22,6 +23,7 @@ import {createSharedPrayerFunctions} from './sharedPrayer/createSharedPrayerFunc
 export function createFunctions(services) {
   const dependencies = {...services, firestore: getFirestore(initializeApp())};
   return {
+    ...createAssistantFunctions(dependencies),
     ...createChatFunctions(dependencies),
     ...createFeedFunctions(dependencies),
     ...createGroupReminderFunctions(dependencies),

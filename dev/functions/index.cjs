@@ -1,7 +1,10 @@
+const {createModelClient} = require('../../functions/assistant/modelClient.js');
 const {createFunctions} = require('../../functions/createFunctions.js');
 const {createS3Bucket} = require('../../functions/media/s3Bucket.js');
 const {getBucketEnvironment} = require('../bucket/settings.mjs');
+const {createFakeModelClient} = require('./modelClient.js');
 
 module.exports = createFunctions({
   mediaBucket: createS3Bucket(getBucketEnvironment()),
+  modelClient: createModelClient(process.env) || createFakeModelClient(),
 });

@@ -1,7 +1,5 @@
-import retry from 'async-retry';
-import {GrpcStatus} from 'firebase-admin/firestore';
-
 import {createRefusal} from '../callable/refusal.js';
+import {retryOnConflict} from '../callable/retryOnConflict.js';
 import {canAdmitMember, getPlanLimits} from '../domain/plans.js';
 import {
   convertGroupSnapshot,
@@ -14,17 +12,6 @@ import {writeNewMembership} from './membershipWrites.js';
 import {notifyMembers} from './notifyMembers.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const CONFLICT_CODES = [
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-  GrpcStatus.ABORTED,
-];
-const RETRY_OPTIONS = {
-  retries: 30,
-  minTimeout: 100,
-  maxTimeout: 3000,
-  randomize: true,
-};
 
 async function readHostUsage({firestore, hostId, now}) {
   const [host, hostedGroups] = await Promise.all([
@@ -85,16 +72,7 @@ async function admitMember({firestore, userId, group, now}) {
     return true;
   }
 
-  return retry(
-    (abortRetries) =>
-      attemptAdmission().catch((error) => {
-        if (CONFLICT_CODES.includes(error.code)) {
-          throw error;
-        }
-        abortRetries(error);
-      }),
-    RETRY_OPTIONS,
-  );
+  return retryOnConflict(attemptAdmission);
 }
 
 export async function joinGroup({firestore, userId, input: {inviteCode}, now}) {

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {assistantReplyKind} from './kinds/assistantReplyKind.js';
 import {activityKind} from './kinds/activityKind.js';
 import {commentKind, postKind} from './kinds/feedKinds.js';
 import {messageKind} from './kinds/messageKind.js';
@@ -15,6 +16,7 @@ import {prayerKind} from './kinds/prayerKind.js';
  *   removes the target `input` as the moderator `userId`.
  */
 export const REPORT_KINDS = {
+  assistantReply: assistantReplyKind,
   activity: activityKind,
   comment: commentKind,
   message: messageKind,

@@ -56,6 +56,11 @@ export function MorePage({navigation}) {
         />
         <SnapshotRow />
         <ReadingPlansRow />
+        <LinkRow
+          routeName="Assistant"
+          icon="creation-outline"
+          title={translate('assistant.title')}
+        />
       </ListSection>
       <ListSection title={translate('more.sections.connect')}>
         <InboxRow />

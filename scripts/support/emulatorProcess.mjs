@@ -39,6 +39,8 @@ function spawnEmulators({isPersistent}) {
       env: {
         ...TOOL_ENVIRONMENT,
         FUNCTIONS_DISCOVERY_TIMEOUT: String(START_TIMEOUT_SECONDS),
+        // Tests always use the fake model.
+        ...(!isPersistent && {MODEL_BASE_URL: ''}),
       },
       reject: false,
       stdio: ['ignore', logDescriptor, logDescriptor],

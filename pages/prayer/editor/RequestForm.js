@@ -11,6 +11,7 @@ import {
   requestSchema,
 } from '../../../logic/prayer/requestForm';
 import {AudienceField} from './AudienceField';
+import {PrayerHelpButton} from '../../assistant/PrayerHelpButton';
 import {EditorPage} from './EditorPage';
 import {PassageField} from './PassageField';
 import {useEditorForm} from './useEditorForm';
@@ -68,6 +69,7 @@ export function RequestForm({requestId, defaultValues}) {
         multiline
         testID="prayerEditor.details"
       />
+      <PrayerHelpButton control={form.control} />
       <FormTextField
         control={form.control}
         name="requestedForName"
