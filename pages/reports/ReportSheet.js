@@ -84,7 +84,10 @@ export function ReportSheet({target, onClose}) {
           testID="report.reason"
         />
         {reason.value === 'danger' && (
-          <Notice message={translate('reports.sheet.emergency')} />
+          <Notice
+            icon="phone-alert-outline"
+            message={translate('reports.sheet.emergency')}
+          />
         )}
         <FormTextField
           control={control}

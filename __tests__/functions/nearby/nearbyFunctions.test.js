@@ -11,6 +11,7 @@ import {
 } from '../../../dev/seed/profiles.mjs';
 import {getCellCenter} from '../../../functions/domain/mapGrid';
 import {createSquareRegion} from '../../../functions/domain/mapRegions';
+import {MAX_NEARBY_PERSON_COUNT} from '../../../functions/domain/nearby';
 import {
   listNearbyPeople,
   MAX_PIN_QUERIES_PER_HOUR,
@@ -155,6 +156,20 @@ test('an oversized region returns its middle and says so', async () => {
   });
 
   expect(result).toEqual({people: [expect.any(Object)], isTruncated: true});
+});
+
+test('a crowded region omits its farthest people and says so', async () => {
+  const farthestId = await addPerson({
+    position: offsetPosition(SAMPLE_POSITION, {northKm: -10}),
+  });
+  await Promise.all(
+    Array.from({length: MAX_NEARBY_PERSON_COUNT}, () => addPerson()),
+  );
+
+  const {people, isTruncated} = await queryPeople();
+
+  expect(people.map((person) => person.userId)).not.toContain(farthestId);
+  expect(isTruncated).toBe(true);
 });
 
 test('a member who turned Nearby off cannot query it', async () => {

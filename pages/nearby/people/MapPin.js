@@ -67,7 +67,7 @@ export function MapPin({pin: {people, isOwn}, onPress}) {
           accessible
           role="img"
           aria-label={translate('nearby.map.ownArea')}>
-          <AppIcon name="home-variant" size={20} color="primary" />
+          <AppIcon name="account" color="primary" />
         </View>
       )}
     </View>
