@@ -1,1 +1,14 @@
-export const BILLING_ROUTES = [];
+export const BILLING_ROUTES = [
+  {
+    name: 'Plan',
+    path: 'billing',
+    getComponent: () => require('../../pages/billing/PlanPage').PlanPage,
+  },
+  {
+    name: 'OrganizationInquiry',
+    path: 'billing/organization',
+    getComponent: () =>
+      require('../../pages/billing/organization/OrganizationInquiryPage')
+        .OrganizationInquiryPage,
+  },
+];

@@ -1,0 +1,28 @@
+import {HOST_PRODUCT_IDS} from '@streamside/functions/domain/billing';
+
+const MONTHS_PER_YEAR = 12;
+
+function computeSavingsPercent({yearly, monthly}) {
+  const costRatio = yearly.price / (monthly.price * MONTHS_PER_YEAR);
+  return Math.max(0, Math.floor(100 - costRatio * 100));
+}
+
+/** Returns `{period, productId, displayPrice, savingsPercent}` for each Host product in `products`, yearly first. */
+export function listOffers(products) {
+  const findProduct = (period) =>
+    products.find(({id}) => id === HOST_PRODUCT_IDS[period]);
+  const yearly = findProduct('yearly');
+  const monthly = findProduct('monthly');
+
+  return Object.entries({yearly, monthly})
+    .filter(([, product]) => product)
+    .map(([period, product]) => ({
+      period,
+      productId: product.id,
+      displayPrice: product.displayPrice,
+      savingsPercent:
+        product === yearly && monthly
+          ? computeSavingsPercent({yearly, monthly})
+          : 0,
+    }));
+}
