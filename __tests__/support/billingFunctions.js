@@ -1,0 +1,53 @@
+import {randomUUID} from 'node:crypto';
+
+import {
+  handleStoreNotification,
+  verifyPurchase,
+} from '../../functions/billing/purchaseHandlers';
+import {getEffectivePlan} from '../../functions/domain/plans';
+import {
+  DAY_MS,
+  firestore,
+  getRefusalReason,
+  NOW,
+  readDocument,
+  setPlan,
+} from './groupFunctions';
+
+export const EXPIRES_AT = NOW + 30 * DAY_MS;
+
+/** Writes a user who has an account token, and resolves `{userId, accountToken}`. */
+export async function createBuyer(fields) {
+  const buyer = {userId: randomUUID(), accountToken: randomUUID()};
+  await setPlan(buyer.userId, {
+    billingAccountToken: buyer.accountToken,
+    ...fields,
+  });
+  return buyer;
+}
+
+export function readUser({userId}) {
+  return readDocument(`users/${userId}`);
+}
+
+export async function readPlan(buyer, now = NOW) {
+  return getEffectivePlan(await readUser(buyer), now);
+}
+
+/** Returns the handlers for `store`. `submitReceipt` resolves the refusal reason, or null. */
+export function bindHandlers({store, receiptVerifier}) {
+  const dependencies = {firestore, receiptVerifier};
+  return {
+    submitReceipt: ({userId}, receipt) =>
+      getRefusalReason(
+        verifyPurchase({
+          ...dependencies,
+          userId,
+          input: {store, receipt},
+          now: NOW,
+        }),
+      ),
+    deliverNotification: (payload, now = NOW) =>
+      handleStoreNotification({...dependencies, store, payload, now}),
+  };
+}
