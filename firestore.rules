@@ -90,7 +90,8 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      // Only the server writes plan, planExpiresAt, limits, assistantConsent, profile, blockedUserIds and hiddenUserIds.
+      // Only the server writes plan, planExpiresAt, limits, subscription, billingAccountToken,
+      // assistantConsent, profile, blockedUserIds and hiddenUserIds.
       function getOwnerFields() {
         return [
           'versions', 'updatedAt', 'createdAt', 'consent', 'onboardedAt',

@@ -4,6 +4,7 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {createAssistantFunctions} from './assistant/createAssistantFunctions.js';
 import {createChatFunctions} from './chat/createChatFunctions.js';
 import {createActivityFunctions} from './activity/createActivityFunctions.js';
+import {createBillingFunctions} from './billing/createBillingFunctions.js';
 import {createFeedFunctions} from './feed/createFeedFunctions.js';
 import {createFriendFunctions} from './friends/createFriendFunctions.js';
 import {createGroupFunctions} from './groups/createGroupFunctions.js';
@@ -25,6 +26,7 @@ export function createFunctions(services) {
   return {
     ...createAssistantFunctions(dependencies),
     ...createChatFunctions(dependencies),
+    ...createBillingFunctions(dependencies),
     ...createFeedFunctions(dependencies),
     ...createGroupReminderFunctions(dependencies),
     ...createMediaFunctions(dependencies),

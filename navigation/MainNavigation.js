@@ -1,3 +1,4 @@
+import {usePurchaseRecovery} from '../data/billing/usePurchaseRecovery';
 import {useDeviceTimeZoneSync} from '../data/localTime';
 import {VersePreviewHost} from '../pages/scripture/VersePreviewHost';
 import {ChatTasks} from './ChatTasks';
@@ -56,6 +57,7 @@ const MAIN_ROUTES = [
 /** Renders the member's screens, with `startRouteName` open above the tabs if given. */
 export function MainNavigation({startRouteName}) {
   useDeviceTimeZoneSync();
+  usePurchaseRecovery();
   const initialState = startRouteName
     ? {index: 1, routes: [{name: 'Tabs'}, {name: startRouteName}]}
     : undefined;

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 
+import {createFakeBilling} from '../../dev/fakes/billing';
 import {createFakeClock} from '../../dev/fakes/clock';
 import {createFakeCrashReporter} from '../../dev/fakes/crashReporter';
 import {createFakeFiles} from '../../dev/fakes/files';
@@ -21,6 +22,7 @@ export function createTestServices(overrides) {
   return {
     backend: createTestBackend(),
     bibleText: createTestBibleText(),
+    billing: createFakeBilling(),
     bookFonts: {
       readFonts: async () => ({regular: '', italic: '', semiBold: ''}),
     },

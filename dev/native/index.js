@@ -7,7 +7,9 @@ import {runBackgroundFetch} from '../../data/notifications/runBackgroundFetch';
 import {createNativeServices} from '../../services/native';
 import {WebView} from '../../services/native/WebView';
 import {registerBackgroundFetch} from '../../services/native/backgroundFetch';
+import {openStorage} from '../../services/storage';
 import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
+import {createFakeBilling} from '../fakes/billing';
 import {createFakeCrashReporter} from '../fakes/crashReporter';
 import {createFakeGoogleSignIn} from '../fakes/googleSignIn';
 import {openFakeMediaStore} from '../fakes/mediaStore';
@@ -26,6 +28,7 @@ const services = {
     createNativeBackend(EMULATOR_FIREBASE_CONFIG),
     metroHost,
   ),
+  billing: createFakeBilling({storage: openStorage('fakeBilling')}),
   crashReporter: createFakeCrashReporter(),
   googleSignIn: createFakeGoogleSignIn(),
   openMediaStore: openFakeMediaStore,

@@ -6,6 +6,7 @@ import {translate} from '../../logic/localization/translate';
 import {FriendsRow} from '../friends/FriendsRow';
 import {InboxRow} from '../inbox/InboxRow';
 import {NearbyRow} from '../nearby/NearbyRow';
+import {PlanRow} from '../billing/PlanRow';
 import {RemindersRow} from '../reminders/RemindersRow';
 import {ReadingPlansRow} from '../readingPlans/ReadingPlansRow';
 import {SnapshotRow} from '../snapshot/SnapshotRow';
@@ -69,6 +70,7 @@ export function MorePage({navigation}) {
       </ListSection>
       <ListSection title={translate('more.sections.you')}>
         <RemindersRow />
+        <PlanRow />
         <LinkRow
           routeName="Settings"
           icon="cog-outline"

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {PLAN_LIMITS} from '@streamside/functions/domain/plans';
 
 import {Button} from '../../components/buttons/Button';
@@ -18,16 +19,25 @@ const PLAN_TILES = {
 /** Renders a sheet with each plan's limits. `title` and `message` name the limit that was reached. */
 export function UpgradePrompt({message, onClose, ...sheetProps}) {
   const {plan: currentPlan} = usePlanUsage();
+  const navigation = useNavigation();
+
+  function openPlanPage() {
+    onClose();
+    navigation.navigate('Plan');
+  }
 
   return (
     <Sheet
       onClose={onClose}
       footer={
-        <Button
-          label={translate('groups.upgrade.dismiss')}
-          variant="tonal"
-          onPress={onClose}
-        />
+        <>
+          <Button label={translate('billing.open')} onPress={openPlanPage} />
+          <Button
+            label={translate('groups.upgrade.dismiss')}
+            variant="text"
+            onPress={onClose}
+          />
+        </>
       }
       testID="upgradePrompt"
       {...sheetProps}>

@@ -3,6 +3,7 @@ import {openStorage} from '../storage';
 import {systemClock} from '../systemClock';
 import {unavailableGoogleSignIn} from '../unavailableGoogleSignIn';
 import {bibleText} from './bibleText';
+import {billing} from './billing';
 import {crashReporter} from './crashReporter';
 import {DateTimePicker} from './DateTimePicker';
 import {files} from './files';
@@ -22,6 +23,7 @@ import {WebView} from './WebView';
 export function createBrowserServices() {
   return {
     bibleText,
+    billing,
     bookFonts: createBookFonts(files),
     clock: systemClock,
     crashReporter,

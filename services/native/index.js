@@ -2,6 +2,7 @@ import {createBookFonts} from '../bookFonts';
 import {openStorage} from '../storage';
 import {systemClock} from '../systemClock';
 import {bibleText} from './bibleText';
+import {createBilling} from './billing';
 import {crashReporter} from './crashReporter';
 import {createRegionMap} from './createRegionMap';
 import {DateTimePicker} from './DateTimePicker';
@@ -26,6 +27,7 @@ export function createNativeServices({
 } = {}) {
   return {
     bibleText,
+    billing: createBilling(),
     bookFonts: createBookFonts(files),
     clock: systemClock,
     crashReporter,
