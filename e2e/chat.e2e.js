@@ -86,7 +86,9 @@ test('a photo, a video and a voice note reach a friend', async ({
 
 test('a failed message survives a restart and is sent once on retry', async ({
   page,
+  consoleMonitor,
 }) => {
+  consoleMonitor.allowMessage(/permission-denied/);
   const {ana, conversationId} = await createGroupChat();
   await openChat(page, ana, conversationId);
   const allowWrites = await refuseWrites(page);
@@ -143,6 +145,27 @@ test('scrolling up loads older pages', async ({page}) => {
   await expect(page.getByTestId('chat.unreadSeparator')).toHaveText(
     '25 new messages',
   );
+});
+
+test('deleting an own message also clears its quotation in a reply', async ({
+  page,
+}) => {
+  const {ana, conversationId} = await createDirectChat();
+  await writeMessages({
+    conversationId,
+    messages: [{authorId: ana.uid, text: 'Come at five'}],
+  });
+  await openChat(page, ana, conversationId);
+  await selectMessageAction(page, 'Come at five', 'Reply');
+  await sendText(page, 'I meant six');
+  const quote = page.getByTestId('chat.list').getByTestId('chat.quote');
+  await expect(quote).toContainText('Come at five');
+
+  await selectMessageAction(page, 'Come at five', 'Delete');
+  await tapButton(page, 'Delete message');
+
+  await expect(quote).toContainText('Message deleted');
+  await expect(page.getByText('Come at five')).toBeHidden();
 });
 
 test('the Host removes the message of a member', async ({page}) => {

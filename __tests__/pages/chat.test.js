@@ -1,6 +1,7 @@
 import {MAX_MESSAGE_LENGTH} from '@streamside/functions/domain/chat';
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
+import {runBackgroundFetch} from '../../data/notifications/runBackgroundFetch';
 import {createDirectChat, createGroupChat} from '../../dev/seed/chats.mjs';
 import {createTestGroup} from '../../dev/seed/groups.mjs';
 import {readMessages, writeMessages} from '../../dev/seed/messages.mjs';
@@ -100,6 +101,22 @@ describe('PushService.onMessage', () => {
         ],
       ]),
     );
+  });
+
+  test('receives a message on background fetch after the app closed', async () => {
+    const chat = await createDirectChat();
+    const services = await openChat(chat);
+    await screen.findByText('No messages yet');
+    await act(async () => screen.unmount());
+    const listener = jest.fn();
+    services.push.onMessage(listener);
+    await sendGreeting(chat);
+
+    await runBackgroundFetch(services);
+
+    expect(listener.mock.calls).toMatchObject([
+      [{body: 'Miriam sent you a message'}],
+    ]);
   });
 
   test('receives nothing for the chat that is open', async () => {

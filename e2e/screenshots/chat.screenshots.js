@@ -77,7 +77,8 @@ test('group chat', async ({page}) => {
   await captureWhenVisible(page, 'Messages appear when', 'offline-start');
 });
 
-test('direct messages', async ({page}) => {
+test('direct messages', async ({page, consoleMonitor}) => {
+  consoleMonitor.allowMessage(/permission-denied/);
   const [ana, joy, daniel] = await createChatMembers([
     'Ana',
     'Joy Adeyemi',

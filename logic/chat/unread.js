@@ -50,7 +50,9 @@ export function summarizeConversations({
   });
 }
 
-/** Returns the time of the last of `messages` that another user sent, if any. */
+/** Returns the time of the last of `messages` that another user sent, or 0. */
 export function getLastReceivedAt(messages, userId) {
-  return messages?.findLast(({authorId}) => authorId !== userId)?.createdAt;
+  return (
+    messages?.findLast(({authorId}) => authorId !== userId)?.createdAt ?? 0
+  );
 }

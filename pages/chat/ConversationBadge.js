@@ -1,6 +1,6 @@
 import {useUnreadState} from '../../data/chat/conversationSummaries';
 import {UnreadBadge} from './UnreadBadge';
 
-export function ConversationBadge({conversationId, style}) {
-  return <UnreadBadge {...useUnreadState(conversationId)} style={style} />;
+export function ConversationBadge({conversationId}) {
+  return <UnreadBadge {...useUnreadState(conversationId)} />;
 }

@@ -9,7 +9,7 @@ import {
 import {FIXED_SHAPE_FONT_SCALE, RADIUS} from '../../styles/metrics';
 
 /** Renders a conversation's unread count, or nothing for zero. */
-export function UnreadBadge({unreadCount, isMuted = false, style}) {
+export function UnreadBadge({unreadCount, isMuted = false}) {
   const {colors} = useTheme();
   const backgroundColor = isMuted ? colors.primaryContainer : colors.primary;
   if (unreadCount === 0) {
@@ -21,7 +21,7 @@ export function UnreadBadge({unreadCount, isMuted = false, style}) {
       accessible
       role="img"
       aria-label={describeUnreadCount(unreadCount)}
-      style={[styles.badge, {backgroundColor}, style]}>
+      style={[styles.badge, {backgroundColor}]}>
       <AppText
         variant="badge"
         align="center"

@@ -46,7 +46,12 @@ export function useThread({conversation, readAt}) {
   const {data: messages, hasOlder} = query;
   const {data: unsentMessages} = useUnsentMessages(conversationId);
 
-  useMarkReadWhenVisible(conversationId, getLastReceivedAt(messages, userId));
+  // A message and its summary can arrive in either order.
+  const receivedAt = Math.max(
+    getLastReceivedAt(messages, userId),
+    getLastReceivedAt(conversation.recentMessages, userId),
+  );
+  useMarkReadWhenVisible(conversationId, messages ? receivedAt : 0);
 
   const rows = useMemo(
     () =>
