@@ -1,5 +1,6 @@
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
 
+import {pullConversations} from '../chat/conversations';
 import {getAccountStore} from '../session/accountStore';
 import {ACCOUNT_KEY} from '../session/sessionManager';
 import {pullOnce} from '../sync/pullOnce';
@@ -23,15 +24,24 @@ export async function runBackgroundFetch(services) {
     // After a suspension, Firestore reports its last results as current until its stream restarts.
     await disableNetwork(backend.firestore);
     await enableNetwork(backend.firestore);
-    await pullOnce({
-      collections: [
-        ...new Set([...SCHEDULE_COLLECTIONS, ...INBOX_COLLECTIONS]),
-      ],
-      store,
-      remoteStore: createRemoteStore({firestore: backend.firestore, userId}),
-      clock,
-      timeoutMs: PULL_TIMEOUT_MS,
-    });
+    await Promise.all([
+      pullOnce({
+        collections: [
+          ...new Set([...SCHEDULE_COLLECTIONS, ...INBOX_COLLECTIONS]),
+        ],
+        store,
+        remoteStore: createRemoteStore({firestore: backend.firestore, userId}),
+        clock,
+        timeoutMs: PULL_TIMEOUT_MS,
+      }),
+      // It rejects after 10 s without an answer, which must not prevent the steps below.
+      pullConversations({firestore: backend.firestore, store, userId}).catch(
+        (error) =>
+          services.crashReporter.log(
+            `pullConversations rejected with code ${error.code}`,
+          ),
+      ),
+    ]);
   }
   await rebuildSchedule({services, store, userId});
   await announceInbox({services, store, userId});

@@ -3,6 +3,7 @@ import {Page} from '../../components/layout/Page';
 import {LinkRow} from '../../components/lists/LinkRow';
 import {ListSection} from '../../components/lists/ListSection';
 import {translate} from '../../logic/localization/translate';
+import {MessagesRow} from '../chat/MessagesRow';
 import {FriendsRow} from '../friends/FriendsRow';
 import {InboxRow} from '../inbox/InboxRow';
 import {NearbyRow} from '../nearby/NearbyRow';
@@ -65,6 +66,7 @@ export function MorePage({navigation}) {
       </ListSection>
       <ListSection title={translate('more.sections.connect')}>
         <InboxRow />
+        <MessagesRow />
         <FriendsRow />
         <NearbyRow />
       </ListSection>
