@@ -9,7 +9,6 @@ import {
   mergeCopies,
   sortSharedRequests,
 } from '../logic/prayer/sharedRequests';
-import {useFunctionMutation} from './backend/useFunctionMutation';
 import {useHiddenUserIds} from './blocks';
 import {usePrayerCommit} from './prayerCommits';
 import {usePrayerRequests} from './prayerRequests';
@@ -109,9 +108,4 @@ export function usePrayingIds(request) {
     commit,
     hiddenUserIds,
   });
-}
-
-/** Returns a mutation whose variables are `{groupId, ownerId, requestId}`. */
-export function useRemoveGroupPrayer(options) {
-  return useFunctionMutation('removeGroupPrayer', options);
 }

@@ -25,7 +25,7 @@ export async function seedSharedPrayers({
       title: 'Test results on Thursday',
       details:
         'For peace while we wait, and for good news. Holding on to Isaiah 41:10.',
-      requestedForName: 'My dad',
+      requestedForName: 'Uncle Sami',
       createdAt: now - DAY_MS,
       updates: {
         update1: {

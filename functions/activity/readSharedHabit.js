@@ -1,4 +1,5 @@
 import {FieldPath} from 'firebase-admin/firestore';
+import {z} from 'zod';
 
 import {SHARED_HABIT_DAY_COUNT} from '../domain/activities.js';
 import {isLiveRecord} from '../domain/records.js';
@@ -8,6 +9,18 @@ import {
 } from './requireVisibleActivity.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+
+function createHistorySchema(valueSchema) {
+  return z
+    .record(z.string(), valueSchema)
+    .refine((history) => Object.keys(history).length > 0);
+}
+
+// Rules cannot check the values of a map, and the reader's device computes with these.
+const historiesSchema = z.object({
+  scheduleHistory: createHistorySchema(z.array(z.int())),
+  targetHistory: createHistorySchema(z.int()),
+});
 
 /** Returns the `YYYY-MM-DD` date of `now`. Rules accept any text as `timeZone`; an unknown one is UTC. */
 function getLocalDate(now, timeZone = 'UTC') {
@@ -52,7 +65,7 @@ export function readSharedHabit({
         firestore.doc(`users/${ownerId}/habits/${habitId}`),
       );
       const habit = habitSnapshot.data();
-      if (!habit || !isLiveRecord(habit)) {
+      if (!historiesSchema.safeParse(habit).success || !isLiveRecord(habit)) {
         throw createUnavailableActivityRefusal({ownerId, activityId});
       }
       const today = getLocalDate(now, owner.get('timeZone'));

@@ -266,8 +266,11 @@ describe('readSharedHabit', () => {
     await expect(readAs(friendId)).rejects.toMatchObject(UNAVAILABLE_REFUSAL);
   });
 
-  test('refuses a deleted habit', async () => {
-    await writeHabits([{deletedAt: NOW}]);
+  test.each([
+    ['deleted', {deletedAt: NOW}],
+    ['malformed', {scheduleHistory: {}}],
+  ])('refuses a %s habit', async (_name, fields) => {
+    await writeHabits([fields]);
 
     await expect(readAs(friendId)).rejects.toMatchObject(UNAVAILABLE_REFUSAL);
   });

@@ -30,7 +30,7 @@ export const SharedRequestCard = memo(({request, groupId, testID}) => {
   const captionParts = [
     name && translate('prayer.detail.requestedBy', {name}),
     !groupId && (groupNames || translate('sharedPrayer.sharedWithYou')),
-    formatInstant(request.createdAt),
+    formatInstant(request.answeredAt ?? request.createdAt),
   ];
 
   return (

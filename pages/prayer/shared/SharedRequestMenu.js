@@ -1,20 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
 import {isModerator} from '@streamside/functions/domain/groups';
 
 import {IconButton} from '../../../components/buttons/IconButton';
 import {ActionSheet} from '../../../components/popups/ActionSheet';
-import {ConfirmationSheet} from '../../../components/popups/ConfirmationSheet';
 import {usePopup} from '../../../components/popups/usePopup';
 import {useMyGroups} from '../../../data/groups';
-import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
 import {translate} from '../../../logic/localization/translate';
 import {BlockSheet} from '../../friends/BlockSheet';
 import {createBlockAction} from '../../friends/createBlockAction';
 import {createReportAction} from '../../reports/createReportAction';
 import {ReportSheet} from '../../reports/ReportSheet';
+import {FunctionConfirmationSheet} from '../../sync/FunctionConfirmationSheet';
 import {useStepBackAction} from './useStepBackAction';
 
-/** `removal` is the mutation that `onRemove(group)` starts. */
-export function SharedRequestMenu({request, removal, onRemove}) {
+export function SharedRequestMenu({request}) {
+  const navigation = useNavigation();
   const {data: groups = []} = useMyGroups();
   const stepBackAction = useStepBackAction(request);
   const menu = usePopup();
@@ -27,10 +27,7 @@ export function SharedRequestMenu({request, removal, onRemove}) {
       icon: 'shield-remove-outline',
       label: translate('sharedPrayer.removal.action', {name: group.name}),
       isDestructive: true,
-      onPress() {
-        removal.reset();
-        removalSheet.open(group);
-      },
+      onPress: () => removalSheet.open(group),
     }));
   const actions = [
     request.status === 'answered' &&
@@ -63,18 +60,19 @@ export function SharedRequestMenu({request, removal, onRemove}) {
         testID="sharedPrayer.menu"
       />
       {removalSheet.isOpen && (
-        <ConfirmationSheet
-          title={translate('sharedPrayer.removal.title')}
-          message={translate('sharedPrayer.removal.message', {
-            name: removalSheet.value.name,
-          })}
-          confirmLabel={translate('sharedPrayer.removal.confirm')}
+        <FunctionConfirmationSheet
+          feature="sharedPrayer"
+          functionName="removeGroupPrayer"
+          textKey="removal"
+          input={{
+            groupId: removalSheet.value.id,
+            ownerId: request.addedById,
+            requestId: request.id,
+          }}
+          values={{name: removalSheet.value.name}}
           isDestructive
-          isLoading={removal.isPending}
-          error={removal.error && getRefusalMessage(removal.error, 'groups')}
-          onConfirm={() => onRemove(removalSheet.value)}
           onClose={removalSheet.close}
-          testID="sharedPrayer.removalSheet"
+          onSuccess={() => navigation.goBack()}
         />
       )}
       {reportSheet.isOpen && (

@@ -6,18 +6,12 @@ import {PrayingList} from './PrayingList';
 import {SharedRequestFooter} from './SharedRequestFooter';
 import {SharedRequestMenu} from './SharedRequestMenu';
 
-export function SharedRequestView({request, removal, onRemove}) {
+export function SharedRequestView({request}) {
   const prayingIds = usePrayingIds(request);
 
   return (
     <Page
-      actions={
-        <SharedRequestMenu
-          request={request}
-          removal={removal}
-          onRemove={onRemove}
-        />
-      }
+      actions={<SharedRequestMenu request={request} />}
       footer={
         request.status === 'open' && <SharedRequestFooter request={request} />
       }

@@ -1,4 +1,7 @@
-import {listAudienceIds} from '@streamside/functions/domain/prayerRequests';
+import {
+  isSharedRequest,
+  listAudienceIds,
+} from '@streamside/functions/domain/prayerRequests';
 
 import {usePrayerSummary} from '../../../data/sharedPrayers';
 import {translate} from '../../../logic/localization/translate';
@@ -14,6 +17,9 @@ export function useAudienceLabel(request) {
   );
   const friendCount = listAudienceIds(request, 'friends').length;
 
+  if (!isSharedRequest(request)) {
+    return '';
+  }
   if (friendCount > 0) {
     return translate('sharedPrayer.audience.friends', {count: friendCount});
   }
