@@ -68,6 +68,12 @@ export function MorePage({navigation}) {
         <InboxRow />
         <MessagesRow />
         <FriendsRow />
+        <LinkRow
+          routeName="Activity"
+          icon="hand-heart-outline"
+          title={translate('activity.title')}
+          testID="more.activity"
+        />
         <NearbyRow />
       </ListSection>
       <ListSection title={translate('more.sections.you')}>
