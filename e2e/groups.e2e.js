@@ -165,7 +165,7 @@ test('two members chat and pray live', async ({page, openDevice}) => {
   }
   await miriamPage
     .getByTestId('groupPrayers.page')
-    .getByRole('button', {name: /request/})
+    .getByRole('button', {name: 'Ask for prayer'})
     .tap();
   await miriamPage.getByLabel('Title').fill('Mom’s surgery');
   await miriamPage.getByTestId('prayerEditor.saveButton').tap();
