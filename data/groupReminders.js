@@ -29,7 +29,3 @@ export function useGroupReminderEntries(groupId) {
 export function useSaveGroupReminder() {
   return useFunctionMutation('saveGroupReminder');
 }
-
-export function useRemoveGroupReminder() {
-  return useFunctionMutation('removeGroupReminder');
-}

@@ -94,7 +94,7 @@ test('a Co-host pins a post, blocks its author and can still remove it', async (
   await chooseAction(page, 'Post options', 'Pin to top');
   await expect(page.getByText('Pinned', {exact: true})).toBeVisible();
 
-  await chooseAction(page, 'Post options', 'Block');
+  await chooseAction(page, 'Post options', 'Block this person');
   await page.getByTestId(/confirmButton/).tap();
   await expect(page.getByText('Selling my car')).toBeHidden();
 

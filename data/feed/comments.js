@@ -2,7 +2,6 @@ import {useMutation} from '@tanstack/react-query';
 import {collection, doc, orderBy, query} from 'firebase/firestore';
 
 import {useServices} from '../../services/ServicesContext';
-import {useFunctionMutation} from '../backend/useFunctionMutation';
 import {useSession} from '../session/SessionContext';
 import {getPostDocument, saveContent} from './feedDocuments';
 import {usePagedLiveQuery} from './usePagedLiveQuery';
@@ -45,8 +44,4 @@ export function useSaveComment(post) {
         initialFields: isNew ? {authorId} : undefined,
       }),
   });
-}
-
-export function useRemoveComment() {
-  return useFunctionMutation('removeComment');
 }

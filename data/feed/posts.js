@@ -103,7 +103,3 @@ export function useSavePost({groupId, kind, post}) {
 export function usePinPost() {
   return useFunctionMutation('pinPost');
 }
-
-export function useRemovePost() {
-  return useFunctionMutation('removePost');
-}

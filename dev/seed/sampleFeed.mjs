@@ -68,6 +68,7 @@ export async function seedSampleFeed({
       authorId: secondId,
       ageHours: 75,
       title: 'Background on John’s Gospel',
+      body: 'Who wrote it, when and for whom.',
       url: 'https://en.wikipedia.org/wiki/Gospel_of_John',
       reactorIds: [firstId],
     },

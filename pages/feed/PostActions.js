@@ -4,15 +4,15 @@ import {isModerator} from '@streamside/functions/domain/groups';
 import {ActionSheet} from '../../components/popups/ActionSheet';
 import {usePopup} from '../../components/popups/usePopup';
 import {useSnackbar} from '../../components/popups/useSnackbar';
-import {usePinPost, useRemovePost} from '../../data/feed/posts';
+import {usePinPost} from '../../data/feed/posts';
 import {useSession} from '../../data/session/SessionContext';
 import {translate} from '../../logic/localization/translate';
 import {BlockSheet} from '../friends/BlockSheet';
 import {createBlockAction} from '../friends/createBlockAction';
 import {createReportAction} from '../reports/createReportAction';
 import {ReportSheet} from '../reports/ReportSheet';
+import {FunctionConfirmationSheet} from '../sync/FunctionConfirmationSheet';
 import {createEditAction, createRemoveAction} from './contentActions';
-import {RemovalSheet} from './RemovalSheet';
 import {useShowRefusal} from './useShowRefusal';
 
 /** Shows the actions on the post in the popup `menu`. Keep it mounted: its sheets outlast the menu and the post. */
@@ -22,7 +22,6 @@ export function PostActions({group, menu, onRemoved}) {
   const {showSnackbar} = useSnackbar();
   const showRefusal = useShowRefusal();
   const {mutate: pinPost} = usePinPost();
-  const removeMutation = useRemovePost();
   const removal = usePopup();
   const report = usePopup();
   const block = usePopup();
@@ -32,7 +31,7 @@ export function PostActions({group, menu, onRemoved}) {
     const isAuthor = post.authorId === userId;
     const canModerate = isModerator(group.role);
     const pinKey = post.pinned ? 'feed.unpin' : 'feed.pin';
-    const textKey = `feed.${post.kind}.${isAuthor ? 'delete' : 'remove'}`;
+    const textKey = `${post.kind}.${isAuthor ? 'delete' : 'remove'}`;
     return [
       canModerate && {
         icon: post.pinned ? 'pin-off-outline' : 'pin-outline',
@@ -70,9 +69,12 @@ export function PostActions({group, menu, onRemoved}) {
         />
       )}
       {removal.isOpen && (
-        <RemovalSheet
+        <FunctionConfirmationSheet
+          feature="feed"
+          functionName="removePost"
           {...removal.value}
-          mutation={removeMutation}
+          isDestructive
+          testID="removalSheet"
           onClose={removal.close}
           onRemoved={onRemoved}
         />

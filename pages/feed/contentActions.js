@@ -4,11 +4,11 @@ export function createEditAction(onPress) {
   return {icon: 'pencil-outline', label: translate('common.edit'), onPress};
 }
 
-/** Returns the `ActionSheet` action whose `onPress` opens the `RemovalSheet` of `textKey`. */
+/** Returns the `ActionSheet` action whose `onPress` opens the confirmation at `feed.<textKey>`. */
 export function createRemoveAction(textKey, onPress) {
   return {
     icon: 'trash-can-outline',
-    label: translate(`${textKey}.action`),
+    label: translate(`feed.${textKey}.confirm`),
     isDestructive: true,
     onPress,
   };

@@ -2,9 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import {AppPressable} from '../../../components/buttons/AppPressable';
-import {AppIcon} from '../../../components/media/AppIcon';
 import {translate} from '../../../logic/localization/translate';
-import {TOUCH_TARGET} from '../../../styles/metrics';
+import {SPACING, TOUCH_TARGET} from '../../../styles/metrics';
 import {ProfileAvatar} from '../../profiles/ProfileAvatar';
 
 const MAX_AVATAR_COUNT = 3;
@@ -24,19 +23,21 @@ export function ReactorAvatars({post, reactorIds}) {
       }
       style={styles.button}>
       {reactorIds.slice(0, MAX_AVATAR_COUNT).map((userId) => (
-        <ProfileAvatar key={userId} userId={userId} size={26} />
+        <ProfileAvatar key={userId} userId={userId} size={24} />
       ))}
-      <AppIcon name="chevron-right" size={20} color="outline" />
     </AppPressable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: 2,
+    paddingRight: SPACING.sm,
     marginLeft: 'auto',
   },
 });

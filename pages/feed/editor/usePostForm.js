@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
-import {useForm} from 'react-hook-form';
+import {useEffect, useRef} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
 
 import {useSnackbar} from '../../../components/popups/useSnackbar';
 import {useSavePost} from '../../../data/feed/posts';
@@ -23,6 +23,14 @@ export function usePostForm({groupId, kind, post}) {
       resolver: zodResolver(POST_SCHEMAS[kind]),
     });
   const {isDirty, isSubmitted} = formState;
+  const passage = useWatch({control, name: 'passage'});
+
+  // A passage resolves the error that an empty resource shows at `url`.
+  useEffect(() => {
+    if (isSubmitted) {
+      trigger('url');
+    }
+  }, [passage, isSubmitted, trigger]);
 
   function setAttachments(attachments) {
     setValue('attachments', attachments, {shouldDirty: true});

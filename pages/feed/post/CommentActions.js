@@ -2,21 +2,19 @@ import {isModerator} from '@streamside/functions/domain/groups';
 
 import {ActionSheet} from '../../../components/popups/ActionSheet';
 import {usePopup} from '../../../components/popups/usePopup';
-import {useRemoveComment} from '../../../data/feed/comments';
 import {useSession} from '../../../data/session/SessionContext';
 import {translate} from '../../../logic/localization/translate';
 import {BlockSheet} from '../../friends/BlockSheet';
 import {createBlockAction} from '../../friends/createBlockAction';
 import {createReportAction} from '../../reports/createReportAction';
 import {ReportSheet} from '../../reports/ReportSheet';
+import {FunctionConfirmationSheet} from '../../sync/FunctionConfirmationSheet';
 import {createEditAction, createRemoveAction} from '../contentActions';
-import {RemovalSheet} from '../RemovalSheet';
 import {CommentEditor} from './CommentEditor';
 
 /** Shows the actions on the comment in the popup `menu`. Keep it mounted: its sheets outlast the menu. */
 export function CommentActions({group, post, menu}) {
   const {userId} = useSession();
-  const removeMutation = useRemoveComment();
   const editor = usePopup();
   const removal = usePopup();
   const report = usePopup();
@@ -25,7 +23,7 @@ export function CommentActions({group, post, menu}) {
   function listActions(comment) {
     const input = {groupId: group.id, postId: post.id, commentId: comment.id};
     const isAuthor = comment.authorId === userId;
-    const textKey = isAuthor ? 'feed.comment.delete' : 'feed.comment.remove';
+    const textKey = isAuthor ? 'comment.delete' : 'comment.remove';
     return [
       isAuthor && createEditAction(() => editor.open(comment)),
       (isAuthor || isModerator(group.role)) &&
@@ -56,9 +54,12 @@ export function CommentActions({group, post, menu}) {
         />
       )}
       {removal.isOpen && (
-        <RemovalSheet
+        <FunctionConfirmationSheet
+          feature="feed"
+          functionName="removeComment"
           {...removal.value}
-          mutation={removeMutation}
+          isDestructive
+          testID="removalSheet"
           onClose={removal.close}
         />
       )}

@@ -8,27 +8,23 @@ import {usePopup} from '../../../components/popups/usePopup';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {AppText} from '../../../components/text/AppText';
-import {
-  useGroupReminderEntries,
-  useRemoveGroupReminder,
-} from '../../../data/groupReminders';
+import {useGroupReminderEntries} from '../../../data/groupReminders';
 import {translate} from '../../../logic/localization/translate';
 import {MutedKindNotice} from '../../notifications/MutedKindNotice';
 import {PermissionNotice} from '../../notifications/PermissionNotice';
 import {FirstPullGate} from '../../sync/FirstPullGate';
+import {FunctionConfirmationSheet} from '../../sync/FunctionConfirmationSheet';
 import {createEditAction, createRemoveAction} from '../contentActions';
-import {RemovalSheet} from '../RemovalSheet';
 import {GroupReminderEditor} from './GroupReminderEditor';
 import {GroupReminderRow} from './GroupReminderRow';
 
 export function GroupReminderList({group}) {
   const entries = useGroupReminderEntries(group.id);
-  const removeMutation = useRemoveGroupReminder();
   const menu = usePopup();
   const editor = usePopup();
   const removal = usePopup();
   const canEdit = isModerator(group.role);
-  const deleteKey = 'feed.reminders.delete';
+  const deleteKey = 'reminders.delete';
 
   return (
     <Page
@@ -96,9 +92,12 @@ export function GroupReminderList({group}) {
         />
       )}
       {removal.isOpen && (
-        <RemovalSheet
+        <FunctionConfirmationSheet
+          feature="feed"
+          functionName="removeGroupReminder"
           textKey={deleteKey}
-          mutation={removeMutation}
+          isDestructive
+          testID="removalSheet"
           input={{groupId: group.id, reminderId: removal.value}}
           onClose={removal.close}
         />
