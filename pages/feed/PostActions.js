@@ -76,7 +76,7 @@ export function PostActions({group, menu, onRemoved}) {
           isDestructive
           testID="removalSheet"
           onClose={removal.close}
-          onRemoved={onRemoved}
+          onSuccess={onRemoved}
         />
       )}
       {report.isOpen && (
