@@ -1,11 +1,11 @@
 import {registerRootComponent} from 'expo';
 
-import {App} from '../../App';
 import {createBrowserBackend} from '../../data/backend/createBrowserBackend';
 import {openMediaStore} from '../../data/media/mediaStore';
 import {createBrowserServices} from '../../services/browser';
 import {WebView} from '../../services/browser/WebView';
 import {openStorage} from '../../services/storage';
+import {WebApp} from '../../web/WebApp';
 import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
 import {createFakeBilling} from '../fakes/billing';
 import {createFakeGoogleSignIn} from '../fakes/googleSignIn';
@@ -32,7 +32,7 @@ const services = {
 };
 
 function Root() {
-  return <App services={services} />;
+  return <WebApp services={services} />;
 }
 
 registerRootComponent(Root);
