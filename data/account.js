@@ -69,13 +69,13 @@ async function requestPasswordReset({auth}, {email}) {
 }
 
 /** Returns a mutation that runs `operation(dependencies, variables)` and reports unexpected errors. */
-function useAccountMutation(operation) {
+export function useAccountMutation(operation) {
   const {backend, clock, crashReporter, googleSignIn} = useServices();
   const sessionManager = useSessionManager();
   return useMutation({
     mutationFn: (variables) =>
       operation(
-        {auth: backend.auth, clock, googleSignIn, sessionManager},
+        {auth: backend.auth, backend, clock, googleSignIn, sessionManager},
         variables,
       ),
     onError(error) {

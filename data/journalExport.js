@@ -6,6 +6,7 @@ import {renderBookHtml} from '../logic/journalExport/bookHtml';
 import {getPhotoDimension, PAGE} from '../logic/journalExport/pageLayout';
 import {listPhotoAttachments} from '../logic/journalExport/selection';
 import {readEntries} from './journalEntries';
+import {throwIfAborted} from './throwIfAborted';
 
 /** Relative to the cache, which sign-out empties. */
 const OUTPUT_DIRECTORY = 'exports/';
@@ -15,13 +16,6 @@ const DOCX_CONTENT_TYPE =
 
 // The phone converts one PDF at a time, and a cancelled conversion still runs to its end.
 const exportMutex = new Mutex();
-
-// React Native's AbortSignal lacks throwIfAborted().
-function throwIfAborted(signal) {
-  if (signal.aborted) {
-    throw new Error('signal was aborted');
-  }
-}
 
 async function readLiveEntries({store, entryIds, signal, onProgress}) {
   const entries = [];

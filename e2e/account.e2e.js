@@ -1,4 +1,21 @@
-import {createMember, expect, goOffline, signIn, test} from './support';
+import {readFile} from 'node:fs/promises';
+
+import {strFromU8, unzipSync} from 'fflate';
+
+import {mediaBucket} from '../dev/seed/media.mjs';
+import {
+  continueDeletion,
+  MIN_DELETION_DURATION_MS,
+} from '../functions/accountDeletion/continueDeletion';
+import {
+  adminAuth,
+  adminFirestore,
+  createMember,
+  expect,
+  goOffline,
+  signIn,
+  test,
+} from './support';
 import {
   createCredentials,
   fillCredentials,
@@ -6,6 +23,14 @@ import {
   refuseWrites,
   tapButton,
 } from './support/account';
+import {readServerEntries} from './support/journal';
+import {
+  confirmDeletion,
+  createHostedGroup,
+  fillField,
+  offerHosting,
+  writePhotoEntry,
+} from './support/ownData';
 
 async function signUpToSnapshotOffer(page) {
   await page.goto('/');
@@ -99,4 +124,116 @@ test('sign-out warns of an offline change, then returns to Welcome', async ({
   await tapButton(page, 'Discard and sign out');
 
   await expect(page.getByTestId('welcome.page')).toBeVisible();
+});
+
+test('the download holds the journal as JSON, with its photo', async ({
+  page,
+}) => {
+  const member = await createMember();
+  const photo = await writePhotoEntry(member, 'Grace upon grace');
+  await signIn(page, member);
+  await openSettings(page);
+  await tapButton(page, 'Download my data');
+  await tapButton(page, 'Prepare my download');
+
+  const download = page.waitForEvent('download');
+  await tapButton(page, 'Share or save');
+
+  const entries = unzipSync(await readFile(await (await download).path()));
+  const readJson = (name) => JSON.parse(strFromU8(entries[name]));
+  expect(readJson('account.json')).toMatchObject([{email: member.email}]);
+  expect(readJson('journalEntries.json')).toMatchObject([
+    {bodyHtml: '<p>Grace upon grace</p>'},
+  ]);
+  expect(photo.content.equals(entries[`media/${photo.storagePath}`])).toBe(
+    true,
+  );
+});
+
+test('deletion from the public address signs out every device, then erases records, media and the Auth user', async ({
+  page,
+  openDevice,
+}) => {
+  const member = await createMember({profile: true});
+  const photo = await writePhotoEntry(member, 'Grace upon grace');
+  const [openPage, closedPage] = [await openDevice(), await openDevice()];
+  await signIn(openPage, member);
+  await signIn(closedPage, member);
+  await closedPage.goto('about:blank');
+  await page.goto('/delete-account');
+  await fillCredentials(page, member);
+  await tapButton(page, 'Sign in');
+
+  const response = page.waitForResponse(/deleteAccount/);
+  await confirmDeletion(page, member.password);
+  await response;
+  await closedPage.goto('/');
+
+  for (const device of [page, openPage, closedPage]) {
+    await expect(device.getByText('Your account is deleted')).toBeVisible();
+  }
+  await continueDeletion({
+    firestore: adminFirestore,
+    auth: adminAuth,
+    mediaBucket,
+    userId: member.uid,
+    requestedAt: Date.now(),
+    now: Date.now() + MIN_DELETION_DURATION_MS,
+  });
+  expect(await readServerEntries(member)).toEqual([]);
+  expect(await mediaBucket.getObjectSize(photo.storagePath)).toBeNull();
+  await expect(adminAuth.getUser(member.uid)).rejects.toMatchObject({
+    code: 'auth/user-not-found',
+  });
+  await tapButton(page, 'Done');
+  await expect(page.getByTestId('welcome.signUpButton')).toBeVisible();
+});
+
+test('a wrong password deletes nothing', async ({page}) => {
+  const member = await createMember();
+  await signIn(page, member);
+  await openSettings(page);
+  await tapButton(page, 'Delete account');
+
+  await confirmDeletion(page, 'not-the-password');
+
+  await expect(page.getByText(/not your current password/)).toBeVisible();
+  expect((await adminAuth.getUser(member.uid)).disabled).toBe(false);
+});
+
+test('a group passes to the member whom its Host chose before deleting the account', async ({
+  page,
+  openDevice,
+}) => {
+  const host = await createMember({profile: true});
+  const {group, successor} = await createHostedGroup(host);
+  await signIn(page, host);
+  await page.goto('/delete-account');
+  await offerHosting(page);
+  await confirmDeletion(page, host.password);
+  await page.getByText('Your account is deleted').waitFor();
+
+  const successorPage = await openDevice();
+  await signIn(successorPage, successor);
+  await successorPage.goto(`/groups/${group.id}`);
+  await tapButton(successorPage.getByTestId('receivedOffer'), /Accept/);
+
+  await expect
+    .poll(async () =>
+      (await adminFirestore.doc(`groups/${group.id}`).get()).get('hostId'),
+    )
+    .toBe(successor.uid);
+});
+
+test('a changed password signs in', async ({page, openDevice}) => {
+  const member = await createMember();
+  await signIn(page, member);
+  await page.goto('/settings/password');
+
+  await fillField(page, 'Current password', member.password);
+  await fillField(page, 'New password', 'green-pastures-23');
+  await tapButton(page, 'Change password');
+
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await signIn(await openDevice(), {...member, password: 'green-pastures-23'});
 });

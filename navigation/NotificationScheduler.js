@@ -24,7 +24,7 @@ export function NotificationScheduler() {
   }, [services, session, permission, deviceTimeZone]);
 
   useEffect(() => {
-    if (status === 'signedOut' || status === 'revoked') {
+    if (['signedOut', 'revoked', 'deleted'].includes(status)) {
       clearSchedule(services).catch(services.crashReporter.recordError);
     }
   }, [services, status]);

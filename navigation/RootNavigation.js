@@ -2,6 +2,7 @@ import {useCallback, useState} from 'react';
 
 import {useSnackbar} from '../components/popups/useSnackbar';
 import {ErrorFallback} from '../components/states/ErrorFallback';
+import {useSignOutOnDeletion} from '../data/accountDeletion';
 import {
   useSessionManager,
   useSessionStatus,
@@ -16,6 +17,7 @@ import {useServices} from '../services/ServicesContext';
 import {MainNavigation} from './MainNavigation';
 import {RouteStack} from './RouteStack';
 import {
+  DELETED_ROUTES,
   FIRST_RUN_ROUTES,
   LEGAL_ROUTES,
   SIGNED_OUT_ROUTES,
@@ -34,6 +36,7 @@ function StackNavigation({routes}) {
 function SignedInNavigation() {
   const [startRouteName, setStartRouteName] = useState(null);
   const {data: isOnboarded} = useUser({select: hasFinishedFirstRun});
+  useSignOutOnDeletion();
 
   if (isOnboarded) {
     return <MainNavigation startRouteName={startRouteName} />;
@@ -68,6 +71,8 @@ export function RootNavigation() {
   switch (status) {
     case 'signedIn':
       return <SignedInNavigation />;
+    case 'deleted':
+      return <StackNavigation routes={DELETED_ROUTES} />;
     case 'updateRequired':
       return <UpdateRequiredPage />;
     case 'failed':

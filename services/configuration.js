@@ -28,6 +28,10 @@ export function readConfiguration() {
         process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
       ),
     },
+    supportEmail: requireVariable(
+      'EXPO_PUBLIC_SUPPORT_EMAIL',
+      process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+    ),
     googleWebClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
     googleIosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     mapboxAccessToken: process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN,

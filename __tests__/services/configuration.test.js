@@ -4,6 +4,7 @@ const REQUIRED_VARIABLES = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'api-key',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'project-id',
   EXPO_PUBLIC_FIREBASE_APP_ID: 'app-id',
+  EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
 };
 const VARIABLE_NAMES = Object.keys(REQUIRED_VARIABLES);
 

@@ -1,6 +1,7 @@
 import {onAuthStateChanged, signOut} from 'firebase/auth';
 
 import {createEmitter} from '../../logic/events/emitter';
+import {callFunction} from '../backend/callFunction';
 import {NewerStorageError} from '../sync/storageUpgrades';
 import {openSession} from './openSession';
 
@@ -8,7 +9,7 @@ export const ACCOUNT_KEY = 'signedInAccount';
 
 /**
  * Tracks which account is open on this device. Its state is `{status, session}`,
- * with the status `starting`, `signedOut`, `revoked`, `signedIn`,
+ * with the status `starting`, `signedOut`, `revoked`, `deleted`, `signedIn`,
  * `updateRequired` or `failed`.
  */
 export function createSessionManager({services, queryClient}) {
@@ -55,11 +56,29 @@ export function createSessionManager({services, queryClient}) {
     }
   }
 
+  /** Erases the records of a revoked `session` if its account was deleted. */
+  async function eraseIfDeleted({userId, deleteLocalData}) {
+    const {isDeleted} = await callFunction(
+      services.backend,
+      'getAccountStatus',
+      {userId},
+    );
+    if (isDeleted) {
+      await deleteLocalData();
+      if (state.status === 'revoked') {
+        queryClient.removeQueries();
+        setState('deleted');
+      }
+    }
+  }
+
   /** Revoked credentials lead to sign-in, after which the queue is pushed. */
   async function handleAuthState() {
-    if (state.session && auth.currentUser?.uid !== state.session.userId) {
+    const {session} = state;
+    if (session && auth.currentUser?.uid !== session.userId) {
       await closeSession('revoked');
       await deviceStorage.removeItem(ACCOUNT_KEY);
+      await eraseIfDeleted(session).catch(services.crashReporter.recordError);
     }
   }
 
@@ -67,6 +86,7 @@ export function createSessionManager({services, queryClient}) {
     subscribe: emitter.subscribe,
     getState: () => state,
     restoreSession,
+    acknowledgeDeletion: () => setState('signedOut'),
 
     /** Restores the saved session and returns the function that stops the manager. */
     start() {
@@ -99,9 +119,12 @@ export function createSessionManager({services, queryClient}) {
     },
 
     /** Signs out and deletes everything that the account keeps on this device. */
-    async signOut() {
+    async signOut(status = 'signedOut') {
       const {session} = state;
-      await closeSession();
+      if (!session) {
+        return;
+      }
+      await closeSession(status);
       try {
         await session.deleteLocalData();
       } finally {

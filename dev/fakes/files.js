@@ -61,6 +61,20 @@ export function createFakeFiles() {
     },
     writeTemporaryFile: async ({base64}) =>
       addTemporaryFile(toByteArray(base64)),
+    async openTemporaryFile({name}) {
+      const uri = `file:///cache/${name}`;
+      contents.set(uri, new Uint8Array(0));
+      return {
+        async append(bytes) {
+          const previousBytes = contents.get(uri);
+          const content = new Uint8Array(previousBytes.length + bytes.length);
+          content.set(previousBytes);
+          content.set(bytes, previousBytes.length);
+          contents.set(uri, content);
+        },
+        close: async () => ({uri, bytes: contents.get(uri).length}),
+      };
+    },
     async removeTemporaryFile(uri) {
       contents.delete(uri);
     },

@@ -1,36 +1,53 @@
 import {onCall} from 'firebase-functions/https';
 import {prettifyError} from 'zod';
 
+import {isDeletionPending} from '../accountDeletion/deletionRecords.js';
 import {createRefusal} from './refusal.js';
+
+function parseInput(schema, data) {
+  const result = schema.safeParse(data);
+  if (!result.success) {
+    throw createRefusal({
+      code: 'invalid-argument',
+      reason: 'invalid-input',
+      message: prettifyError(result.error),
+    });
+  }
+  return result.data;
+}
+
+/** The ID token of a deleted account stays valid for up to an hour. */
+async function requireActiveAccount(firestore, auth) {
+  if (!auth || (await isDeletionPending(firestore, auth.uid))) {
+    throw createRefusal({
+      code: 'unauthenticated',
+      reason: 'unauthenticated',
+      message: 'request.auth is missing or belongs to a deleted account',
+    });
+  }
+}
 
 /**
  * Returns a callable that requires sign-in, validates its data with `schema`
  * and resolves `handler({...dependencies, userId, claims, input, now})`.
- * Other properties are `onCall` options.
+ * `dependencies` must include `firestore`. Other properties are `onCall` options.
  */
 export function createCallable({schema, handler, dependencies, ...options}) {
   return onCall(options, async ({auth, data}) => {
-    if (!auth) {
-      throw createRefusal({
-        code: 'unauthenticated',
-        reason: 'unauthenticated',
-        message: 'request.auth is missing',
-      });
-    }
-    const result = schema.safeParse(data);
-    if (!result.success) {
-      throw createRefusal({
-        code: 'invalid-argument',
-        reason: 'invalid-input',
-        message: prettifyError(result.error),
-      });
-    }
+    await requireActiveAccount(dependencies.firestore, auth);
     return handler({
       ...dependencies,
       userId: auth.uid,
       claims: auth.token,
-      input: result.data,
+      input: parseInput(schema, data),
       now: Date.now(),
     });
   });
+}
+
+/** Returns a callable that needs no sign-in and resolves `handler({...dependencies, input})`. */
+export function createPublicCallable({schema, handler, dependencies}) {
+  return onCall(async ({data}) =>
+    handler({...dependencies, input: parseInput(schema, data)}),
+  );
 }

@@ -11,6 +11,7 @@ const REASONS_BY_CODE = {
   'auth/password-does-not-meet-requirements': 'passwordWeak',
   'auth/too-many-requests': 'tooManyRequests',
   'auth/user-disabled': 'disabled',
+  'auth/user-mismatch': 'googleMismatch',
   'auth/weak-password': 'passwordWeak',
 };
 
@@ -25,4 +26,10 @@ export function getGoogleErrorReason(error) {
   return ['invalidCredentials', 'unexpected'].includes(reason)
     ? 'google'
     : reason;
+}
+
+/** The email is known during reauthentication, so only the password can be wrong. */
+export function getReauthenticationErrorReason(error) {
+  const reason = getAuthErrorReason(error);
+  return reason === 'invalidCredentials' ? 'wrongPassword' : reason;
 }

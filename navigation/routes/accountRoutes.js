@@ -20,6 +20,24 @@ export const SIGNED_OUT_ROUTES = [
     getComponent: () =>
       require('../../pages/account/PasswordResetPage').PasswordResetPage,
   },
+  // It has the path of DeleteAccount, which therefore opens after sign-in.
+  {
+    name: 'DeletionSignIn',
+    path: 'delete-account',
+    getComponent: () =>
+      require('../../pages/ownData/deletion/DeletionSignInPage')
+        .DeletionSignInPage,
+  },
+];
+
+export const DELETED_ROUTES = [
+  {
+    name: 'AccountDeleted',
+    path: '',
+    getComponent: () =>
+      require('../../pages/ownData/deletion/AccountDeletedPage')
+        .AccountDeletedPage,
+  },
 ];
 
 export const FIRST_RUN_ROUTES = [
@@ -41,5 +59,21 @@ export const LEGAL_ROUTES = [
     name: 'Privacy',
     path: 'privacy',
     getComponent: () => require('../../pages/legal/PrivacyPage').PrivacyPage,
+  },
+  {
+    name: 'Guidelines',
+    path: 'guidelines',
+    getComponent: () =>
+      require('../../pages/legal/GuidelinesPage').GuidelinesPage,
+  },
+  {
+    name: 'About',
+    path: 'about',
+    getComponent: () => require('../../pages/about/AboutPage').AboutPage,
+  },
+  {
+    name: 'Licenses',
+    path: 'about/licenses',
+    getComponent: () => require('../../pages/about/LicensesPage').LicensesPage,
   },
 ];

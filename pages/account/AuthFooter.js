@@ -4,14 +4,18 @@ import {getAuthErrorReason} from '../../logic/account/authErrors';
 import {translate} from '../../logic/localization/translate';
 
 /** Renders the submit button of an Auth `mutation`, below its error. */
-export function AuthFooter({mutation, ...buttonProps}) {
+export function AuthFooter({
+  mutation,
+  getErrorReason = getAuthErrorReason,
+  ...buttonProps
+}) {
   return (
     <>
       {mutation.error && (
         <Notice
           tone="error"
           message={translate(
-            `account.errors.${getAuthErrorReason(mutation.error)}`,
+            `account.errors.${getErrorReason(mutation.error)}`,
           )}
         />
       )}

@@ -13,7 +13,11 @@ import {FormHeading} from './FormHeading';
 import {GoogleButton} from './GoogleButton';
 import {useAuthForm} from './useAuthForm';
 
-export function SignInPage({navigation}) {
+export function SignInPage({
+  navigation,
+  title = translate('account.signIn.title'),
+  message = translate('account.signIn.message'),
+}) {
   const signIn = useSignIn();
   const {control, getValues, setFocus, submitForm} = useAuthForm({
     schema: signInSchema,
@@ -32,10 +36,7 @@ export function SignInPage({navigation}) {
         />
       }
       testID="signIn.page">
-      <FormHeading
-        title={translate('account.signIn.title')}
-        message={translate('account.signIn.message')}
-      />
+      <FormHeading title={title} message={message} />
       <EmailField
         control={control}
         enterKeyHint="next"

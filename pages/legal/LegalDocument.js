@@ -1,9 +1,12 @@
 import {Card} from '../../components/layout/Card';
 import {Page} from '../../components/layout/Page';
+import {LinkRow} from '../../components/lists/LinkRow';
+import {ListCard} from '../../components/lists/ListCard';
 import {AppText} from '../../components/text/AppText';
 import {TERMS_DATE} from '../../logic/account/consent';
 import {translate} from '../../logic/localization/translate';
 import {useFormatters} from '../../services/useFormatters';
+import {ContactRow} from '../about/ContactRow';
 
 /** Renders the document `name` of legal.json, with its sections in file order. */
 export function LegalDocument({name}) {
@@ -35,6 +38,16 @@ export function LegalDocument({name}) {
           ))}
         </Card>
       ))}
+      <ListCard>
+        {name === 'terms' && (
+          <LinkRow
+            routeName="Guidelines"
+            icon="hand-heart-outline"
+            title={translate('legal.guidelines.title')}
+          />
+        )}
+        <ContactRow />
+      </ListCard>
     </Page>
   );
 }

@@ -13,6 +13,7 @@ import {SPACING} from '../../styles/metrics';
 import {ConsentFields} from '../account/ConsentFields';
 import {FormHeading} from '../account/FormHeading';
 import {SignOutButton} from '../account/SignOutButton';
+import {DeleteAccountButton} from '../ownData/deletion/DeleteAccountButton';
 
 /** Collects consent from a member who did not use the sign-up form. */
 export function ConsentPage() {
@@ -44,6 +45,7 @@ export function ConsentPage() {
         message={translate('onboarding.consent.message', {email})}
       />
       <ConsentFields control={control} />
+      <DeleteAccountButton />
     </Page>
   );
 }

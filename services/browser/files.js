@@ -29,6 +29,19 @@ export const files = {
   },
   writeTemporaryFile: async ({base64, contentType}) =>
     createObjectUrl(toByteArray(base64), contentType),
+  async openTemporaryFile({contentType}) {
+    // A browser can move a Blob's content to disk, unlike an array's.
+    const parts = [];
+    return {
+      async append(bytes) {
+        parts.push(new Blob([bytes]));
+      },
+      async close() {
+        const blob = new Blob(parts, {type: contentType});
+        return {uri: URL.createObjectURL(blob), bytes: blob.size};
+      },
+    };
+  },
   removeTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
   async shareFile({uri, name}) {
     const link = document.createElement('a');

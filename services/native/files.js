@@ -1,4 +1,5 @@
 import {
+  appendFile,
   CachesDirectoryPath,
   DocumentDirectoryPath,
   read,
@@ -13,6 +14,13 @@ import {createFileArea, createTemporaryPath, removeIfPresent} from './fileArea';
 
 // react-native-share's Android file provider covers the cache directory only.
 const cache = createFileArea(`${CachesDirectoryPath}/files`);
+
+async function writeTemporaryFile({name, base64}) {
+  const partialPath = createTemporaryPath('part');
+  await writeFile(partialPath, base64, 'base64');
+  await cache.importFile(name, partialPath);
+  return cache.findUri(name);
+}
 
 /** `documents` and `cache` take relative paths. The other functions take the URI of a temporary file. */
 export const files = {
@@ -30,11 +38,15 @@ export const files = {
     }
     return uri;
   },
-  async writeTemporaryFile({name, base64}) {
-    const partialPath = createTemporaryPath('part');
-    await writeFile(partialPath, base64, 'base64');
-    await cache.importFile(name, partialPath);
-    return cache.findUri(name);
+  writeTemporaryFile,
+
+  /** Resolves an empty file. `append` takes bytes, and `close` resolves `{uri, bytes}`. */
+  async openTemporaryFile({name}) {
+    const uri = await writeTemporaryFile({name, base64: ''});
+    return {
+      append: (bytes) => appendFile(uri, fromByteArray(bytes), 'base64'),
+      close: async () => ({uri, bytes: (await stat(uri)).size}),
+    };
   },
   removeTemporaryFile: removeIfPresent,
   async shareFile({uri, name, contentType}) {

@@ -1,19 +1,21 @@
 import {z} from 'zod';
 
 import {createCallable} from '../../../functions/callable/createCallable';
+import {createIsolatedFirestore} from '../../support/isolatedFirestore';
 
+const firestore = createIsolatedFirestore();
 const auth = {uid: 'ana', token: {editor: true}};
 const callable = createCallable({
   schema: z.object({name: z.string().trim()}),
   handler: (context) => context,
-  dependencies: {firestore: 'firestore'},
+  dependencies: {firestore},
 });
 
 test('passes the dependencies, the caller and the parsed input to the handler', async () => {
   const context = await callable.run({auth, data: {name: ' Ana '}});
 
   expect(context).toEqual({
-    firestore: 'firestore',
+    firestore,
     userId: 'ana',
     claims: {editor: true},
     input: {name: 'Ana'},
@@ -33,4 +35,12 @@ test('rejects data that fails the schema', async () => {
     code: 'invalid-argument',
     details: {reason: 'invalid-input'},
   });
+});
+
+test('rejects a caller whose account is being deleted', async () => {
+  await firestore.doc('accountDeletions/ben').set({requestedAt: 1});
+
+  await expect(
+    callable.run({auth: {uid: 'ben'}, data: {name: 'Ben'}}),
+  ).rejects.toMatchObject({code: 'unauthenticated'});
 });

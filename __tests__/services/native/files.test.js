@@ -6,6 +6,7 @@ import {files} from '../../../services/native/files';
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/Caches',
   DocumentDirectoryPath: '/Documents',
+  appendFile: jest.fn(),
   downloadFile: jest.fn(),
   exists: jest.fn(),
   mkdir: jest.fn(),
@@ -102,4 +103,17 @@ test('a written file is shared from the cache under its name', async () => {
     type: 'application/pdf',
     failOnCancel: false,
   });
+});
+
+test('openTemporaryFile appends each chunk to a file in the cache', async () => {
+  fileSystem.exists.mockResolvedValue(true);
+  const file = await files.openTemporaryFile({name: 'data.zip'});
+
+  await file.append(new Uint8Array([1, 2, 3]));
+
+  expect(fileSystem.appendFile).toHaveBeenCalledWith(
+    'file:///Caches/files/data.zip',
+    'AQID',
+    'base64',
+  );
 });

@@ -1,0 +1,6 @@
+/** React Native's AbortSignal lacks `throwIfAborted()`. */
+export function throwIfAborted(signal) {
+  if (signal.aborted) {
+    throw new Error('signal was aborted');
+  }
+}

@@ -1,0 +1,42 @@
+import {onSchedule} from 'firebase-functions/scheduler';
+import {z} from 'zod';
+
+import {
+  createCallable,
+  createPublicCallable,
+} from '../callable/createCallable.js';
+import {profileIdSchema} from '../domain/profiles.js';
+import {continueAccountDeletions} from './continueDeletion.js';
+import {deleteAccount} from './deleteAccount.js';
+import {getAccountStatus} from './getAccountStatus.js';
+
+export function createAccountDeletionFunctions({
+  firestore,
+  auth,
+  mediaBucket,
+  mediaSecrets: secrets = [],
+}) {
+  const dependencies = {firestore, auth};
+  return {
+    deleteAccount: createCallable({
+      schema: z.object({}),
+      handler: deleteAccount,
+      dependencies,
+      timeoutSeconds: 540,
+    }),
+    getAccountStatus: createPublicCallable({
+      schema: z.object({userId: profileIdSchema}),
+      handler: getAccountStatus,
+      dependencies,
+    }),
+    continueAccountDeletions: onSchedule(
+      {schedule: 'every 60 minutes', timeoutSeconds: 1800, secrets},
+      () =>
+        continueAccountDeletions({
+          ...dependencies,
+          mediaBucket,
+          now: Date.now(),
+        }),
+    ),
+  };
+}

@@ -1,0 +1,21 @@
+import {z} from 'zod';
+
+import {createCallable} from '../callable/createCallable.js';
+import {EXPORT_SECTIONS} from '../domain/accountExport.js';
+import {readExportPage} from './readExportPage.js';
+
+const DOCUMENT_PATH_PATTERN = /^[^/]+\/[^/]+(\/[^/]+\/[^/]+)*$/;
+
+export function createAccountExportFunctions({firestore}) {
+  return {
+    readExportPage: createCallable({
+      schema: z.object({
+        section: z.enum(EXPORT_SECTIONS),
+        cursor: z.string().max(1500).regex(DOCUMENT_PATH_PATTERN).nullable(),
+      }),
+      handler: readExportPage,
+      dependencies: {firestore},
+      memory: '512MiB',
+    }),
+  };
+}

@@ -1,0 +1,50 @@
+import {FieldPath, Timestamp} from 'firebase-admin/firestore';
+
+import {omitInternalFields} from '../domain/accountExport.js';
+import {EXPORT_SOURCES} from './exportSources.js';
+
+export const MAX_PAGE_DOCUMENT_COUNT = 2000;
+/** In UTF-16 code units. It keeps a page of long journal entries within a response's size limit. */
+export const MAX_PAGE_JSON_LENGTH = 2_000_000;
+
+function createRecord(id, fields) {
+  const entries = Object.entries(omitInternalFields(fields)).map(
+    ([field, value]) => [
+      field,
+      value instanceof Timestamp ? value.toMillis() : value,
+    ],
+  );
+  return {id, ...Object.fromEntries(entries)};
+}
+
+/** Resolves `{records, cursor}` of the caller's `input.section`. `cursor` is null on the last page. */
+export async function readExportPage(request) {
+  const {firestore, input} = request;
+  const {getQuery, selectFields = (snapshot) => snapshot.data()} =
+    EXPORT_SOURCES[input.section];
+  const firstPage = getQuery(request).limit(MAX_PAGE_DOCUMENT_COUNT);
+  const page = input.cursor
+    ? firstPage
+        .orderBy(FieldPath.documentId())
+        .startAfter(firestore.doc(input.cursor))
+    : firstPage;
+  const records = [];
+  let documentCount = 0;
+  let jsonLength = 0;
+
+  for await (const snapshot of page.stream()) {
+    documentCount += 1;
+    if (!snapshot.get('clearedAt')) {
+      const record = createRecord(snapshot.id, selectFields(snapshot, request));
+      records.push(record);
+      jsonLength += JSON.stringify(record).length;
+    }
+    if (
+      documentCount === MAX_PAGE_DOCUMENT_COUNT ||
+      jsonLength >= MAX_PAGE_JSON_LENGTH
+    ) {
+      return {records, cursor: snapshot.ref.path};
+    }
+  }
+  return {records, cursor: null};
+}

@@ -1,0 +1,30 @@
+import {setStringAsync} from 'expo-clipboard';
+import {Linking} from 'react-native';
+
+import {ListRow} from '../../components/lists/ListRow';
+import {useSnackbar} from '../../components/popups/useSnackbar';
+import {translate} from '../../logic/localization/translate';
+import {useServices} from '../../services/ServicesContext';
+
+export function ContactRow() {
+  const {supportEmail} = useServices();
+  const {showSnackbar} = useSnackbar();
+
+  async function copyAddress() {
+    await setStringAsync(supportEmail);
+    showSnackbar({message: translate('about.addressCopied')});
+  }
+
+  return (
+    <ListRow
+      icon="email-outline"
+      title={translate('about.contact')}
+      subtitle={supportEmail}
+      role="link"
+      // openURL rejects on a phone without a mail app.
+      onPress={() =>
+        Linking.openURL(`mailto:${supportEmail}`).catch(copyAddress)
+      }
+    />
+  );
+}

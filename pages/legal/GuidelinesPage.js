@@ -1,0 +1,5 @@
+import {LegalDocument} from './LegalDocument';
+
+export function GuidelinesPage() {
+  return <LegalDocument name="guidelines" />;
+}
