@@ -12,6 +12,11 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == userId;
     }
 
+    // The ID token of a deleted account stays valid for up to an hour.
+    function isActiveUser(userId) {
+      return isUser(userId) && !exists(/databases/$(database)/documents/accountDeletions/$(userId));
+    }
+
     function isText(value, minLength, maxLength) {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
@@ -91,7 +96,7 @@ service cloud.firestore {
 
     match /users/{userId} {
       // Only the server writes plan, planExpiresAt, limits, subscription, billingAccountToken,
-      // assistantConsent, profile, blockedUserIds and hiddenUserIds.
+      // assistantConsent, profile, isDeleted, blockedUserIds and hiddenUserIds.
       function getOwnerFields() {
         return [
           'versions', 'updatedAt', 'createdAt', 'consent', 'onboardedAt',
@@ -139,10 +144,10 @@ service cloud.firestore {
       }
 
       allow get: if isUser(userId);
-      allow create: if isUser(userId)
+      allow create: if isActiveUser(userId)
         && request.resource.data.keys().hasOnly(getOwnerFields())
         && isValidUser(request.resource.data);
-      allow update: if isUser(userId)
+      allow update: if isActiveUser(userId)
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(getOwnerFields())
         && isValidUser(request.resource.data);
 
@@ -181,7 +186,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidPrayerRequest(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidPrayerRequest(request.resource.data);
       }
 
       match /prayerCommits/{commitId} {
@@ -196,7 +201,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidPrayerCommit(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidPrayerCommit(request.resource.data);
       }
 
       match /notifications/{notificationId} {
@@ -228,7 +233,7 @@ service cloud.firestore {
         }
 
         allow read, delete: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidActivity(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidActivity(request.resource.data);
       }
 
       match /feedItems/{copyId} {
@@ -258,7 +263,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidHabit(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidHabit(request.resource.data);
       }
 
       match /habitLogs/{logId} {
@@ -271,7 +276,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidHabitLog(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidHabitLog(request.resource.data);
       }
 
       match /challengeEnrollments/{enrollmentId} {
@@ -295,7 +300,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidEnrollment(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidEnrollment(request.resource.data);
       }
 
       match /readMarkers/{conversationId} {
@@ -307,7 +312,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidReadMarker(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidReadMarker(request.resource.data);
       }
 
       match /reminders/{reminderId} {
@@ -340,7 +345,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && (reminderId.matches('.*_.*')
+        allow create, update: if isActiveUser(userId) && (reminderId.matches('.*_.*')
           ? isValidGroupReminderState(request.resource.data)
           : isValidReminder(request.resource.data));
       }
@@ -364,7 +369,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidReadingPlan(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidReadingPlan(request.resource.data);
       }
 
       match /highlights/{verseId} {
@@ -376,7 +381,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidHighlight(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidHighlight(request.resource.data);
       }
 
       // At three bytes per UTF-16 code unit, this leaves a document under 1 MiB.
@@ -404,7 +409,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidJournalEntry(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidJournalEntry(request.resource.data);
       }
 
       match /journalRevisions/{revisionId} {
@@ -416,7 +421,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidJournalRevision(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidJournalRevision(request.resource.data);
       }
 
       match /snapshotResults/{resultId} {
@@ -441,7 +446,7 @@ service cloud.firestore {
         }
 
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && isValidSnapshotResult(request.resource.data);
+        allow create, update: if isActiveUser(userId) && isValidSnapshotResult(request.resource.data);
       }
     }
 
@@ -465,14 +470,14 @@ service cloud.firestore {
           return isGroupMember(groupId)
             && id.matches('[A-Za-z0-9]{1,64}')
             && content.keys().hasOnly(fields.concat(['authorId', 'createdAt', 'isEdited']))
-            && content.authorId == request.auth.uid
+            && isActiveUser(content.authorId)
             && content.createdAt == request.time
             && content.isEdited == false;
         }
 
         function isEditByAuthor(fields) {
           return isGroupMember(groupId)
-            && resource.data.authorId == request.auth.uid
+            && isActiveUser(resource.data.authorId)
             && request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields.concat(['isEdited']))
             && request.resource.data.isEdited == true;
         }
@@ -524,7 +529,7 @@ service cloud.firestore {
 
         match /reactions/{userId} {
           allow read: if isGroupMember(groupId);
-          allow create, update: if isUser(userId)
+          allow create, update: if isActiveUser(userId)
             && isGroupMember(groupId)
             && request.resource.data == {'userId': userId}
             && hasParentPost();
@@ -573,7 +578,7 @@ service cloud.firestore {
         function isValidMessage(message) {
           return message.keys().hasOnly(['authorId', 'text', 'attachment', 'replyToId', 'createdAt'])
             && messageId.matches('[A-Za-z0-9]{1,64}')
-            && message.authorId == request.auth.uid
+            && isActiveUser(message.authorId)
             && isText(message.text, 0, 4000)
             && (message.attachment == null ? message.text.trim() != '' : isOwnAttachment(message.attachment))
             && (message.replyToId == null || message.replyToId.matches('[A-Za-z0-9]{1,64}'))

@@ -9,7 +9,8 @@ import {createNativeServices} from './services/native';
 import {registerBackgroundFetch} from './services/native/backgroundFetch';
 import {redactUncaughtErrors} from './services/native/uncaughtErrors';
 
-const {firebaseConfig, ...serviceConfiguration} = readConfiguration();
+const {firebaseConfig, supportEmail, ...serviceConfiguration} =
+  readConfiguration();
 
 redactUncaughtErrors();
 
@@ -17,6 +18,7 @@ const services = {
   ...createNativeServices(serviceConfiguration),
   backend: createNativeBackend(firebaseConfig),
   openMediaStore,
+  supportEmail,
 };
 
 registerBackgroundFetch({

@@ -1,6 +1,9 @@
 import {initializeApp} from 'firebase-admin/app';
+import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 
+import {createAccountDeletionFunctions} from './accountDeletion/createAccountDeletionFunctions.js';
+import {createAccountExportFunctions} from './accountExport/createAccountExportFunctions.js';
 import {createAssistantFunctions} from './assistant/createAssistantFunctions.js';
 import {createChatFunctions} from './chat/createChatFunctions.js';
 import {createActivityFunctions} from './activity/createActivityFunctions.js';
@@ -22,8 +25,15 @@ import {createSharedPrayerFunctions} from './sharedPrayer/createSharedPrayerFunc
  * clients of the systems outside Firebase.
  */
 export function createFunctions(services) {
-  const dependencies = {...services, firestore: getFirestore(initializeApp())};
+  const app = initializeApp();
+  const dependencies = {
+    ...services,
+    auth: getAuth(app),
+    firestore: getFirestore(app),
+  };
   return {
+    ...createAccountDeletionFunctions(dependencies),
+    ...createAccountExportFunctions(dependencies),
     ...createAssistantFunctions(dependencies),
     ...createChatFunctions(dependencies),
     ...createBillingFunctions(dependencies),

@@ -10,6 +10,7 @@ import {HABIT_ROUTES} from './routes/habitRoutes';
 import {SCRIPTURE_ROUTES} from './routes/scriptureRoutes';
 import {READING_PLAN_ROUTES} from './routes/readingPlanRoutes';
 import {CONTENT_ROUTES} from './routes/contentRoutes';
+import {OWN_DATA_ROUTES} from './routes/ownDataRoutes';
 import {PRAYER_ROUTES} from './routes/prayerRoutes';
 import {REMINDER_ROUTES} from './routes/reminderRoutes';
 import {JOURNAL_EXPORT_ROUTES} from './routes/journalExportRoutes';
@@ -51,6 +52,7 @@ const MAIN_ROUTES = [
   ...BILLING_ROUTES,
   ...JOURNAL_EXPORT_ROUTES,
   ...SETTINGS_ROUTES,
+  ...OWN_DATA_ROUTES,
   ...LEGAL_ROUTES,
 ];
 

@@ -49,6 +49,7 @@ export function createTestServices(overrides) {
     pdf: createFakePdf(files),
     RegionMap: null,
     splashScreen: {hide: jest.fn()},
+    supportEmail: 'support@example.com',
     WebView: (props) => <View aria-label={props.title} {...props} />,
     ...overrides,
   };

@@ -26,6 +26,7 @@ const services = {
   billing: window.fakeBilling,
   googleSignIn: createFakeGoogleSignIn(),
   openMediaStore,
+  supportEmail: 'support@example.com',
   WebView: createFakeWebView(WebView),
   push: window.fakePush,
   RegionMap: FakeRegionMap,

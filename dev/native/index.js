@@ -32,6 +32,7 @@ const services = {
   crashReporter: createFakeCrashReporter(),
   googleSignIn: createFakeGoogleSignIn(),
   openMediaStore: openFakeMediaStore,
+  supportEmail: 'support@example.com',
   WebView: createFakeWebView(WebView),
 };
 

@@ -44,6 +44,15 @@ export async function clearNotificationsOfActor({
   await writeTombstones({firestore, snapshots: docs, now});
 }
 
+export async function clearAllNotificationsOfActor({firestore, actorId, now}) {
+  const {docs} = await firestore
+    .collectionGroup('notifications')
+    .where('actorId', '==', actorId)
+    .select()
+    .get();
+  await writeTombstones({firestore, snapshots: docs, now});
+}
+
 export async function clearExpiredNotifications({firestore, now}) {
   const {docs} = await firestore
     .collectionGroup('notifications')

@@ -12,10 +12,32 @@ const emailSchema = z
 
 export const passwordResetSchema = z.object({email: emailSchema});
 
-export const signInSchema = z.object({
-  email: emailSchema,
+const newPasswordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, 'account.errors.passwordTooShort');
+
+export const reauthenticationSchema = z.object({
   password: z.string().min(1, 'account.errors.passwordRequired'),
 });
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  ...reauthenticationSchema.shape,
+});
+
+export function createEmailChangeSchema(currentEmail) {
+  return signInSchema.refine(({email}) => email !== currentEmail, {
+    path: ['email'],
+    error: 'credentials.email.unchanged',
+  });
+}
+
+export const passwordChangeSchema = reauthenticationSchema
+  .extend({newPassword: newPasswordSchema})
+  .refine(({password, newPassword}) => newPassword !== password, {
+    path: ['newPassword'],
+    error: 'credentials.password.unchanged',
+  });
 
 export const consentSchema = z.object({
   isAge13OrOver: z.literal(true, 'account.errors.ageRequired'),
@@ -25,9 +47,7 @@ export const consentSchema = z.object({
 
 export const signUpSchema = consentSchema.extend({
   email: emailSchema,
-  password: z
-    .string()
-    .min(MIN_PASSWORD_LENGTH, 'account.errors.passwordTooShort'),
+  password: newPasswordSchema,
 });
 
 export const nameSchema = z.object({displayName: displayNameSchema});

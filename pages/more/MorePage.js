@@ -87,6 +87,16 @@ export function MorePage({navigation}) {
       </ListSection>
       <ListSection title={translate('more.sections.about')}>
         <LinkRow
+          routeName="About"
+          icon="information-outline"
+          title={translate('about.title')}
+        />
+        <LinkRow
+          routeName="Guidelines"
+          icon="hand-heart-outline"
+          title={translate('legal.guidelines.title')}
+        />
+        <LinkRow
           routeName="Terms"
           icon="file-document-outline"
           title={translate('legal.terms.title')}

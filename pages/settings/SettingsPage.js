@@ -1,24 +1,21 @@
 import {Page} from '../../components/layout/Page';
 import {LinkRow} from '../../components/lists/LinkRow';
-import {ListRow} from '../../components/lists/ListRow';
 import {ListSection} from '../../components/lists/ListSection';
 import {useGetTimeZoneFields, useSelectedTimeZone} from '../../data/localTime';
-import {useSession} from '../../data/session/SessionContext';
 import {useUpdateUser, useUserField} from '../../data/users';
 import {translate} from '../../logic/localization/translate';
 import {BibleSettingRow} from '../scripture/BibleSettingRow';
 import {NotificationSettings} from '../notifications/NotificationSettings';
 import {BlockedPeopleRow} from '../friends/blocked/BlockedPeopleRow';
+import {OwnDataSection} from '../ownData/OwnDataSection';
 import {PublicProfileRow} from '../profiles/PublicProfileRow';
+import {AccountSection} from './AccountSection';
 import {AppearanceRow} from './AppearanceRow';
 import {ProfilePhotoRow} from './ProfilePhotoRow';
-import {SignOutRow} from './SignOutRow';
-import {SyncStatusRow} from './SyncStatusRow';
 import {TimeZoneRow} from './TimeZoneRow';
 import {UserSwitchRow} from './UserSwitchRow';
 
 export function SettingsPage() {
-  const {email} = useSession();
   const {mutate: updateUser} = useUpdateUser();
   const displayName = useUserField('displayName');
   const selectedTimeZone = useSelectedTimeZone();
@@ -57,15 +54,8 @@ export function SettingsPage() {
         />
         <BibleSettingRow field="bibleApp" icon="open-in-new" />
       </ListSection>
-      <ListSection title={translate('settings.sections.account')}>
-        <ListRow
-          icon="email-outline"
-          title={translate('account.email')}
-          subtitle={email}
-        />
-        <SyncStatusRow />
-        <SignOutRow />
-      </ListSection>
+      <AccountSection />
+      <OwnDataSection />
     </Page>
   );
 }

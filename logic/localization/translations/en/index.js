@@ -1,3 +1,4 @@
+import about from './about.json';
 import account from './account.json';
 import activity from './activity.json';
 import assistant from './assistant.json';
@@ -5,6 +6,7 @@ import billing from './billing.json';
 import challenges from './challenges.json';
 import chat from './chat.json';
 import common from './common.json';
+import credentials from './credentials.json';
 import devotionals from './devotionals.json';
 import disciplines from './disciplines.json';
 import feed from './feed.json';
@@ -23,6 +25,7 @@ import navigation from './navigation.json';
 import nearby from './nearby.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
+import ownData from './ownData.json';
 import prayer from './prayer.json';
 import profiles from './profiles.json';
 import readingPlans from './readingPlans.json';
@@ -35,6 +38,7 @@ import snapshot from './snapshot.json';
 import today from './today.json';
 
 export const en = {
+  about,
   account,
   activity,
   assistant,
@@ -42,6 +46,7 @@ export const en = {
   challenges,
   chat,
   common,
+  credentials,
   devotionals,
   disciplines,
   feed,
@@ -60,6 +65,7 @@ export const en = {
   nearby,
   notifications,
   onboarding,
+  ownData,
   prayer,
   profiles,
   readingPlans,
