@@ -26,7 +26,7 @@ test('acceptance 9: after 10 uses on Personal, the input is disabled and shows t
 
   await expect(page.getByText('0 of 10 left today')).toBeVisible();
   await expect(getQuestionInput(page)).toBeDisabled();
-  await expect(page.getByText(/resets at 12:00\sAM/)).toBeVisible();
+  await expect(page.getByText(/reset at 12:00\sAM/)).toBeVisible();
 });
 
 test('a first question about a selected verse needs consent, then carries its text', async ({

@@ -22,7 +22,7 @@ describeEachWidth('assistant', (captureWhenVisible) => {
     await openAssistant(page, {used: 9, exchanges: [SAMPLE_EXCHANGE]});
     await captureWhenVisible(page, 'I am the vine', 'thread');
     await sendQuestion(page, 'What about John 22:1 and Psalm 117:2-5?');
-    await captureWhenVisible(page, 'resets at', 'limit');
+    await captureWhenVisible(page, 'reset at', 'limit');
     await page
       .getByTestId('assistant.citation')
       .filter({hasText: 'Psalm 117'})

@@ -1,12 +1,20 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {Chip} from '../../components/buttons/Chip';
 import {translate} from '../../logic/localization/translate';
 
+const FULL_LABEL_MIN_WIDTH = 360;
+
 export function AllowanceCounter({status: {remainingCount, limit}}) {
+  const {width, fontScale} = useWindowDimensions();
+  const length = width / fontScale < FULL_LABEL_MIN_WIDTH ? 'short' : 'full';
+
   return (
     <Chip
-      label={translate('assistant.allowance', {remainingCount, limit})}
+      label={translate(`assistant.allowance.${length}`, {
+        remainingCount,
+        limit,
+      })}
       style={styles.counter}
       testID="assistant.allowance"
     />

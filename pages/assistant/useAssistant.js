@@ -53,6 +53,13 @@ export function useAssistant(routeParams) {
     }
   }, [isAnswered, request]);
 
+  function selectEntry(selectedId) {
+    setEntryId(selectedId);
+    if (selectedId && !text.trim()) {
+      setText(getInitialQuestion({entryId: selectedId}).text);
+    }
+  }
+
   function sendQuestion() {
     const question = {mode, text: text.trim(), entryId: entry?.id, entryText};
     const isRetry = error && isSameQuestion(question, request);
@@ -87,7 +94,7 @@ export function useAssistant(routeParams) {
       excessLength === 0,
     setMode,
     setText,
-    setEntryId,
+    selectEntry,
     sendQuestion,
     resetRequest: mutation.reset,
   };

@@ -1,7 +1,9 @@
 import {PLAN_LIMITS} from '@streamside/functions/domain/plans';
 
+import {Button} from '../../../components/buttons/Button';
+import {ListCard} from '../../../components/lists/ListCard';
+import {ListRow} from '../../../components/lists/ListRow';
 import {usePopup} from '../../../components/popups/usePopup';
-import {Notice} from '../../../components/states/Notice';
 import {useTimeZone} from '../../../data/localTime';
 import {usePlanUsage} from '../../../data/plans';
 import {getLocalDate, getLocalTime} from '../../../logic/calendar/timeZones';
@@ -9,7 +11,7 @@ import {translate} from '../../../logic/localization/translate';
 import {useFormatters} from '../../../services/useFormatters';
 import {UpgradePrompt} from '../../plans/UpgradePrompt';
 
-/** Says that the allowance is used, and when it resets. */
+/** Says when the used allowance resets. */
 export function AllowanceNotice({status: {limit, resetsAt}}) {
   const {formatDate, formatTime} = useFormatters();
   const timeZone = useTimeZone();
@@ -18,18 +20,25 @@ export function AllowanceNotice({status: {limit, resetsAt}}) {
 
   return (
     <>
-      <Notice
-        tone="info"
-        icon="weather-night"
-        title={translate('assistant.limit.title', {count: limit})}
-        message={translate('assistant.limit.reset', {
-          time: formatTime(getLocalTime(resetsAt, timeZone)),
-          weekday: formatDate(getLocalDate(resetsAt, timeZone), 'weekday'),
-        })}
-        actionLabel={translate('assistant.limit.seePlans')}
-        onAction={plan === 'personal' ? upgradePrompt.open : undefined}
-        testID="assistant.limit"
-      />
+      <ListCard testID="assistant.limit">
+        <ListRow
+          titleVariant="noteStrong"
+          title={translate('assistant.limit.reset', {
+            time: formatTime(getLocalTime(resetsAt, timeZone)),
+            weekday: formatDate(getLocalDate(resetsAt, timeZone), 'weekday'),
+          })}
+          trailing={
+            plan === 'personal' && (
+              <Button
+                variant="tonal"
+                isCompact
+                label={translate('assistant.limit.seePlans')}
+                onPress={() => upgradePrompt.open()}
+              />
+            )
+          }
+        />
+      </ListCard>
       {upgradePrompt.isOpen && (
         <UpgradePrompt
           title={translate('assistant.limit.upgradeTitle')}

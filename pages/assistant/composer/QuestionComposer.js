@@ -43,7 +43,7 @@ export function QuestionComposer({assistant, onSend}) {
           <EntryAttachment
             entry={assistant.entry}
             entryText={entryText}
-            onChange={assistant.setEntryId}
+            onChange={assistant.selectEntry}
           />
         )}
       </ScrollView>

@@ -48,6 +48,7 @@ export function HelpPrompt({isUrgent}) {
           icon="lifebuoy"
           label={label}
           onPress={openSheet}
+          style={styles.button}
         />
       )}
       {sheet.isOpen && <HelpSheet onClose={sheet.close} />}
@@ -57,5 +58,6 @@ export function HelpPrompt({isUrgent}) {
 
 const styles = StyleSheet.create({
   card: {paddingVertical: SPACING.md},
+  button: {marginTop: -SPACING.xs},
   texts: {flex: 1},
 });
