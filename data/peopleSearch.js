@@ -11,11 +11,12 @@ export function usePeopleSearch(text) {
   const {backend} = useServices();
   const {userId} = useSession();
   const hiddenUserIds = useHiddenUserIds();
+  const isOnline = useIsOnline();
   const {data, error, refetch} = useQuery({
     queryKey: ['peopleSearch', userId, text],
     queryFn: () => callFunction(backend, 'searchPeople', {text}),
-    enabled: useIsOnline(),
-    placeholderData: keepPreviousData,
+    enabled: isOnline,
+    placeholderData: isOnline ? keepPreviousData : undefined,
     // A cached result can predate a block.
     select: (people) =>
       people.filter((person) => !hiddenUserIds.has(person.userId)),

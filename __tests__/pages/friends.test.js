@@ -101,3 +101,13 @@ test.each([
     );
   },
 );
+
+test('Settings explains a name that the profanity filter withheld', async () => {
+  await renderApp({member: await createPerson('Ana'), path: 'settings'});
+  fireEvent.press(await screen.findByTestId('settings.name'));
+
+  await fillField('Name', 'Shit');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/they still see “Ana”/)).toBeOnTheScreen();
+});

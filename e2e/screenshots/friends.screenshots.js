@@ -10,7 +10,7 @@ import {
   goOffline,
   test,
 } from '../support';
-import {tapButton} from '../support/account';
+import {fillCredentials, tapButton} from '../support/account';
 import {createPerson, openAs} from '../support/friends';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -119,7 +119,7 @@ test('a first visit', async ({openDevice}) => {
   await captureWhenVisible(page, 'Who are you looking for?', 'search');
   await page.getByRole('searchbox').fill('zebedee');
   await captureWhenVisible(page, 'No one found', 'search-empty');
-  await page.getByRole('searchbox').fill('lydia');
+  await page.getByRole('searchbox').fill('chen');
   await captureWhenVisible(page, '@lydiachen', 'search-results');
   await page.getByText('@lydiachen').first().tap();
   await tapButton(page, 'Connect');
@@ -132,8 +132,7 @@ test('a first visit', async ({openDevice}) => {
 test('the findable choice in onboarding', async ({page}) => {
   const member = await createMember({user: {onboardedAt: null}});
   await page.goto('/sign-in');
-  await page.getByLabel('Email', {exact: true}).fill(member.email);
-  await page.getByLabel('Password', {exact: true}).fill(member.password);
+  await fillCredentials(page, member);
   await tapButton(page, 'Sign in');
   await captureWhenVisible(page, 'Let people find me by name', 'onboarding');
 });

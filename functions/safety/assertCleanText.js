@@ -39,8 +39,8 @@ const matcher = new RegExpMatcher({
 });
 
 export function isCleanText(text) {
-  // An underscore separates the words of a handle, but is no word boundary to the matcher.
-  return !matcher.hasMatch(text.replaceAll('_', ' '));
+  // The matcher would join words across an underscore, and read a number such as 455 as leetspeak.
+  return !matcher.hasMatch(text.replace(/_|\d{3,}/g, ' '));
 }
 
 /** Refuses if a value of `textByField` contains profanity. `details.field` is its key. */

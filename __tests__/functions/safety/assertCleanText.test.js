@@ -23,6 +23,7 @@ test.each([
   'St Francis of Assisi',
   'Annalise Cummings',
   'John Hancock',
+  'mark_455',
   'José Álvarez',
   '김하나',
 ])('%s passes', (text) => expect(isCleanText(text)).toBe(true));

@@ -3,6 +3,7 @@ import {
   MIN_HANDLE_LENGTH,
 } from '@streamside/functions/domain/profiles';
 import {useRef} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '../../../components/buttons/Button';
 import {FormTextField} from '../../../components/inputs/FormTextField';
@@ -13,6 +14,7 @@ import {DiscardGuard} from '../../../components/popups/DiscardGuard';
 import {Notice} from '../../../components/states/Notice';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {translate} from '../../../logic/localization/translate';
+import {SPACING} from '../../../styles/metrics';
 import {FormHeading} from '../../account/FormHeading';
 import {NameField} from '../../account/NameField';
 import {ProfilePhotoRow} from '../../settings/ProfilePhotoRow';
@@ -71,6 +73,7 @@ export function ProfileForm({onSaved}) {
           maxLength: MAX_HANDLE_LENGTH,
         }}
         leading={<AppIcon name="at" size={20} color="onSurfaceVariant" />}
+        boxStyle={styles.handleBox}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -86,3 +89,7 @@ export function ProfileForm({onSaved}) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  handleBox: {paddingLeft: SPACING.lg},
+});
