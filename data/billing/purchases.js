@@ -46,15 +46,14 @@ async function completePurchases(services, purchases) {
 
 /** Resolves `cancelled`, `failed` or an outcome of `completePurchase`. Rejects only before the store opens. */
 export async function purchaseSubscription(services, productId) {
-  const {backend, billing, crashReporter} = services;
+  const {backend, billing} = services;
   const {accountToken} = await callFunction(backend, 'preparePurchase', {
     store: billing.store,
   });
   let result;
   try {
     result = await billing.purchase({productId, accountToken});
-  } catch (error) {
-    crashReporter.recordError(error);
+  } catch {
     return 'failed';
   }
   return result.status === 'purchased'
