@@ -9,6 +9,7 @@ import {
   useSubscription,
 } from '../../../data/billing/billingHooks';
 import {usePlanUsage} from '../../../data/plans';
+import {useFirstPullStatus} from '../../../data/sync/syncHooks';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {ManageSubscription} from './ManageSubscription';
@@ -26,6 +27,7 @@ export function CurrentPlanCard() {
   const {plan, limits, hostedGroupCount} = usePlanUsage();
   const subscription = useSubscription();
   const {data: largestGroupSize} = useLargestGroupSize();
+  const areGroupsLoaded = useFirstPullStatus('groupMemberships') === 'complete';
   const exceedsLimits =
     hostedGroupCount > limits.groupCount ||
     largestGroupSize > limits.memberCount;
@@ -52,12 +54,12 @@ export function CurrentPlanCard() {
       )}
       <UsageMeter
         label={translate('billing.usage.groups')}
-        count={hostedGroupCount}
+        count={areGroupsLoaded ? hostedGroupCount : undefined}
         limit={limits.groupCount}
       />
       <UsageMeter
         label={translate('billing.usage.members')}
-        count={largestGroupSize}
+        count={areGroupsLoaded ? largestGroupSize : undefined}
         limit={limits.memberCount}
       />
       {exceedsLimits && (
