@@ -23,6 +23,9 @@ export function createTestBackend() {
     firebaseConfig: EMULATOR_FIREBASE_CONFIG,
     persistence: inMemoryPersistence,
     appName: randomUUID(),
+    // xhr2 cannot stream a response. Detecting that takes twice the duration of
+    // the handshake, which is many seconds while Jest compiles a page.
+    firestoreSettings: {experimentalForceLongPolling: true},
   });
   backends.push(backend);
   return connectEmulators(backend);

@@ -4,12 +4,20 @@ import {initializeFirestore} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 
 /** Returns the Firebase clients of one project. `persistence` stores the Auth session. */
-export function createBackend({firebaseConfig, persistence, appName}) {
+export function createBackend({
+  firebaseConfig,
+  persistence,
+  appName,
+  firestoreSettings,
+}) {
   const app = initializeApp(firebaseConfig, appName);
   return {
     app,
     auth: initializeAuth(app, {persistence}),
-    firestore: initializeFirestore(app, {ignoreUndefinedProperties: true}),
+    firestore: initializeFirestore(app, {
+      ignoreUndefinedProperties: true,
+      ...firestoreSettings,
+    }),
     functions: getFunctions(app),
   };
 }
