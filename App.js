@@ -7,8 +7,11 @@ import {SessionProvider} from './data/session/SessionContext';
 import {AppShell} from './navigation/AppShell';
 import {ServicesContext} from './services/ServicesContext';
 
-/** `services` holds everything that touches the device or a vendor. */
-export function App({services}) {
+/**
+ * `services` holds everything that touches the device or a vendor. `Navigation`
+ * replaces the member's screens.
+ */
+export function App({services, Navigation}) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -16,7 +19,7 @@ export function App({services}) {
           <ServicesContext value={services}>
             <SessionProvider>
               <VersePreviewProvider>
-                <AppShell />
+                <AppShell Navigation={Navigation} />
               </VersePreviewProvider>
             </SessionProvider>
           </ServicesContext>

@@ -1,10 +1,11 @@
 import {useSnapshotResults} from './snapshotResults';
 import {useRecords} from './sync/storeHooks';
 
-/** Queries one Theme; `data` is null until it reaches this device. */
+/** Queries the Theme of the discipline `themeId`; `data` is null until it reaches this device. */
 export function useSnapshotTheme(themeId) {
   return useRecords('themes', {
-    select: (themes) => themes.find(({id}) => id === themeId) ?? null,
+    select: (themes) =>
+      themes.find(({discipline}) => discipline === themeId) ?? null,
   });
 }
 

@@ -14,7 +14,7 @@ import {NotificationScheduler} from './NotificationScheduler';
 import {RootNavigation} from './RootNavigation';
 
 /** Keeps the launch screen until the fonts and the member's appearance have loaded. */
-export function AppShell() {
+export function AppShell({Navigation = RootNavigation}) {
   const {crashReporter, splashScreen} = useServices();
   const session = useSession();
   const sessionStatus = useSessionStatus();
@@ -50,7 +50,7 @@ export function AppShell() {
       <ErrorBoundary onError={crashReporter.recordError}>
         <NotificationScheduler />
         <SnackbarProvider>
-          <RootNavigation />
+          <Navigation />
         </SnackbarProvider>
       </ErrorBoundary>
     </PaperProvider>

@@ -16,6 +16,11 @@ import {
 export const OWNER_ID = 'owner';
 export const SIGNED_OUT = null;
 
+const CLAIMS_BY_USER_ID = {
+  editor: {editor: true},
+  moderator: {moderator: true},
+};
+
 let environment;
 
 // Each test file has its own project, which it can clear without affecting others.
@@ -36,7 +41,7 @@ const firestoreByUserId = new Map();
 export function getFirestoreAs(userId) {
   if (!firestoreByUserId.has(userId)) {
     const context = userId
-      ? environment.authenticatedContext(userId)
+      ? environment.authenticatedContext(userId, CLAIMS_BY_USER_ID[userId])
       : environment.unauthenticatedContext();
     firestoreByUserId.set(userId, context.firestore());
   }

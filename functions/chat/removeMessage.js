@@ -22,10 +22,11 @@ async function markFilesRemoved({
     .forEach(({ref}) => transaction.update(ref, {status: 'removed'}));
 }
 
-/** Replaces a message with a tombstone, for its author or a moderator of its group. */
+/** Replaces a message with a tombstone, for its author, a moderator of its group or the operator. */
 export async function removeMessage({
   firestore,
   userId,
+  isOperator = false,
   input: {conversationId, messageId},
 }) {
   const reference = firestore.doc(
@@ -34,7 +35,7 @@ export async function removeMessage({
   await firestore.runTransaction(async (transaction) => {
     const message = (await transaction.get(reference)).data();
     const isAuthor = message?.authorId === userId;
-    if (!isAuthor) {
+    if (!isAuthor && !isOperator) {
       await requireRole({
         firestore,
         transaction,

@@ -5,9 +5,12 @@ import {requireRole} from '../groups/requireRole.js';
 import {getMediaReference, isOwner} from '../media/mediaRecords.js';
 import {getCommentReference, getPostReference} from './feedReferences.js';
 
-/** Refuses everyone but the author and moderators. Any member passes for an absent document, so a retry succeeds. */
-async function readRemovableContent({reference, ...request}) {
+/** Refuses everyone but the author, moderators and the operator. Any member passes for an absent document, so a retry succeeds. */
+async function readRemovableContent({reference, isOperator, ...request}) {
   const snapshot = await request.transaction.get(reference);
+  if (isOperator) {
+    return snapshot;
+  }
   const isModeration =
     snapshot.exists && snapshot.get('authorId') !== request.userId;
   await requireRole({
@@ -29,7 +32,7 @@ async function readPostFiles({firestore, transaction, post}) {
 }
 
 /** Deletes a post or resource with its comments and reactions, and marks its files for deletion. */
-export async function removePost({firestore, userId, input}) {
+export async function removePost({firestore, userId, isOperator, input}) {
   const {groupId} = input;
   const reference = getPostReference(firestore, input);
   // The post goes first, because rules accept no comment or reaction without it.
@@ -39,6 +42,7 @@ export async function removePost({firestore, userId, input}) {
       transaction,
       groupId,
       userId,
+      isOperator,
       reference,
     });
     if (snapshot.exists) {
@@ -54,7 +58,7 @@ export async function removePost({firestore, userId, input}) {
   await firestore.recursiveDelete(reference);
 }
 
-export async function removeComment({firestore, userId, input}) {
+export async function removeComment({firestore, userId, isOperator, input}) {
   const {groupId} = input;
   const reference = getCommentReference(firestore, input);
   await firestore.runTransaction(async (transaction) => {
@@ -63,6 +67,7 @@ export async function removeComment({firestore, userId, input}) {
       transaction,
       groupId,
       userId,
+      isOperator,
       reference,
     });
     transaction.delete(reference);

@@ -16,11 +16,12 @@ export async function signMediaDownload({
   firestore,
   mediaBucket,
   userId,
+  claims,
   input: {storagePath},
 }) {
   requireBucket(mediaBucket);
   const snapshot = await getMediaReference(firestore, storagePath).get();
-  const access = {firestore, userId, media: snapshot.data()};
+  const access = {firestore, userId, claims, media: snapshot.data()};
   if (!(await canReadMedia(access)) && !(await canReviewMedia(access))) {
     throw createRefusal({
       code: 'not-found',

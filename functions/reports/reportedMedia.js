@@ -4,6 +4,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {listStoragePaths} from '../domain/media.js';
 import {getMediaReference} from '../media/mediaRecords.js';
 import {MEDIA_SCOPES} from '../media/scopes.js';
+import {canOperatorReview} from '../moderation/canOperatorReview.js';
 import {canReviewReport, getReportReference} from './reportRecords.js';
 
 export function hasOpenReport(media) {
@@ -48,10 +49,13 @@ export async function releaseReportedMedia({firestore, reportId}) {
   );
 }
 
-export async function canReviewMedia({firestore, userId, media}) {
+export async function canReviewMedia({firestore, userId, claims, media}) {
   for (const reportId of media?.openReportIds ?? []) {
     const report = (await getReportReference(firestore, reportId).get()).data();
-    if (await canReviewReport({firestore, userId, report})) {
+    if (
+      canOperatorReview({claims, userId, report}) ||
+      (await canReviewReport({firestore, userId, report}))
+    ) {
       return true;
     }
   }

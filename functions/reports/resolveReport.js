@@ -10,7 +10,7 @@ import {
 } from './reportRecords.js';
 import {dequeueReport} from './reportRouting.js';
 
-async function closeReport({firestore, userId, snapshot, status, now}) {
+export async function closeReport({firestore, userId, snapshot, status, now}) {
   await releaseReportedMedia({firestore, reportId: snapshot.id});
   await dequeueReport({
     firestore,

@@ -8,3 +8,8 @@ const i18n = new I18n({en}, {missingBehavior: 'error'});
 export function translate(key, values) {
   return i18n.t(key, values);
 }
+
+/** Adds the texts of a feature that only some bundles contain. */
+export function addTranslations(translationsByLocale) {
+  i18n.store(translationsByLocale);
+}

@@ -17,7 +17,7 @@ export function DevotionalContent({devotional, date}) {
   return (
     <>
       <DevotionalCover devotional={devotional} date={date} />
-      <PassageCard osis={devotional.passageOsis} />
+      {devotional.passageOsis && <PassageCard osis={devotional.passageOsis} />}
       <View style={styles.body} testID="devotional.body">
         {splitParagraphs(devotional.body).map((paragraph, index) => (
           <LinkedText key={index} variant="reading">

@@ -13,12 +13,17 @@ const SANITIZATION_CONFIG = {linkRegex: /(?!)/};
 const MIN_HEIGHT = 112;
 
 /** Renders the rich-text input. It reads `initialHtml` once. */
-export function BodyInput({initialHtml, onChangeHtml, onFocus, ...inputProps}) {
+export function BodyInput({
+  label = translate('journal.editor.bodyLabel'),
+  initialHtml,
+  onChangeHtml,
+  onFocus,
+  ...inputProps
+}) {
   const {colors} = useTheme();
   const {style, htmlStyle} = useRichTextStyles();
   const [defaultValue] = useState(() => createEditorHtml(initialHtml));
   const wasFocusedRef = useRef(false);
-  const label = translate('journal.editor.bodyLabel');
 
   // While it loads, the input reports an empty text and then `defaultValue`. Neither is an edit.
   function handleChangeHtml({nativeEvent}) {

@@ -31,13 +31,15 @@ export function EditorToolbar({formats, onToggleFormat, onInsert}) {
       role="toolbar"
       aria-label={translate('journal.formats.toolbar')}
       style={styles.toolbar}>
-      <IconButton
-        icon="plus"
-        variant="primary"
-        label={translate('journal.insert.title')}
-        onPress={onInsert}
-        testID="journalEditor.insertButton"
-      />
+      {onInsert && (
+        <IconButton
+          icon="plus"
+          variant="primary"
+          label={translate('journal.insert.title')}
+          onPress={onInsert}
+          testID="journalEditor.insertButton"
+        />
+      )}
       {FORMATS.map(({name, command, icon}) => (
         <IconButton
           key={name}

@@ -1,0 +1,68 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {PUBLISH_SCHEMAS} from '@streamside/functions/domain/content';
+import {hashKey} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+
+import {useStoreUnsavedWork} from '../../../../data/editor/unsavedWork';
+import {getNewestFields} from '../contentItems';
+
+export function areValuesEqual(first, second) {
+  return hashKey([first]) === hashKey([second]);
+}
+
+function getBase({revision, fields}) {
+  return {revision, fields};
+}
+
+/**
+ * Holds the form of `item`. `base` is the revision that the form's values were
+ * derived from. An unchanged form follows the server; a changed one keeps its
+ * base, and has a conflict when the server's revision is newer.
+ */
+export function useContentForm(item) {
+  const {collection, unsavedWork} = item;
+  const [base, setBase] = useState(unsavedWork?.base ?? getBase(item));
+  const form = useForm({
+    defaultValues: getNewestFields(item),
+    resolver: zodResolver(PUBLISH_SCHEMAS[collection], undefined, {raw: true}),
+    mode: 'onChange',
+  });
+  const fields = useWatch({control: form.control});
+  const {mutate: storeUnsavedWork} = useStoreUnsavedWork(collection, item.id);
+  const isDirty = !areValuesEqual(fields, base.fields);
+
+  function loadServerVersion() {
+    setBase(getBase(item));
+    form.reset(item.fields);
+  }
+
+  const followServer = useEffectEvent(() => {
+    const isNewer =
+      item.revision >= base.revision && !areValuesEqual(getBase(item), base);
+    if (isNewer && (!isDirty || areValuesEqual(fields, item.fields))) {
+      loadServerVersion();
+    }
+  });
+
+  useEffect(() => {
+    followServer();
+  }, [item, isDirty]);
+
+  useEffect(() => {
+    storeUnsavedWork(isDirty ? {fields, base} : null);
+  }, [fields, base, isDirty, storeUnsavedWork]);
+
+  return {
+    form,
+    fields,
+    isDirty,
+    hasConflict: isDirty && item.revision > base.revision,
+    /** The part of every callable's input that names the item and its revision. */
+    target: {collection, itemId: item.id, baseRevision: base.revision},
+    loadServerVersion,
+    keepOwnVersion: () => setBase(getBase(item)),
+    markSaved: setBase,
+    deleteUnsavedWork: () => storeUnsavedWork(null),
+  };
+}
