@@ -12,9 +12,13 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == userId;
     }
 
-    // The ID token of a deleted account stays valid for up to an hour.
+    function isSuspended() {
+      return exists(/databases/$(database)/documents/suspensions/$(request.auth.uid));
+    }
+
+    // The ID token of a deleted or suspended account stays valid for up to an hour.
     function isActiveUser(userId) {
-      return isUser(userId) && !exists(/databases/$(database)/documents/accountDeletions/$(userId));
+      return isUser(userId) && !isSuspended() && !exists(/databases/$(database)/documents/accountDeletions/$(userId));
     }
 
     function isText(value, minLength, maxLength) {
@@ -87,7 +91,7 @@ service cloud.firestore {
     }
 
     function isGroupMember(groupId) {
-      return isSignedIn() && exists(getOwnMembershipPath(groupId));
+      return isSignedIn() && exists(getOwnMembershipPath(groupId)) && !isSuspended();
     }
 
     function isGroupModerator(groupId) {
@@ -572,6 +576,7 @@ service cloud.firestore {
       match /messages/{messageId} {
         function isParticipant() {
           return isSignedIn()
+            && !isSuspended()
             && request.auth.uid in get(/databases/$(database)/documents/conversations/$(conversationId)).data.participantIds;
         }
 
@@ -593,6 +598,10 @@ service cloud.firestore {
     // saveMapPresence filters the names, and listNearbyPeople applies visibility and blocks.
     match /mapPresence/{userId} {
       allow get: if isUser(userId);
+    }
+
+    match /contentEdits/{editId} {
+      allow read: if isSignedIn() && request.auth.token.get('editor', false) == true && !isSuspended();
     }
 
     // Content collections hold published items and tombstones only.

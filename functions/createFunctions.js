@@ -8,11 +8,13 @@ import {createAssistantFunctions} from './assistant/createAssistantFunctions.js'
 import {createChatFunctions} from './chat/createChatFunctions.js';
 import {createActivityFunctions} from './activity/createActivityFunctions.js';
 import {createBillingFunctions} from './billing/createBillingFunctions.js';
+import {createContentFunctions} from './content/createContentFunctions.js';
 import {createFeedFunctions} from './feed/createFeedFunctions.js';
 import {createFriendFunctions} from './friends/createFriendFunctions.js';
 import {createGroupFunctions} from './groups/createGroupFunctions.js';
 import {createGroupReminderFunctions} from './groupReminders/createGroupReminderFunctions.js';
 import {createMediaFunctions} from './media/createMediaFunctions.js';
+import {createModerationFunctions} from './moderation/createModerationFunctions.js';
 import {createNearbyFunctions} from './nearby/createNearbyFunctions.js';
 import {createNotificationFunctions} from './notifications/createNotificationFunctions.js';
 import {createProfileFunctions} from './profiles/createProfileFunctions.js';
@@ -37,6 +39,8 @@ export function createFunctions(services) {
     ...createAssistantFunctions(dependencies),
     ...createChatFunctions(dependencies),
     ...createBillingFunctions(dependencies),
+    ...createContentFunctions(dependencies),
+    ...createModerationFunctions(dependencies),
     ...createFeedFunctions(dependencies),
     ...createGroupReminderFunctions(dependencies),
     ...createMediaFunctions(dependencies),

@@ -10,11 +10,13 @@ import {
   SAMPLE_PEOPLE,
   seedSampleGroups,
 } from './sampleGroups.mjs';
+import {seedOperatorQueues} from './sampleOperatorQueues.mjs';
 import {attachSamplePhoto} from './samplePhoto.mjs';
 import {seedSamplePins} from './samplePins.mjs';
 import {loadSampleRecords} from './sampleRecords.mjs';
 import {seedSampleReport} from './sampleReports.mjs';
 import {SAMPLE_VIDEO} from './sampleVideo.mjs';
+import {printStaffLogins, seedStaffLogins} from './staff.mjs';
 
 const NEW_MEMBER_EMAIL = 'new@example.com';
 const SAMPLE_MEMBER_EMAIL = 'sample@example.com';
@@ -33,6 +35,7 @@ export async function seedTestLogins() {
   const today = moment.tz(now, timeZone).format('YYYY-MM-DD');
 
   await writeContentItem('libraryItems', SAMPLE_VIDEO);
+  await seedStaffLogins();
   await createMemberIfMissing({
     email: NEW_MEMBER_EMAIL,
     user: {displayName: 'Noah', timeZone},
@@ -54,6 +57,7 @@ export async function seedTestLogins() {
     await seedSampleFriends({userId: sampleMember.uid, now});
     await seedGroupContent({userId: sampleMember.uid, timeZone, today, now});
     await seedSamplePins({userId: sampleMember.uid});
+    await seedOperatorQueues({now});
     await seedSampleReport({
       groupId: SAMPLE_GROUP_ID,
       authorId: 'samplePeter',
@@ -74,4 +78,5 @@ export function printTestLogins() {
   console.log(
     `  ${NEW_MEMBER_EMAIL}     a member with no data (the group's code is ${SAMPLE_INVITE_CODE})`,
   );
+  printStaffLogins();
 }

@@ -2,6 +2,7 @@ import {onCall} from 'firebase-functions/https';
 import {prettifyError} from 'zod';
 
 import {isDeletionPending} from '../accountDeletion/deletionRecords.js';
+import {isSuspended} from '../moderation/suspensionRecords.js';
 import {createRefusal} from './refusal.js';
 
 function parseInput(schema, data) {
@@ -16,13 +17,21 @@ function parseInput(schema, data) {
   return result.data;
 }
 
-/** The ID token of a deleted account stays valid for up to an hour. */
+/** The ID token of a deleted or suspended account stays valid for up to an hour. */
+async function isActiveAccount(firestore, userId) {
+  const results = await Promise.all([
+    isDeletionPending(firestore, userId),
+    isSuspended(firestore, userId),
+  ]);
+  return !results.includes(true);
+}
+
 async function requireActiveAccount(firestore, auth) {
-  if (!auth || (await isDeletionPending(firestore, auth.uid))) {
+  if (!auth || !(await isActiveAccount(firestore, auth.uid))) {
     throw createRefusal({
       code: 'unauthenticated',
       reason: 'unauthenticated',
-      message: 'request.auth is missing or belongs to a deleted account',
+      message: 'request.auth is missing or belongs to an inactive account',
     });
   }
 }

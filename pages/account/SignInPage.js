@@ -27,6 +27,7 @@ export function SignInPage({
 
   return (
     <Page
+      leading={navigation.canGoBack() ? 'back' : 'none'}
       footer={
         <AuthFooter
           mutation={signIn}
