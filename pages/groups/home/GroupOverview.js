@@ -22,7 +22,7 @@ export function GroupOverview({group}) {
       <Row>
         <LandscapeTile seed={group.id} />
         <View style={styles.titles}>
-          <AppText variant="statement" role="heading">
+          <AppText variant="display" role="heading" style={styles.name}>
             {group.name}
           </AppText>
           <AppText variant="caption" testID="groupHome.caption">
@@ -30,6 +30,7 @@ export function GroupOverview({group}) {
           </AppText>
         </View>
       </Row>
+      {!group.parentId && <HandoffStatus group={group} />}
       {Boolean(group.description) && (
         <AppText variant="bodySmall" color="onSurfaceVariant">
           {group.description}
@@ -37,7 +38,6 @@ export function GroupOverview({group}) {
       )}
       <GroupTiles group={group} />
       <OfflineBanner message={translate('groups.offline')} />
-      {!group.parentId && <HandoffStatus group={group} />}
       {group.role === 'host' && memberCount > 0 && (
         <MemberLimitNotice memberCount={memberCount} />
       )}
@@ -48,5 +48,6 @@ export function GroupOverview({group}) {
 
 const styles = StyleSheet.create({
   overview: {gap: SPACING.md},
-  titles: {flex: 1},
+  titles: {flex: 1, gap: 2},
+  name: {fontSize: 26, lineHeight: 32},
 });

@@ -52,11 +52,7 @@ export function GroupPreview({preview, inviteCode}) {
         <View style={styles.cover}>
           <LandscapeTile seed={preview.id} size={128} />
         </View>
-        <AppText
-          variant="statement"
-          role="heading"
-          aria-level={2}
-          align="center">
+        <AppText variant="display" role="heading" aria-level={2} align="center">
           {preview.name}
         </AppText>
         <AppText variant="bodySmall" color="onSurfaceVariant" align="center">
