@@ -21,7 +21,7 @@ async function openGroupsTab() {
 }
 
 async function renderOffer(options) {
-  const {ana, miriam, group} = await createHostedGroup(options);
+  const {miriam, group} = await createHostedGroup(options);
   const {clock} = await renderApp({member: miriam, path: `groups/${group.id}`});
   await createTestHandoff({group, toId: miriam.uid, now: clock.getNow()});
 }
