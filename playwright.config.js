@@ -1,6 +1,26 @@
 const {defineConfig} = require('@playwright/test');
 const {findChromium} = require('./scripts/support/prerequisites.mjs');
 
+// Chromium reads only the last --disable-features, so this repeats those of
+// Playwright's that matter here. The omnibox pages cost two processes per device.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 module.exports = defineConfig({
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
@@ -21,6 +41,7 @@ module.exports = defineConfig({
       args: [
         '--disable-background-networking',
         '--disable-component-update',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
         '--disable-quic',
         '--disable-sync',
         '--use-fake-device-for-media-stream',

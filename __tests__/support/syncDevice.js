@@ -1,3 +1,4 @@
+import {getSchema} from '@streamside/functions/domain/collections';
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
 
 import {openLocalStore} from '../../data/sync/localStore';
@@ -15,6 +16,18 @@ afterEach(() =>
   Promise.all(devices.splice(0).map((device) => device.stopApp())),
 );
 
+/** Pulling the starter content at every restart would dominate these tests' time. */
+function createAccountRemoteStore(options) {
+  const remoteStore = createRemoteStore(options);
+  return {
+    ...remoteStore,
+    watchRecords: (watchOptions) =>
+      getSchema(watchOptions.collection).scope === 'shared'
+        ? () => {}
+        : remoteStore.watchRecords(watchOptions),
+  };
+}
+
 /** Returns a device that runs the sync engine for `member` against the emulators. */
 export async function createSyncDevice(
   member,
@@ -27,7 +40,11 @@ export async function createSyncDevice(
     clock,
     network: createFakeNetwork(),
     storage: createFakeStorage(),
-    remoteStore: createRemoteStore({firestore, userId: member.uid, pageSize}),
+    remoteStore: createAccountRemoteStore({
+      firestore,
+      userId: member.uid,
+      pageSize,
+    }),
 
     async startApp() {
       device.store = await openLocalStore(device);
