@@ -9,6 +9,15 @@ import {useSession} from './session/SessionContext';
 import {useStoreMutation} from './sync/storeHooks';
 
 const SAVE_INTERVAL_MS = 300;
+const LARGE_DELETION_LENGTH = 500;
+
+/** After a large deletion the lineage omits the text of `baseEntry`, which makes that text a revision. */
+function getLineage(baseEntry, bodyHtml) {
+  const deletedLength = baseEntry.bodyHtml.length - bodyHtml.length;
+  return deletedLength >= LARGE_DELETION_LENGTH
+    ? baseEntry.lineage
+    : extendLineage(baseEntry);
+}
 
 /**
  * Holds an entry that is being edited, and saves its changes to `store`. A new
@@ -44,7 +53,10 @@ export function createAutosave(store, initialEntry) {
       ...(!state.isStored && initialFields),
       ...changes,
       ...(hasText &&
-        buildTextFields(changes.bodyHtml, extendLineage(baseEntry))),
+        buildTextFields(
+          changes.bodyHtml,
+          getLineage(baseEntry, changes.bodyHtml),
+        )),
     });
     if (hasText || !state.isStored) {
       baseEntry = storedEntry;

@@ -1,5 +1,5 @@
 import {connectAuthEmulator} from 'firebase/auth';
-import {connectFirestoreEmulator} from 'firebase/firestore';
+import {connectFirestoreEmulator, setLogLevel} from 'firebase/firestore';
 import {connectFunctionsEmulator} from 'firebase/functions';
 
 import {emulators} from '../firebase.dev.json';
@@ -10,12 +10,13 @@ export const EMULATOR_FIREBASE_CONFIG = {
   apiKey: 'emulator',
 };
 
-/** Directs `backend` to the emulators on `host` and returns it. */
+/** Directs `backend` to the emulators on `host`, turns Firestore's warnings on, and returns `backend`. */
 export function connectEmulators(backend, host = emulators.auth.host) {
   connectAuthEmulator(backend.auth, `http://${host}:${emulators.auth.port}`, {
     disableWarnings: true,
   });
   connectFirestoreEmulator(backend.firestore, host, emulators.firestore.port);
   connectFunctionsEmulator(backend.functions, host, emulators.functions.port);
+  setLogLevel('warn');
   return backend;
 }

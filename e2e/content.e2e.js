@@ -23,6 +23,13 @@ const DATED_DEVOTIONAL = {
   reflection: 'Where do you need rest?',
 };
 
+const LONG_DEVOTIONAL = {
+  ...DATED_DEVOTIONAL,
+  id: 'long-test',
+  date: '2091-03-10',
+  body: `${'A paragraph.\n\n'.repeat(30)}Compare John 10:11.`,
+};
+
 function getCheckbox(page) {
   return page.getByRole('checkbox', {name: CHALLENGE.title});
 }
@@ -44,6 +51,23 @@ test.describe('devotional', () => {
     );
     await expect(page.getByRole('link', {name: 'John 10:11'})).toBeVisible();
     await expect(page.getByText(DATED_DEVOTIONAL.reflection)).toBeVisible();
+  });
+
+  test('a reference below the fold becomes a link when it is scrolled to', async ({
+    openDevice,
+  }) => {
+    await writeContentItem('devotionals', LONG_DEVOTIONAL);
+    const {page} = await openToday(openDevice, {now: '2091-03-10T13:00:00Z'});
+    const link = page.getByRole('link', {name: 'John 10:11'});
+    await page.getByRole('button', {name: LONG_DEVOTIONAL.title}).tap();
+    await expect(page.getByTestId('devotional.passage')).toContainText(
+      'is my shepherd',
+    );
+    await expect(link).toHaveCount(0);
+
+    await page.getByText('Compare John 10:11.').scrollIntoViewIfNeeded();
+
+    await expect(link).toBeVisible();
   });
 
   test('the passage opens in a Bible app and in the reader', async ({

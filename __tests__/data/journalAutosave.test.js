@@ -101,3 +101,27 @@ test('a text that arrives during typing becomes a revision', async () => {
     '<p>Start</p><p>Elsewhere</p>',
   ]);
 });
+
+async function saveTexts(autosave, texts) {
+  for (const bodyHtml of texts) {
+    autosave.changeFields({bodyHtml});
+    await autosave.flushChanges();
+  }
+}
+
+test('typing over a long text keeps it as a revision', async () => {
+  const {store, autosave} = await openEditor();
+  const longHtml = `<p>${'Grace. '.repeat(100)}</p>`;
+
+  await saveTexts(autosave, [longHtml, '<p>x</p>', '<p>xy</p>']);
+
+  expect(await readRevisionBodies(store)).toEqual([longHtml]);
+});
+
+test('deleting a few words creates no revision', async () => {
+  const {store, autosave} = await openEditor();
+
+  await saveTexts(autosave, ['<p>Start of the day</p>', '<p>Start</p>']);
+
+  expect(await readRevisionBodies(store)).toEqual([]);
+});

@@ -11,6 +11,7 @@ import {extendTestID} from '../extendTestID';
 import {PageFooter} from './PageFooter';
 import {PageHeader} from './PageHeader';
 import {getPagePadding} from './getPagePadding';
+import {useViewport, ViewportContext} from './viewport';
 
 /** Lays out a screen: safe areas, header, keyboard-aware body and footer. */
 export function Page({
@@ -27,6 +28,7 @@ export function Page({
 }) {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const viewport = useViewport();
   const [footerHeight, setFooterHeight] = useState(0);
   const keyboardOffset = footer ? footerHeight : 0;
   const pageStyle = {
@@ -38,11 +40,15 @@ export function Page({
   };
 
   return (
-    <View style={[styles.fill, pageStyle]} testID={testID}>
+    <View
+      ref={viewport.frameRef}
+      style={[styles.fill, pageStyle]}
+      testID={testID}>
       <PageHeader isTabRoot={isTabRoot} testID={testID} {...headerProps} />
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
+          {...viewport.scrollProps}
           bottomOffset={keyboardOffset + SPACING.xxxl}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
@@ -52,7 +58,7 @@ export function Page({
             contentStyle,
           ]}
           testID={extendTestID(testID, 'scrollView')}>
-          {children}
+          <ViewportContext value={viewport}>{children}</ViewportContext>
         </KeyboardAwareScrollView>
       ) : (
         <KeyboardAvoidingView

@@ -1,8 +1,9 @@
-import {useContext, useDeferredValue, useMemo} from 'react';
+import {useContext, useDeferredValue, useMemo, useRef} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {findReferences} from '../../logic/scripture/references';
 import {splitAtSpans} from '../../logic/scripture/textSegments';
+import {useHasEnteredViewport} from '../layout/viewport';
 import {IsInSheetContext} from '../popups/IsInSheetContext';
 import {AppText} from './AppText';
 import {OpenVersePreviewContext} from './VersePreviewContext';
@@ -19,15 +20,21 @@ export function LinkedText({linkColor = 'primary', children, ...textProps}) {
   const {colors} = useTheme();
   const openVersePreview = useContext(OpenVersePreviewContext);
   const isInSheet = useContext(IsInSheetContext);
+  const textRef = useRef(null);
+  const hasEnteredViewport = useHasEnteredViewport(textRef);
   const references = useReferences(
-    typeof children === 'string' ? children : '',
+    hasEnteredViewport && typeof children === 'string' ? children : '',
   );
 
   if (references.length === 0) {
-    return <AppText {...textProps}>{children}</AppText>;
+    return (
+      <AppText ref={textRef} {...textProps}>
+        {children}
+      </AppText>
+    );
   }
   return (
-    <AppText {...textProps}>
+    <AppText ref={textRef} {...textProps}>
       {splitAtSpans(children, references).map(({text, span}) =>
         span ? (
           <Text

@@ -1,6 +1,6 @@
 import {initializeApp} from 'firebase/app';
 import {initializeAuth} from 'firebase/auth';
-import {initializeFirestore} from 'firebase/firestore';
+import {initializeFirestore, setLogLevel} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 
 /** Returns the Firebase clients of one project. `persistence` stores the Auth session. */
@@ -10,6 +10,8 @@ export function createBackend({
   appName,
   firestoreSettings,
 }) {
+  // Firestore logs the body of a failed request, which holds members' text.
+  setLogLevel('silent');
   const app = initializeApp(firebaseConfig, appName);
   return {
     app,

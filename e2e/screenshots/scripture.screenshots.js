@@ -57,6 +57,7 @@ describeEachWidth('scripture', (captureWhenVisible) => {
     const {snapshotResults} = RECORDS;
     await signIn(page, await createMember({records: {snapshotResults}}));
     await page.goto('/snapshot/results/sampleResult2');
+    await page.getByText('Psalm 46:10').first().scrollIntoViewIfNeeded();
     await page.getByRole('link', {name: 'Psalm 46:10'}).tap();
     await captureWhenVisible(page, 'exalted among', 'preview');
     await page.goto('/bible/highlights');

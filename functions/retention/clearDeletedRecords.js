@@ -43,18 +43,26 @@ async function clearDependents(
   }
 }
 
-/** Clears the content of every record deleted longer ago than the retention period. */
+/**
+ * Clears the content of every record deleted longer ago than the retention period.
+ * For a record with a `text`, a later write restarts the period, so that text
+ * which an offline device added can still be recovered.
+ */
 export async function clearDeletedRecords({firestore, now}) {
   const schemas = listSchemas().filter(
     ({scope, writer}) => scope === 'account' && writer === 'owner',
   );
-  for (const {name} of schemas) {
+  const cutoffTime = now - RETENTION_MS;
+  for (const {name, text} of schemas) {
     const expired = await firestore
       .collectionGroup(name)
-      .where('deletedAt', '<=', now - RETENTION_MS)
-      .select()
+      .where('deletedAt', '<=', cutoffTime)
+      .select('updatedAt')
       .get();
     for (const snapshot of expired.docs) {
+      if (text && snapshot.get('updatedAt')?.toMillis() > cutoffTime) {
+        continue;
+      }
       if (name in DEPENDENTS) {
         await clearDependents(firestore, snapshot, DEPENDENTS[name]);
       }

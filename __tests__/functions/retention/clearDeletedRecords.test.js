@@ -38,6 +38,20 @@ test.each([
   expect(await readData(habitReference)).toMatchObject({name: 'Pray'});
 });
 
+test('keeps a deleted journal entry whose text arrived yesterday', async () => {
+  const entryReference = firestore.doc('users/ana/journalEntries/entry1');
+  await entryReference.set({
+    bodyHtml: 'Written offline',
+    versions,
+    deletedAt: now - 30 * DAY_MS,
+    updatedAt: new Date(now - DAY_MS),
+  });
+
+  await clearDeletedRecords({firestore, now});
+
+  expect((await readData(entryReference)).bodyHtml).toBe('Written offline');
+});
+
 test('clears the logs of a cleared habit', async () => {
   const logReference = firestore.doc('users/ana/habitLogs/habit1_2027-01-01');
   await habitReference.set({name: 'Pray', versions, deletedAt: 1});

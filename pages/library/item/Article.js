@@ -2,6 +2,7 @@ import {useContext, useDeferredValue, useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
+import {TextSkeleton} from '../../../components/states/TextSkeleton';
 import {OpenVersePreviewContext} from '../../../components/text/VersePreviewContext';
 import {
   createArticleHtml,
@@ -41,7 +42,7 @@ export function Article({item}) {
   }
 
   if (fontCss === undefined || bodyHtml === null) {
-    return null;
+    return <TextSkeleton />;
   }
   const html = `
     ${CONTENT_POLICY_TAG}

@@ -4,7 +4,7 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
-import {LinkedText} from '../../../components/text/LinkedText';
+import {LinkedParagraphs} from '../../../components/text/LinkedParagraphs';
 import {SPACING} from '../../../styles/metrics';
 
 /** Renders a dated update or answer with an edit button if `onEdit` is given. */
@@ -33,7 +33,9 @@ export function NoteCard({
           />
         )}
       </Row>
-      {Boolean(text) && <LinkedText variant="writing">{text}</LinkedText>}
+      {Boolean(text) && (
+        <LinkedParagraphs variant="writing">{text}</LinkedParagraphs>
+      )}
     </Card>
   );
 }

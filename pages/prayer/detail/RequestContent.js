@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Notice} from '../../../components/states/Notice';
 import {AppText} from '../../../components/text/AppText';
-import {LinkedText} from '../../../components/text/LinkedText';
+import {LinkedParagraphs} from '../../../components/text/LinkedParagraphs';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {RequestPassage} from '../RequestPassage';
@@ -19,7 +19,9 @@ export function RequestContent({request}) {
           {request.title}
         </AppText>
         {Boolean(request.details) && (
-          <LinkedText variant="writing">{request.details}</LinkedText>
+          <LinkedParagraphs variant="writing">
+            {request.details}
+          </LinkedParagraphs>
         )}
         <RequestPendingMarker request={request} />
       </View>

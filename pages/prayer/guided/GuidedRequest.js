@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/text/AppText';
-import {LinkedText} from '../../../components/text/LinkedText';
+import {LinkedParagraphs} from '../../../components/text/LinkedParagraphs';
 import {translate} from '../../../logic/localization/translate';
 import {listUpdates} from '../../../logic/prayer/requestUpdates';
 import {SPACING} from '../../../styles/metrics';
@@ -27,9 +27,12 @@ export function GuidedRequest({request}) {
         {request.title}
       </AppText>
       {Boolean(request.details) && (
-        <LinkedText variant="scripture" color="onSurfaceVariant" align="center">
+        <LinkedParagraphs
+          variant="scripture"
+          color="onSurfaceVariant"
+          align="center">
           {request.details}
-        </LinkedText>
+        </LinkedParagraphs>
       )}
       {!isOwn && <GuidedSharing request={request} />}
       {latestUpdate && (
@@ -39,9 +42,9 @@ export function GuidedRequest({request}) {
               date: formatInstant(latestUpdate.createdAt),
             })}
           </AppText>
-          <LinkedText variant="writing" align="center">
+          <LinkedParagraphs variant="writing" align="center">
             {latestUpdate.text}
-          </LinkedText>
+          </LinkedParagraphs>
         </View>
       )}
       {Boolean(request.osis) && <RequestPassage osis={request.osis} />}

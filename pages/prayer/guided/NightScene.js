@@ -4,6 +4,10 @@ import {ThemeProvider} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {PageHeader} from '../../../components/layout/PageHeader';
+import {
+  useViewport,
+  ViewportContext,
+} from '../../../components/layout/viewport';
 import {Landscape} from '../../../components/media/Landscape';
 import {NIGHT_PALETTE} from '../../../styles/landscapePalettes';
 import {SPACING} from '../../../styles/metrics';
@@ -17,11 +21,13 @@ import {nightSceneTheme} from '../../../styles/nightSceneTheme';
 export function NightScene({actions, progress, footer, scrollKey, children}) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const viewport = useViewport();
 
   return (
     <ThemeProvider theme={nightSceneTheme}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <View
+        ref={viewport.frameRef}
         style={[
           styles.scene,
           {
@@ -39,9 +45,12 @@ export function NightScene({actions, progress, footer, scrollKey, children}) {
         {progress}
         <ScrollView
           key={scrollKey}
+          {...viewport.scrollProps}
           bounces={false}
           contentContainerStyle={styles.scrollContent}>
-          <View style={styles.body}>{children}</View>
+          <View style={styles.body}>
+            <ViewportContext value={viewport}>{children}</ViewportContext>
+          </View>
           <View style={styles.landscape}>
             <Landscape isNight skyHeight={0} />
           </View>

@@ -5,12 +5,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useSnackbarOffset} from '../../../components/popups/useSnackbarOffset';
 import {Notice} from '../../../components/states/Notice';
+import {TextSkeleton} from '../../../components/states/TextSkeleton';
 import {useBook} from '../../../data/bible';
 import {useChapterHighlights} from '../../../data/highlights';
 import {SPACING} from '../../../styles/metrics';
 import {BibleErrorState} from '../BibleErrorState';
 import {ChapterBar} from './ChapterBar';
-import {ChapterSkeleton} from './ChapterSkeleton';
 import {ChapterText} from './ChapterText';
 import {ReaderHeader} from './ReaderHeader';
 import {SelectionBar} from './SelectionBar';
@@ -42,7 +42,7 @@ export function ReaderView({osis, savedState, footer}) {
         </View>
       )}
       <View style={styles.fill}>
-        {book.isPending && <ChapterSkeleton />}
+        {book.isPending && <TextSkeleton />}
         {book.isError && (
           <View style={styles.message}>
             <BibleErrorState onRetry={book.refetch} />

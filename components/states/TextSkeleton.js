@@ -1,11 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Skeleton} from '../../../components/states/Skeleton';
-import {SPACING} from '../../../styles/metrics';
+import {Skeleton} from './Skeleton';
+import {SPACING} from '../../styles/metrics';
 
 const LINE_WIDTHS = ['100%', '94%', '98%', '62%', '96%', '90%', '45%'];
 
-export function ChapterSkeleton() {
+/** Renders the placeholder of a page of prose. */
+export function TextSkeleton() {
   return (
     <View style={styles.lines}>
       <Skeleton height={64} width={64} style={styles.heading} />
