@@ -4,22 +4,10 @@ import {useTheme} from 'react-native-paper';
 
 import {translate} from '../logic/localization/translate';
 import {createNavigationTheme} from '../styles/navigationTheme';
+import {createLinkConfig} from './linkConfig';
 
 const LINK_PREFIXES = ['streamside://'];
 const DOCUMENT_TITLE = {formatter: () => translate('navigation.appName')};
-
-/** A link keeps each navigator's first route below its target, so Back works. */
-function createLinkConfig(routes) {
-  return {
-    initialRouteName: routes[0].name,
-    screens: Object.fromEntries(
-      routes.map(({name, path, parse, routes: childRoutes}) => [
-        name,
-        childRoutes ? createLinkConfig(childRoutes) : {path, parse},
-      ]),
-    ),
-  };
-}
 
 /** Provides the navigation theme and the deep links of `routes`. */
 export function ThemedNavigationContainer({routes, ...containerProps}) {

@@ -5,6 +5,8 @@ import {existsSync, mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import path from 'node:path';
 
+import {listDevModules} from './support/devModules.mjs';
+
 const PLATFORMS = ['ios', 'android'];
 const RELEASE_ENTRY = 'index.js';
 const DEBUG_ENTRY = 'dev/native/index.js';
@@ -42,14 +44,8 @@ function exportBundle({entryFile, platform, outputDirectory}) {
 }
 
 function assertNoDevModules(sourceMapPath) {
-  // Each source is a URL path below the project root, such as "/index.js".
   const {sources} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  if (!sources.includes(`/${RELEASE_ENTRY}`)) {
-    throw new Error(
-      `${sourceMapPath} does not list /${RELEASE_ENTRY} in sources`,
-    );
-  }
-  const devModules = sources.filter((source) => source.startsWith('/dev/'));
+  const devModules = listDevModules(sources);
   if (devModules.length > 0) {
     throw new Error(
       `${sourceMapPath} lists modules from dev/: ${devModules.join(', ')}`,

@@ -11,6 +11,7 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, SPACING} from '../../styles/metrics';
 import {extendTestID} from '../extendTestID';
+import {Column} from '../layout/Column';
 import {IsInSheetContext} from './IsInSheetContext';
 import {useAndroidBack} from './useAndroidBack';
 
@@ -65,15 +66,17 @@ export function SheetOverlay({label, isFullHeight, onClose, testID, children}) {
           style={StyleSheet.absoluteFill}
           testID={extendTestID(testID, 'backdrop')}
         />
-        <Animated.View
-          style={[
-            styles.panel,
-            isFullHeight && styles.fullHeight,
-            panelStyle,
-            slideStyle,
-          ]}>
-          <IsInSheetContext value={true}>{children}</IsInSheetContext>
-        </Animated.View>
+        <Column style={styles.bottomAligned}>
+          <Animated.View
+            style={[
+              styles.panel,
+              isFullHeight && styles.fullHeight,
+              panelStyle,
+              slideStyle,
+            ]}>
+            <IsInSheetContext value={true}>{children}</IsInSheetContext>
+          </Animated.View>
+        </Column>
       </KeyboardAvoidingView>
     </View>
   );

@@ -3,6 +3,7 @@ import {AccessibilityInfo, Platform} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Portal} from 'react-native-paper';
 import {TAB_BAR_HEIGHT} from '../../styles/metrics';
+import {Column} from '../layout/Column';
 import {Snackbar} from './Snackbar';
 import {SnackbarContext} from './SnackbarContext';
 
@@ -43,11 +44,13 @@ export function SnackbarProvider({children}) {
       {children}
       {snackbar && (
         <Portal key={snackbar.id}>
-          <Snackbar
-            snackbar={snackbar}
-            bottom={bottom}
-            onDismiss={dismissSnackbar}
-          />
+          <Column>
+            <Snackbar
+              snackbar={snackbar}
+              bottom={bottom}
+              onDismiss={dismissSnackbar}
+            />
+          </Column>
         </Portal>
       )}
     </SnackbarContext>

@@ -19,7 +19,7 @@ function isVideo(storagePath) {
 export async function openMediaStore({
   userId,
   storage,
-  services: {backend, files, network},
+  services: {backend, files, network, tabCoordinator},
 }) {
   const localMedia = createLocalMedia({userId, files});
   const downloadSemaphore = new Semaphore(MAX_CONCURRENT_DOWNLOADS);
@@ -49,7 +49,12 @@ export async function openMediaStore({
     return localMedia.findUri(storagePath);
   }
 
-  const queue = await openTransferQueue({storage, network, runTask});
+  const queue = await openTransferQueue({
+    storage,
+    network,
+    tabCoordinator,
+    runTask,
+  });
 
   return {
     /** Resolves the `storagePath` once the file is on the device and queued. */

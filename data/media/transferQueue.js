@@ -1,7 +1,9 @@
 import {createEmitter} from '../../logic/events/emitter';
+import {singleTabCoordinator} from '../../services/singleTabCoordinator';
 import {getRetryDelayMs} from '../sync/backoff';
 
 const KEY_PREFIX = 'mediaQueue/';
+const TASK_TOPIC = 'mediaQueue';
 
 /** Refusals that waiting does not resolve, so no timer retries them. */
 const BLOCKING_REASONS = ['media-unconfigured', 'quota-exceeded'];
@@ -17,9 +19,15 @@ async function readTasks(storage) {
 /**
  * Opens the durable queue of uploads and removals, which holds one task per
  * `storagePath`. While online it calls `runTask(task, onProgress)` for one task
- * at a time, smallest first, and a failed task blocks no other.
+ * at a time, smallest first, and a failed task blocks no other. Tabs share the
+ * queue, and one of them runs each task.
  */
-export async function openTransferQueue({storage, network, runTask}) {
+export async function openTransferQueue({
+  storage,
+  network,
+  tabCoordinator = singleTabCoordinator,
+  runTask,
+}) {
   const emitter = createEmitter();
   const entries = new Map();
   let failedPassCount = 0;
@@ -35,6 +43,7 @@ export async function openTransferQueue({storage, network, runTask}) {
     if (!isClosed && entries.delete(storagePath)) {
       emitter.emit();
       await storage.removeItem(KEY_PREFIX + storagePath);
+      tabCoordinator.publish(TASK_TOPIC, {storagePath, task: null});
     }
   }
 
@@ -55,17 +64,43 @@ export async function openTransferQueue({storage, network, runTask}) {
     emitter.emit();
   }
 
-  async function runEntry(entry) {
+  /** Skips a task that another tab has finished or replaced. */
+  async function completeEntry(entry) {
     const {storagePath} = entry.task;
-    try {
+    const storedTask = await storage.getItem(KEY_PREFIX + storagePath);
+    const isPending = storedTask === JSON.stringify(entry.task);
+    if (isPending) {
       await runTask(entry.task, (progress) => {
         entry.progress = progress;
         emitter.emit();
       });
-      // A removal may have replaced the upload while it ran.
-      if (entries.get(storagePath) === entry) {
-        await removeTask(storagePath);
-      }
+    }
+    // A removal may have replaced the upload while it ran.
+    if (entries.get(storagePath) !== entry) {
+      return;
+    }
+    if (isPending) {
+      await removeTask(storagePath);
+    } else {
+      applyOtherTabChange({storagePath, task: JSON.parse(storedTask)});
+    }
+  }
+
+  function applyOtherTabChange({storagePath, task}) {
+    if (task) {
+      addEntry(task);
+    } else {
+      entries.delete(storagePath);
+    }
+    runPass();
+  }
+
+  async function runEntry(entry) {
+    try {
+      await tabCoordinator.runExclusive(
+        KEY_PREFIX + entry.task.storagePath,
+        () => completeEntry(entry),
+      );
       if (entry.task.action === 'remove') {
         retryEntries(listFailedEntries('quota-exceeded'));
       }
@@ -122,6 +157,10 @@ export async function openTransferQueue({storage, network, runTask}) {
 
   (await readTasks(storage)).forEach(addEntry);
   const unsubscribe = network.subscribe(() => retryEntries(entries));
+  const unsubscribeFromTabs = tabCoordinator.subscribe(
+    TASK_TOPIC,
+    applyOtherTabChange,
+  );
   runPass();
 
   return {
@@ -132,6 +171,7 @@ export async function openTransferQueue({storage, network, runTask}) {
         KEY_PREFIX + task.storagePath,
         JSON.stringify(task),
       );
+      tabCoordinator.publish(TASK_TOPIC, {storagePath: task.storagePath, task});
       addEntry(task);
       runPass();
     },
@@ -147,6 +187,7 @@ export async function openTransferQueue({storage, network, runTask}) {
       isClosed = true;
       clearTimeout(retryTimer);
       unsubscribe();
+      unsubscribeFromTabs();
     },
   };
 }

@@ -15,6 +15,7 @@ async function replaceStore(services, userId) {
   const store = await openLocalStore({
     storage: openAccountStorage(services, userId),
     clock: services.clock,
+    tabCoordinator: services.tabCoordinator,
   });
   entryByServices.set(services, {userId, store});
   return store;

@@ -1,4 +1,6 @@
+import {singleTabCoordinator} from '../../services/singleTabCoordinator';
 import {startAttachmentCleanup} from '../media/attachmentCleanup';
+import {STORE_LOCK} from '../sync/localStore';
 import {invalidateQueriesOnChange} from '../sync/queryInvalidation';
 import {createRemoteStore} from '../sync/remoteStore';
 import {startSync} from '../sync/syncEngine';
@@ -11,7 +13,12 @@ import {
 /** Opens the local store of `account` (`{userId, email}`) and starts its sync. */
 export async function openSession({account, services, queryClient}) {
   const {userId} = account;
-  const {backend, clock, network} = services;
+  const {
+    backend,
+    clock,
+    network,
+    tabCoordinator = singleTabCoordinator,
+  } = services;
   const storage = openAccountStorage(services, userId);
   const store = await openAccountStore(services, userId);
   const mediaStore = await services.openMediaStore({userId, storage, services});
@@ -27,7 +34,13 @@ export async function openSession({account, services, queryClient}) {
     userId,
     queryClient,
   });
-  const sync = await startSync({store, remoteStore, network, clock});
+  const sync = await startSync({
+    store,
+    remoteStore,
+    network,
+    clock,
+    tabCoordinator,
+  });
 
   return {
     ...account,
@@ -42,6 +55,9 @@ export async function openSession({account, services, queryClient}) {
       await closeAccountStore(services, store);
     },
     deleteLocalData: () =>
-      Promise.all([storage.clear(), mediaStore.removeLocalCopies()]),
+      Promise.all([
+        tabCoordinator.runExclusive(STORE_LOCK, () => storage.clear()),
+        mediaStore.removeLocalCopies(),
+      ]),
   };
 }

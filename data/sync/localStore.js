@@ -8,9 +8,14 @@ import {createRevision} from '@streamside/functions/domain/revisions';
 import {Mutex} from 'async-mutex';
 
 import {createEmitter} from '../../logic/events/emitter';
+import {singleTabCoordinator} from '../../services/singleTabCoordinator';
 import {getGroupIdPrefix} from './recordId';
 import {createRecordStorage} from './recordStorage';
 import {upgradeStorage} from './storageUpgrades';
+
+/** The lock that a tab holds while it uses an account's storage. */
+export const STORE_LOCK = 'localStore';
+const CHANGE_TOPIC = 'localStore';
 
 function getQueueKey(collection, id) {
   return `queue/${collection}/${id}`;
@@ -28,31 +33,75 @@ function parseQueueKey(key) {
 /**
  * Opens one account's copy of its records, with the queue of records that hold
  * a change which the server lacks. Reads include deleted records. Listeners
- * receive `{collection, ids}` after a change is on disk.
+ * receive `{collection, ids}` after a change from any tab is on disk.
  */
-export async function openLocalStore({storage, clock}) {
-  await upgradeStorage(storage);
-  const [deviceId, storedKeys] = await Promise.all([
-    storage.getItem('deviceId'),
-    storage.getAllKeys(),
-  ]);
-  const recordStorage = createRecordStorage(storage, storedKeys);
-  const queueKeys = new Set(
-    storedKeys.filter((key) => key.startsWith('queue/')),
-  );
+export async function openLocalStore({
+  storage,
+  clock,
+  tabCoordinator = singleTabCoordinator,
+}) {
   const emitter = createEmitter();
   const mutex = new Mutex();
+  let recordStorage;
+  let queueKeys;
   let sequence = 0;
+  let isCacheStale = false;
   let isClosed = false;
+
+  async function resetCache() {
+    const storedKeys = await storage.getAllKeys();
+    recordStorage = createRecordStorage(storage, storedKeys);
+    queueKeys = new Set(storedKeys.filter((key) => key.startsWith('queue/')));
+  }
+
+  const deviceId = await tabCoordinator.runExclusive(STORE_LOCK, async () => {
+    await upgradeStorage(storage);
+    await tabCoordinator.claimStorage(storage);
+    await resetCache();
+    return storage.getItem('deviceId');
+  });
+  // Tabs edit concurrently, so each is its own device in a text's lineage.
+  const tabIndex = await tabCoordinator.getTabIndex();
+  const writerId = tabIndex === 0 ? deviceId : `${deviceId}${tabIndex}`;
+
+  async function refreshCache() {
+    isCacheStale = (await tabCoordinator.claimStorage(storage)) || isCacheStale;
+    if (isCacheStale) {
+      // A sign-out in another tab clears the storage, which must stay empty.
+      isClosed = (await storage.getItem('deviceId')) !== deviceId;
+      await resetCache();
+      isCacheStale = false;
+    }
+  }
+
+  function assertOpen() {
+    if (isClosed) {
+      throw new Error('The local store is closed');
+    }
+  }
 
   function runExclusive(operation) {
     return mutex.runExclusive(() => {
-      if (isClosed) {
-        throw new Error('The local store is closed');
-      }
-      return operation();
+      assertOpen();
+      return tabCoordinator.runExclusive(STORE_LOCK, async () => {
+        await refreshCache();
+        assertOpen();
+        return operation();
+      });
     });
   }
+
+  function emitChange(change) {
+    emitter.emit(change);
+    tabCoordinator.publish(CHANGE_TOPIC, change);
+  }
+
+  const unsubscribeFromTabs = tabCoordinator.subscribe(CHANGE_TOPIC, (change) =>
+    // After a failed refresh, the listeners' own reads report the error.
+    runExclusive(() => emitter.emit(change)).catch(
+      () => isClosed || emitter.emit(change),
+    ),
+  );
 
   /** Saves `writes` and queues `queuedWrites`, lists of `{collection, record}`, atomically. */
   async function commitWrites(writes, queuedWrites = []) {
@@ -68,7 +117,7 @@ export async function openLocalStore({storage, clock}) {
       const ids = writes
         .filter((write) => write.collection === collection)
         .map(({record}) => record.id);
-      emitter.emit({collection, ids});
+      emitChange({collection, ids});
     }
   }
 
@@ -84,7 +133,7 @@ export async function openLocalStore({storage, clock}) {
         collection,
         record,
         changes: getChanges(record),
-        stamp: {time: clock.getNow(), deviceId, sequence: sequence++},
+        stamp: {time: clock.getNow(), deviceId: writerId, sequence: sequence++},
       });
       if (updatedRecord === record) {
         return record;
@@ -162,7 +211,7 @@ export async function openLocalStore({storage, clock}) {
       if (acknowledgedKeys.length > 0) {
         await storage.removeMany(acknowledgedKeys);
         acknowledgedKeys.forEach((key) => queueKeys.delete(key));
-        emitter.emit({collection, ids: []});
+        emitChange({collection, ids: []});
       }
     });
   }
@@ -176,7 +225,7 @@ export async function openLocalStore({storage, clock}) {
         [getCursorKey(collection, groupId)],
       );
       if (ids.length > 0) {
-        emitter.emit({collection, ids});
+        emitChange({collection, ids});
       }
     });
   }
@@ -220,6 +269,7 @@ export async function openLocalStore({storage, clock}) {
     close: () =>
       mutex.runExclusive(() => {
         isClosed = true;
+        unsubscribeFromTabs();
       }),
   };
 }

@@ -1,6 +1,7 @@
 import {getSchema} from '@streamside/functions/domain/collections';
 import {Semaphore} from 'async-mutex';
 
+import {singleTabCoordinator} from '../../services/singleTabCoordinator';
 import {getRetryDelayMs} from './backoff';
 
 const MAX_CONCURRENT_PUSHES = 6;
@@ -14,7 +15,13 @@ function getEntryKey({collection, id}) {
  * Pushes queued records while the device is online. Each record backs off on
  * its own, so one that the server refuses stays queued and blocks no other.
  */
-export function startPusher({store, remoteStore, network, onFailure}) {
+export function startPusher({
+  store,
+  remoteStore,
+  network,
+  tabCoordinator = singleTabCoordinator,
+  onFailure,
+}) {
   const semaphore = new Semaphore(MAX_CONCURRENT_PUSHES);
   const timers = new Map();
   const activeKeys = new Set();
@@ -30,8 +37,12 @@ export function startPusher({store, remoteStore, network, onFailure}) {
   }
 
   async function pushEntry(entry) {
-    if (canPush(entry)) {
-      const record = await store.getRecord(entry.collection, entry.id);
+    if (!canPush(entry)) {
+      return;
+    }
+    const record = await store.getRecord(entry.collection, entry.id);
+    // The read refreshes the queue, from which another tab may have pushed.
+    if (store.isQueued(entry.collection, entry.id)) {
       const result = await remoteStore.pushRecord(entry.collection, record);
       await store.mergeRemoteRecords(entry.collection, [result]);
     }
@@ -43,7 +54,9 @@ export function startPusher({store, remoteStore, network, onFailure}) {
     timers.delete(key);
     activeKeys.add(key);
     try {
-      await semaphore.runExclusive(() => pushEntry(entry));
+      await semaphore.runExclusive(() =>
+        tabCoordinator.runExclusive(`push/${key}`, () => pushEntry(entry)),
+      );
       failures.delete(key);
       delayMs = flushedKeys.has(key)
         ? 0

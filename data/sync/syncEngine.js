@@ -7,7 +7,13 @@ import {startPuller} from './puller';
 import {startPusher} from './pusher';
 
 /** Starts pushing and pulling every synced collection. Never waits for the network. */
-export async function startSync({store, remoteStore, network, clock}) {
+export async function startSync({
+  store,
+  remoteStore,
+  network,
+  clock,
+  tabCoordinator,
+}) {
   const emitter = createEmitter();
   const pullerOptions = {store, remoteStore, clock, onChange: emitter.emit};
   const pullers = new Map();
@@ -24,6 +30,7 @@ export async function startSync({store, remoteStore, network, clock}) {
     store,
     remoteStore,
     network,
+    tabCoordinator,
     onFailure: emitter.emit,
   });
   const unsubscribeFromStore = store.subscribe(emitter.emit);

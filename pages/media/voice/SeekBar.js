@@ -8,9 +8,10 @@ import {TOUCH_TARGET} from '../../../styles/metrics';
 import {BAR_PITCH, Waveform} from './Waveform';
 
 const STEP_SECONDS = {increment: 5, decrement: -5};
+const KEY_ACTIONS = {ArrowRight: 'increment', ArrowLeft: 'decrement'};
 const ACCESSIBILITY_ACTIONS = Object.keys(STEP_SECONDS).map((name) => ({name}));
 
-/** Renders a waveform that seeks on a tap, a drag or a screen reader's adjustment. */
+/** Renders a waveform that seeks on a tap, a drag, an arrow key or a screen reader's adjustment. */
 export function SeekBar({waveform, durationSec, positionSec, onSeek}) {
   const [width, setWidth] = useState(0);
   const [dragSec, setDragSec] = useState(null);
@@ -22,6 +23,12 @@ export function SeekBar({waveform, durationSec, positionSec, onSeek}) {
 
   function clampPosition(seconds) {
     return Math.min(Math.max(seconds, 0), durationSec);
+  }
+
+  function seekByStep(actionName) {
+    if (actionName) {
+      onSeek(clampPosition(positionSec + STEP_SECONDS[actionName]));
+    }
   }
 
   function getTouchPosition({nativeEvent}) {
@@ -42,10 +49,10 @@ export function SeekBar({waveform, durationSec, positionSec, onSeek}) {
       })}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({nativeEvent}) =>
-        onSeek(
-          clampPosition(positionSec + STEP_SECONDS[nativeEvent.actionName]),
-        )
+        seekByStep(nativeEvent.actionName)
       }
+      tabIndex={0}
+      onKeyDown={({nativeEvent}) => seekByStep(KEY_ACTIONS[nativeEvent.key])}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderMove={(event) => setDragSec(getTouchPosition(event))}
