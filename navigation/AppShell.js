@@ -10,11 +10,11 @@ import {useUser} from '../data/users';
 import {useServices} from '../services/ServicesContext';
 import {FONT_ASSETS} from '../styles/fonts';
 import {darkTheme, lightTheme} from '../styles/theme';
+import {CenteredNavigation} from './CenteredNavigation';
 import {NotificationScheduler} from './NotificationScheduler';
-import {RootNavigation} from './RootNavigation';
 
 /** Keeps the launch screen until the fonts and the member's appearance have loaded. */
-export function AppShell({Navigation = RootNavigation}) {
+export function AppShell({Navigation = CenteredNavigation}) {
   const {crashReporter, splashScreen} = useServices();
   const session = useSession();
   const sessionStatus = useSessionStatus();

@@ -29,6 +29,7 @@ import {SNAPSHOT_ROUTES} from './routes/snapshotRoutes';
 import {TabNavigation} from './TabNavigation';
 import {TABS} from './tabs';
 import {ThemedNavigationContainer} from './ThemedNavigationContainer';
+import {useInitialState} from './useInitialState';
 
 /** The tabs, then the pages that cover the tab bar and open from any tab. */
 const MAIN_ROUTES = [
@@ -60,9 +61,7 @@ const MAIN_ROUTES = [
 export function MainNavigation({startRouteName}) {
   useDeviceTimeZoneSync();
   usePurchaseRecovery();
-  const initialState = startRouteName
-    ? {index: 1, routes: [{name: 'Tabs'}, {name: startRouteName}]}
-    : undefined;
+  const initialState = useInitialState(MAIN_ROUTES, startRouteName);
 
   return (
     <ThemedNavigationContainer routes={MAIN_ROUTES} initialState={initialState}>

@@ -1,11 +1,13 @@
 import {onAuthStateChanged, signOut} from 'firebase/auth';
 
 import {createEmitter} from '../../logic/events/emitter';
+import {singleTabCoordinator} from '../../services/singleTabCoordinator';
 import {callFunction} from '../backend/callFunction';
 import {NewerStorageError} from '../sync/storageUpgrades';
 import {openSession} from './openSession';
 
 export const ACCOUNT_KEY = 'signedInAccount';
+const STATUS_TOPIC = 'sessionStatus';
 
 /**
  * Tracks which account is open on this device. Its state is `{status, session}`,
@@ -14,6 +16,7 @@ export const ACCOUNT_KEY = 'signedInAccount';
  */
 export function createSessionManager({services, queryClient}) {
   const {auth} = services.backend;
+  const {tabCoordinator = singleTabCoordinator} = services;
   const deviceStorage = services.openStorage('device');
   const emitter = createEmitter();
   let state = {status: 'starting', session: null};
@@ -72,6 +75,25 @@ export function createSessionManager({services, queryClient}) {
     }
   }
 
+  /** Opens the account that another tab signed in to, once Auth has it here too. */
+  async function followSignIn() {
+    const account = JSON.parse(await deviceStorage.getItem(ACCOUNT_KEY));
+    const isSignedOut = ['signedOut', 'revoked'].includes(state.status);
+    if (isSignedOut && account && account.userId === auth.currentUser?.uid) {
+      setState('starting');
+      await restoreSession();
+    }
+  }
+
+  async function handleOtherTabStatus(status) {
+    if (status === 'signedIn') {
+      await followSignIn();
+    } else {
+      await closeSession(status);
+      queryClient.removeQueries();
+    }
+  }
+
   /** Revoked credentials lead to sign-in, after which the queue is pushed. */
   async function handleAuthState() {
     const {session} = state;
@@ -79,6 +101,8 @@ export function createSessionManager({services, queryClient}) {
       await closeSession('revoked');
       await deviceStorage.removeItem(ACCOUNT_KEY);
       await eraseIfDeleted(session).catch(services.crashReporter.recordError);
+    } else if (!session && auth.currentUser) {
+      await followSignIn().catch(services.crashReporter.recordError);
     }
   }
 
@@ -93,7 +117,12 @@ export function createSessionManager({services, queryClient}) {
       const subscription = restoreSession().then(() =>
         onAuthStateChanged(auth, handleAuthState),
       );
+      const unsubscribeFromTabs = tabCoordinator.subscribe(
+        STATUS_TOPIC,
+        handleOtherTabStatus,
+      );
       return async () => {
+        unsubscribeFromTabs();
         const unsubscribe = await subscription;
         unsubscribe();
         await closeSession();
@@ -109,6 +138,7 @@ export function createSessionManager({services, queryClient}) {
         await session.store.saveRecord('users', user.uid, userFields);
         await deviceStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
         setState('signedIn', session);
+        tabCoordinator.publish(STATUS_TOPIC, 'signedIn');
       } catch (error) {
         await session?.close();
         if (!(error instanceof NewerStorageError)) {
@@ -124,6 +154,7 @@ export function createSessionManager({services, queryClient}) {
       if (!session) {
         return;
       }
+      tabCoordinator.publish(STATUS_TOPIC, status);
       await closeSession(status);
       try {
         await session.deleteLocalData();

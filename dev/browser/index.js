@@ -5,6 +5,7 @@ import {openMediaStore} from '../../data/media/mediaStore';
 import {createBrowserServices} from '../../services/browser';
 import {WebView} from '../../services/browser/WebView';
 import {openStorage} from '../../services/storage';
+import {startKeyboardSupport} from '../../web/keyboard/startKeyboardSupport';
 import {WebApp} from '../../web/WebApp';
 import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
 import {createFakeBilling} from '../fakes/billing';
@@ -36,4 +37,5 @@ function Root() {
   return <WebApp services={services} />;
 }
 
+startKeyboardSupport();
 registerRootComponent(Root);

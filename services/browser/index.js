@@ -1,13 +1,14 @@
 import {createBookFonts} from '../bookFonts';
 import {openStorage} from '../storage';
 import {systemClock} from '../systemClock';
-import {unavailableGoogleSignIn} from '../unavailableGoogleSignIn';
 import {bibleText} from './bibleText';
 import {billing} from './billing';
 import {crashReporter} from './crashReporter';
 import {DateTimePicker} from './DateTimePicker';
 import {files} from './files';
+import {createGoogleSignIn} from './googleSignIn';
 import {haptics} from './haptics';
+import {createLaunchLink} from './launchLink';
 import {locale} from './locale';
 import {location} from './location';
 import {media} from './media/media';
@@ -17,20 +18,23 @@ import {createPush} from './push';
 import {pdf} from './pdf';
 import {splashScreen} from './splashScreen';
 import {stackConfiguration} from './stackConfiguration';
+import {createTabCoordinator} from './tabCoordinator';
 import {WebView} from './WebView';
 
 /** Returns the device services of a browser, with the interface of `createNativeServices`. */
-export function createBrowserServices() {
+export function createBrowserServices({googleWebClientId} = {}) {
   return {
     bibleText,
     billing,
     bookFonts: createBookFonts(files),
     clock: systemClock,
+    columnWidth: 640,
     crashReporter,
     DateTimePicker,
     files,
-    googleSignIn: unavailableGoogleSignIn,
+    googleSignIn: createGoogleSignIn(googleWebClientId),
     haptics,
+    launchLink: createLaunchLink(),
     locale,
     location,
     media,
@@ -42,6 +46,10 @@ export function createBrowserServices() {
     RegionMap: null,
     splashScreen,
     stackConfiguration,
+    tabCoordinator: createTabCoordinator({
+      locks: navigator.locks,
+      channel: new window.BroadcastChannel('streamside'),
+    }),
     WebView,
   };
 }
