@@ -27,6 +27,7 @@ const transformIgnorePatterns = [
 
 const NODE_PROJECT = {
   testEnvironment: 'node',
+  sandboxInjectedGlobals: ['Math'],
   transform: {'\\.m?js$': 'babel-jest'},
   transformIgnorePatterns,
   setupFiles: ['<rootDir>/jest/setUpEmulators.js'],

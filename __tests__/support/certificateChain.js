@@ -1,4 +1,4 @@
-import {generateKeyPairSync, X509Certificate} from 'node:crypto';
+import {generateKeyPairSync, sign, X509Certificate} from 'node:crypto';
 
 import {KJUR} from 'jsrsasign';
 
@@ -58,5 +58,12 @@ export function signJws(payload, {leaf, intermediate, root}) {
     alg: 'ES256',
     x5c: [leaf.base64, intermediate.base64, root.base64],
   };
-  return KJUR.jws.JWS.sign('ES256', header, payload, leaf.privateKey);
+  const signingInput = [header, payload]
+    .map((part) => Buffer.from(JSON.stringify(part)).toString('base64url'))
+    .join('.');
+  const signature = sign('sha256', Buffer.from(signingInput), {
+    key: leaf.privateKey,
+    dsaEncoding: 'ieee-p1363',
+  });
+  return `${signingInput}.${signature.toString('base64url')}`;
 }
