@@ -227,13 +227,14 @@ test('a group passes to the member whom its Host chose before deleting the accou
 
 test('a changed password signs in', async ({page, openDevice}) => {
   const member = await createMember();
+  const newPassword = member.password.toUpperCase();
   await signIn(page, member);
   await page.goto('/settings/password');
 
   await fillField(page, 'Current password', member.password);
-  await fillField(page, 'New password', 'green-pastures-23');
+  await fillField(page, 'New password', newPassword);
   await tapButton(page, 'Change password');
 
   await expect(page.getByText('Password changed')).toBeVisible();
-  await signIn(await openDevice(), {...member, password: 'green-pastures-23'});
+  await signIn(await openDevice(), {...member, password: newPassword});
 });

@@ -57,8 +57,9 @@ async function createArchiveFile({signal, onProgress, ...request}) {
     signal.addEventListener('abort', () =>
       files.removeTemporaryFile(uri).catch(crashReporter.recordError),
     );
-    const open = () => files.shareFile({uri, name, contentType: CONTENT_TYPE});
-    return {...counts, file: {name, bytes, open}};
+    const shareFile = () =>
+      files.shareFile({uri, name, contentType: CONTENT_TYPE});
+    return {...counts, file: {name, bytes, shareFile}};
   } catch (error) {
     await files.cache.removePath(OUTPUT_DIRECTORY);
     throw error;

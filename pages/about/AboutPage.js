@@ -18,7 +18,6 @@ export function AboutPage() {
   return (
     <Page title={translate('about.title')} testID="about.page">
       <CoverCard
-        seed="about"
         overline={translate('about.version', {version})}
         title={translate('navigation.appName')}
         caption={translate('account.welcome.tagline')}

@@ -1,5 +1,4 @@
 import {Page} from '../../components/layout/Page';
-import {EmptyState} from '../../components/states/EmptyState';
 import {useRequestEmailChange} from '../../data/credentials';
 import {useSession} from '../../data/session/SessionContext';
 import {getReauthenticationErrorReason} from '../../logic/account/authErrors';
@@ -9,9 +8,10 @@ import {AuthFooter} from '../account/AuthFooter';
 import {EmailField} from '../account/EmailField';
 import {FormHeading} from '../account/FormHeading';
 import {useAuthForm} from '../account/useAuthForm';
+import {ChangeResultPage} from './ChangeResultPage';
 import {CurrentPasswordField} from './CurrentPasswordField';
 
-export function EmailEditorPage({navigation}) {
+export function EmailEditorPage() {
   const {email} = useSession();
   const emailChange = useRequestEmailChange();
   const {control, setFocus, submitForm} = useAuthForm({
@@ -22,17 +22,13 @@ export function EmailEditorPage({navigation}) {
 
   if (emailChange.isSuccess) {
     return (
-      <Page testID="emailEditor.page">
-        <EmptyState
-          icon="email-check-outline"
-          title={translate('account.reset.sentTitle')}
-          message={translate('credentials.email.sent', {
-            email: emailChange.variables.email,
-          })}
-          actionLabel={translate('common.done')}
-          onAction={navigation.goBack}
-        />
-      </Page>
+      <ChangeResultPage
+        icon="email-check-outline"
+        title={translate('account.reset.sentTitle')}
+        message={translate('credentials.email.sent', {
+          email: emailChange.variables.email,
+        })}
+      />
     );
   }
 

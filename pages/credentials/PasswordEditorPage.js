@@ -1,6 +1,5 @@
 import {FormTextField} from '../../components/inputs/FormTextField';
 import {Page} from '../../components/layout/Page';
-import {EmptyState} from '../../components/states/EmptyState';
 import {useChangePassword} from '../../data/credentials';
 import {getReauthenticationErrorReason} from '../../logic/account/authErrors';
 import {
@@ -11,11 +10,12 @@ import {translate} from '../../logic/localization/translate';
 import {AuthFooter} from '../account/AuthFooter';
 import {FormHeading} from '../account/FormHeading';
 import {useAuthForm} from '../account/useAuthForm';
+import {ChangeResultPage} from './ChangeResultPage';
 import {CurrentPasswordField} from './CurrentPasswordField';
 
 const LENGTH_VALUES = {minLength: MIN_PASSWORD_LENGTH};
 
-export function PasswordEditorPage({navigation}) {
+export function PasswordEditorPage() {
   const passwordChange = useChangePassword();
   const {control, setFocus, submitForm} = useAuthForm({
     schema: passwordChangeSchema,
@@ -25,15 +25,11 @@ export function PasswordEditorPage({navigation}) {
 
   if (passwordChange.isSuccess) {
     return (
-      <Page testID="passwordEditor.page">
-        <EmptyState
-          icon="lock-check-outline"
-          title={translate('credentials.password.changedTitle')}
-          message={translate('credentials.password.changedMessage')}
-          actionLabel={translate('common.done')}
-          onAction={navigation.goBack}
-        />
-      </Page>
+      <ChangeResultPage
+        icon="lock-check-outline"
+        title={translate('credentials.password.changedTitle')}
+        message={translate('credentials.password.changedMessage')}
+      />
     );
   }
 

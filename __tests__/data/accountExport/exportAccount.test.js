@@ -55,7 +55,7 @@ function runExport(onProgress = () => {}) {
 }
 
 async function exportEntries() {
-  await (await runExport()).file.open();
+  await (await runExport()).file.shareFile();
   return unzipSync(files.sharedFiles[0].bytes);
 }
 

@@ -1,4 +1,3 @@
-import {Button} from '../../../components/buttons/Button';
 import {Sheet} from '../../../components/popups/Sheet';
 import {AppText} from '../../../components/text/AppText';
 import {
@@ -43,33 +42,17 @@ export function DeletionSheet({onClose}) {
     <Sheet
       title={translate('ownData.deletion.confirm.title')}
       onClose={closeWhenIdle}
+      // One button leaves room for the field above a small phone's keyboard.
       footer={
-        <>
-          {hasPassword && (
-            <AuthFooter
-              mutation={passwordDeletion}
-              getErrorReason={getReauthenticationErrorReason}
-              label={translate('ownData.deletion.confirm.submit')}
-              variant="destructive"
-              onPress={submitForm}
-            />
-          )}
-          {hasGoogle && googleSignIn.isAvailable && (
-            <AuthFooter
-              mutation={googleDeletion}
-              getErrorReason={getGoogleErrorReason}
-              label={translate('ownData.deletion.confirm.google')}
-              variant={hasPassword ? 'destructiveText' : 'destructive'}
-              onPress={() => googleDeletion.mutate()}
-            />
-          )}
-          <Button
-            label={translate('ownData.deletion.confirm.cancel')}
-            variant="tonal"
-            isDisabled={isPending}
-            onPress={onClose}
+        hasPassword && (
+          <AuthFooter
+            mutation={passwordDeletion}
+            getErrorReason={getReauthenticationErrorReason}
+            label={translate('ownData.deletion.confirm.submit')}
+            variant="destructive"
+            onPress={submitForm}
           />
-        </>
+        )
       }
       testID="deleteAccount.sheet">
       <AppText color="onSurfaceVariant">
@@ -77,6 +60,15 @@ export function DeletionSheet({onClose}) {
       </AppText>
       {hasPassword && (
         <CurrentPasswordField control={control} enterKeyHint="done" />
+      )}
+      {hasGoogle && googleSignIn.isAvailable && (
+        <AuthFooter
+          mutation={googleDeletion}
+          getErrorReason={getGoogleErrorReason}
+          label={translate('ownData.deletion.confirm.google')}
+          variant={hasPassword ? 'destructiveText' : 'destructive'}
+          onPress={() => googleDeletion.mutate()}
+        />
       )}
     </Sheet>
   );

@@ -10,7 +10,7 @@ import {DownloadProgress} from './DownloadProgress';
 
 export function DownloadSheet({task}) {
   const {status, progress, result} = task;
-  const sharing = useMutation({mutationFn: () => result.file.open()});
+  const sharing = useMutation({mutationFn: () => result.file.shareFile()});
   const isIncomplete = status === 'failed' || result?.missingFileCount > 0;
 
   return (
