@@ -1,4 +1,7 @@
-import {onDocumentWritten} from 'firebase-functions/firestore';
+import {
+  onDocumentUpdated,
+  onDocumentWritten,
+} from 'firebase-functions/firestore';
 import {z} from 'zod';
 
 import {createCallable} from '../callable/createCallable.js';
@@ -7,6 +10,7 @@ import {documentIdSchema} from '../domain/sharing.js';
 import {readSharedHabit} from './readSharedHabit.js';
 import {rebuildActivity} from './rebuildFeedItems.js';
 import {sendEncouragement} from './sendEncouragement.js';
+import {withdrawDeletedHabit} from './withdrawDeletedHabit.js';
 
 const sourceSchema = z.object({
   ownerId: documentIdSchema,
@@ -19,6 +23,11 @@ export function createActivityFunctions({firestore}) {
     rebuildActivity: onDocumentWritten(
       {document: 'users/{ownerId}/activities/{activityId}', retry: true},
       ({params}) => rebuildActivity({firestore, ...params}),
+    ),
+    withdrawDeletedHabit: onDocumentUpdated(
+      {document: 'users/{ownerId}/habits/{habitId}', retry: true},
+      ({params, data}) =>
+        withdrawDeletedHabit({firestore, ...params, after: data.after.data()}),
     ),
     sendEncouragement: createCallable({
       schema: sourceSchema.extend({phrase: z.enum(ENCOURAGEMENT_PHRASES)}),

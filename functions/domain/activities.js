@@ -14,6 +14,15 @@ export function getAnswerActivityId(requestId) {
   return `answer-${requestId}`;
 }
 
+export function getHabitActivityId(habitId) {
+  return `habit-${habitId}`;
+}
+
+/** The ID of a milestone is this prefix and its day count. */
+export function getMilestoneIdPrefix(habitId) {
+  return `milestone-${habitId}-`;
+}
+
 /** `friendKind` is the reader's friendship with the owner, or undefined without one. */
 export function isInActivityAudience({activity, userId, friendKind}) {
   return activity.kind === 'habit'

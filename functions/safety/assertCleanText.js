@@ -21,15 +21,40 @@ const BIBLE_NAMES = [
 const MODERN_NAMES = [
   'analia',
   'analise',
+  'analiza',
+  'annaliese',
+  'annalisa',
   'annalise',
   'anusha',
+  'anushka',
+  'assefa',
   'cumming',
+  'cummins',
+  'dickerson',
+  'dickey',
+  'dickie',
   'dickinson',
+  'dickman',
   'dickson',
+  'dikshit',
   'fagan',
+  'fagerberg',
+  'fagundes',
   'fukuda',
+  'fukui',
+  'fukuoka',
+  'fukushima',
+  'fukuyama',
   'penistone',
+  'pornchai',
+  'semenov',
+  'semenya',
+  'shital',
+  'siriporn',
 ];
+
+/** Names that equal a listed word. They pass only as a whole, capitalized word. */
+const AMBIGUOUS_NAME_PATTERN = /\b(Bich|Dick|Dykes|Hooker|Negros)\b/g;
 
 const {blacklistedTerms, whitelistedTerms} = englishDataset.build();
 const matcher = new RegExpMatcher({
@@ -40,7 +65,8 @@ const matcher = new RegExpMatcher({
 
 export function isCleanText(text) {
   // The matcher would join words across an underscore, and read a number such as 455 as leetspeak.
-  return !matcher.hasMatch(text.replace(/_|\d{3,}/g, ' '));
+  const separatedText = text.replace(/_|\d{3,}/g, ' ');
+  return !matcher.hasMatch(separatedText.replace(AMBIGUOUS_NAME_PATTERN, ' '));
 }
 
 /** Refuses if a value of `textByField` contains profanity. `details.field` is its key. */

@@ -1,5 +1,7 @@
 import {
   getAnswerActivityId,
+  getHabitActivityId,
+  getMilestoneIdPrefix,
   MAX_ACTIVITY_TEXT_LENGTH,
 } from '@streamside/functions/domain/activities';
 import {z} from 'zod';
@@ -49,7 +51,7 @@ export function buildPostActivity(id) {
 
 export function buildMilestoneActivity({id, name, discipline}, dayCount) {
   return buildActivity({
-    id: `milestone-${id}-${dayCount}`,
+    id: getMilestoneIdPrefix(id) + dayCount,
     kind: 'milestone',
     title: name,
     discipline,
@@ -64,10 +66,6 @@ export function buildAnswerActivity({id, title, answerNote = ''}) {
     title,
     text: answerNote,
   });
-}
-
-export function getHabitActivityId(habitId) {
-  return `habit-${habitId}`;
 }
 
 export function buildHabitActivity({id, name, discipline}, audienceIds) {

@@ -10,6 +10,7 @@ import {
 import {readSharedHabit} from '../../../functions/activity/readSharedHabit';
 import {rebuildActivity} from '../../../functions/activity/rebuildFeedItems';
 import {sendEncouragement} from '../../../functions/activity/sendEncouragement';
+import {withdrawDeletedHabit} from '../../../functions/activity/withdrawDeletedHabit';
 import {withdrawStaleAnswer} from '../../../functions/activity/withdrawStaleAnswer';
 import {blockUser} from '../../../functions/friends/blocks';
 import {removeFriendship} from '../../../functions/friends/friendRequests';
@@ -125,6 +126,43 @@ describe('feed', () => {
       ).toHaveLength(expectedCount);
     },
   );
+});
+
+describe('withdrawDeletedHabit', () => {
+  async function handleDeletion(storedHabit) {
+    await firestore.doc(`users/${ownerId}/habits/habit1`).set(storedHabit);
+    await withdrawDeletedHabit({
+      firestore,
+      ownerId,
+      habitId: 'habit1',
+      after: {deletedAt: NOW},
+    });
+  }
+
+  async function listActivityIds() {
+    const {docs} = await firestore
+      .collection(`users/${ownerId}/activities`)
+      .get();
+    return docs.map(({id}) => id);
+  }
+
+  beforeEach(async () => {
+    await shareActivity(createHabitActivityFields([friendId]));
+    await shareActivity({activityId: 'milestone-habit1-7', kind: 'milestone'});
+    await shareActivity({activityId: 'milestone-habit10-7', kind: 'milestone'});
+  });
+
+  test('withdraws the activities of that habit only', async () => {
+    await handleDeletion({deletedAt: NOW});
+
+    expect(await listActivityIds()).toEqual(['milestone-habit10-7']);
+  });
+
+  test('ignores an event that arrives after the habit was restored', async () => {
+    await handleDeletion({deletedAt: null});
+
+    expect(await listActivityIds()).toHaveLength(3);
+  });
 });
 
 describe('sendEncouragement', () => {

@@ -23,14 +23,25 @@ test.each([
   'St Francis of Assisi',
   'Annalise Cummings',
   'John Hancock',
+  'Dick Van Dyke',
+  'Annalisa Dickerson',
+  'Richard Hooker',
+  'Fukuoka',
+  'Negros Occidental',
   'mark_455',
   'José Álvarez',
   '김하나',
 ])('%s passes', (text) => expect(isCleanText(text)).toBe(true));
 
-test.each(['fuck', 'Sh1t', 'big_ass', 'Shittim shit'])('%s fails', (text) =>
-  expect(isCleanText(text)).toBe(false),
-);
+test.each([
+  'fuck',
+  'Sh1t',
+  'big_ass',
+  'Shittim shit',
+  'big_dick',
+  'Dickhead',
+  'Dick shit',
+])('%s fails', (text) => expect(isCleanText(text)).toBe(false));
 
 test('the refusal names the field', () => {
   expect(() =>

@@ -1,5 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {PARTNER_KINDS} from '@streamside/functions/domain/activities';
+import {
+  getHabitActivityId,
+  PARTNER_KINDS,
+} from '@streamside/functions/domain/activities';
 import {useState} from 'react';
 
 import {useSnackbar} from '../../../components/popups/useSnackbar';
@@ -9,10 +12,7 @@ import {
   useWithdrawActivity,
 } from '../../../data/activities';
 import {useFriends} from '../../../data/friends';
-import {
-  buildHabitActivity,
-  getHabitActivityId,
-} from '../../../logic/activity/activities';
+import {buildHabitActivity} from '../../../logic/activity/activities';
 import {translate} from '../../../logic/localization/translate';
 
 /** Holds the choice of who sees `habit`. Saving an empty choice withdraws it. */
