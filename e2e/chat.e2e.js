@@ -1,4 +1,5 @@
 import {createDirectChat, createGroupChat} from '../dev/seed/chats.mjs';
+import {createTestGroup} from '../dev/seed/groups.mjs';
 import {
   createNumberedMessages,
   readMessages,
@@ -49,6 +50,40 @@ test('a direct message is unread until the friend opens it', async ({
   );
   await friendPage.getByTestId('chat.page.backButton').tap();
   await expect(badge).toHaveCount(0);
+});
+
+test('an older unread conversation stays in the inbox after a restart', async ({
+  page,
+}) => {
+  const {ana, miriam, conversationId} = await createDirectChat();
+  const group = await createTestGroup({
+    hostId: ana.uid,
+    memberIds: [miriam.uid],
+  });
+  const createMessages = (id) => [
+    {id, authorId: miriam.uid, text: `${id} words`},
+  ];
+  await writeMessages({
+    conversationId,
+    messages: createMessages('Older'),
+    now: 1000,
+  });
+  await writeMessages({
+    conversationId: group.id,
+    messages: createMessages('Recent'),
+  });
+  await signIn(page, ana);
+  await page.goto('/inbox');
+  await page.getByText('Older words').waitFor();
+
+  await page.reload();
+  await writeMessages({
+    conversationId: group.id,
+    messages: createMessages('Newest'),
+  });
+
+  await expect(page.getByText('Newest words')).toBeVisible();
+  await expect(page.getByText('Older words')).toBeVisible();
 });
 
 test('a photo, a video and a voice note reach a friend', async ({

@@ -1,3 +1,4 @@
+import {useSyncRange} from '../data/chat/conversations';
 import {useConversationSync} from '../data/chat/useConversationSync';
 import {useOutboxSender} from '../data/chat/useOutboxSender';
 
@@ -7,6 +8,6 @@ import {useOutboxSender} from '../data/chat/useOutboxSender';
  */
 export function ChatTasks() {
   useOutboxSender();
-  useConversationSync();
+  useConversationSync({range: useSyncRange()});
   return null;
 }

@@ -8,15 +8,19 @@ import {useSession} from '../session/SessionContext';
 import {useRecord} from '../sync/storeHooks';
 import {useReadMarkers} from './readMarkers';
 
+export async function readCachedConversations(store) {
+  const copy = await store.getRecord('cachedConversations', 'recent');
+  return copy?.conversations ?? [];
+}
+
 /** Resolves the result of `summarizeConversations` for the device's copy. */
 export async function readConversationSummaries({
   store,
   userId,
   hiddenUserIds,
 }) {
-  const copy = await store.getRecord('cachedConversations', 'recent');
   return summarizeConversations({
-    conversations: copy?.conversations ?? [],
+    conversations: await readCachedConversations(store),
     markers: await store.listRecords('readMarkers'),
     groups: (await store.listRecords('groupMemberships')).filter(isLiveRecord),
     hiddenUserIds,

@@ -1,8 +1,11 @@
+import {useQuery} from '@tanstack/react-query';
 import {
+  and,
   collection,
   doc,
   getDocsFromServer,
   limit,
+  or,
   orderBy,
   query,
   where,
@@ -10,43 +13,69 @@ import {
 
 import {useLiveQuery} from '../liveQuery';
 import {useSession} from '../session/SessionContext';
+import {
+  CONVERSATION_PAGE_SIZE,
+  readSyncRange,
+  saveConversations,
+} from './conversationCache';
 
-export const CONVERSATION_PAGE_SIZE = 50;
+function createRangeFilter({startTime, exactTimes}) {
+  const startFilter = where('lastMessageAt', '>', startTime);
+  return exactTimes.length > 0
+    ? or(startFilter, where('lastMessageAt', 'in', exactTimes))
+    : startFilter;
+}
 
 function queryConversations({
   firestore,
   userId,
+  range,
   maxCount = CONVERSATION_PAGE_SIZE,
 }) {
   return query(
     collection(firestore, 'conversations'),
-    where('participantIds', 'array-contains', userId),
-    where('lastMessageAt', '>', 0),
+    and(
+      where('participantIds', 'array-contains', userId),
+      createRangeFilter(range),
+    ),
     orderBy('lastMessageAt', 'desc'),
     limit(maxCount),
   );
 }
 
+/** Returns the result of `readSyncRange` at launch, or undefined while it loads. */
+export function useSyncRange() {
+  const {store, userId} = useSession();
+  return useQuery({
+    queryKey: ['conversationSyncRange', userId],
+    queryFn: () => readSyncRange({store, userId}),
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: 0,
+    throwOnError: true,
+  }).data;
+}
+
 /**
- * Listens to the conversations that have a message, most recent first. The SDK
- * serves equal queries from one listener.
+ * Listens to the conversations in `range`, once it is defined, most recent first.
+ * The SDK serves equal queries from one listener.
  */
-export function useConversations({
-  maxCount = CONVERSATION_PAGE_SIZE,
-  ...options
-} = {}) {
+export function useConversations({range, maxCount, ...options}) {
   const {userId} = useSession();
   return useLiveQuery({
-    key: ['conversations', userId, maxCount],
+    key: ['conversations', userId, range, maxCount],
     createSource: (firestore) =>
-      queryConversations({firestore, userId, maxCount}),
+      queryConversations({firestore, userId, range, maxCount}),
+    enabled: Boolean(range),
+    // The results of an earlier visit must not overwrite the device's copy.
+    gcTime: 0,
     ...options,
   });
 }
 
-/** Listens to one conversation. It costs a read only when `useConversations` lacks it. */
+/** Listens to one conversation. It costs a read only when it is outside the sync range. */
 export function useConversation(conversationId) {
-  const list = useConversations();
+  const list = useConversations({range: useSyncRange()});
   const listedConversation = list.data?.find(({id}) => id === conversationId);
   const isUnlisted = Boolean(list.data) && !listedConversation;
   const unlisted = useLiveQuery({
@@ -58,22 +87,13 @@ export function useConversation(conversationId) {
   return isUnlisted ? unlisted : {...list, data: listedConversation};
 }
 
-/** Replaces the device's copy, from which unread marks and inbox items are derived. */
-export function saveConversations(store, conversations) {
-  return store.saveRecord('cachedConversations', 'recent', {
-    conversations: conversations.map(({id, recentMessages}) => ({
-      id,
-      recentMessages,
-    })),
-  });
-}
-
 export async function pullConversations({firestore, store, userId}) {
+  const range = await readSyncRange({store, userId});
   const {docs} = await getDocsFromServer(
-    queryConversations({firestore, userId}),
+    queryConversations({firestore, userId, range}),
   );
-  await saveConversations(
-    store,
-    docs.map((snapshot) => ({...snapshot.data(), id: snapshot.id})),
-  );
+  await saveConversations(store, {
+    range,
+    results: docs.map((snapshot) => ({...snapshot.data(), id: snapshot.id})),
+  });
 }

@@ -7,11 +7,10 @@ import {Page} from '../../../components/layout/Page';
 import {SectionedList} from '../../../components/lists/SectionedList';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
-import {
-  CONVERSATION_PAGE_SIZE,
-  useConversations,
-} from '../../../data/chat/conversations';
+import {CONVERSATION_PAGE_SIZE} from '../../../data/chat/conversationCache';
 import {useConversationSummaries} from '../../../data/chat/conversationSummaries';
+import {useConversationSync} from '../../../data/chat/useConversationSync';
+import {FULL_RANGE} from '../../../logic/chat/conversationRange';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {LiveQueryGate} from '../../sync/LiveQueryGate';
@@ -19,7 +18,11 @@ import {ConversationRow} from './ConversationRow';
 
 export function ConversationsPage({navigation}) {
   const [maxCount, setMaxCount] = useState(CONVERSATION_PAGE_SIZE);
-  const query = useConversations({maxCount, placeholderData: keepPreviousData});
+  const query = useConversationSync({
+    range: FULL_RANGE,
+    maxCount,
+    placeholderData: keepPreviousData,
+  });
   const summaries =
     useConversationSummaries(query.data)?.filter(({peerId}) => peerId) ?? [];
   const hasRows = summaries.length > 0;
