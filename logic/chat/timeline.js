@@ -1,4 +1,5 @@
 import {getLocalDate} from '../calendar/timeZones';
+import {listVisibleContent} from '../feed/visibility';
 import {isUnread} from './unread';
 
 const MAX_RUN_GAP_MS = 5 * 60 * 1000;
@@ -43,22 +44,27 @@ function continuesRun(previousRow, message) {
  * Returns the `day`, `unread` and `message` rows of a chat. The `unread` row
  * precedes the messages of others in the interval (`readAt`, `unreadUntil`]. A run
  * is one author's consecutive messages, which share a heading and an avatar.
+ * `role` is the member's in the group, and undefined in a direct conversation.
  */
 export function buildTimeline({
   messages,
   hasOlder,
   hiddenUserIds,
+  role,
   userId,
   readAt,
   unreadUntil,
   timeZone,
 }) {
-  const visibleMessages = messages.filter(
-    ({authorId}) => !hiddenUserIds.has(authorId),
-  );
+  const visibleMessages = listVisibleContent(messages, {
+    role,
+    hiddenUserIds,
+  }).filter(({isHidden, removedBy}) => !(isHidden && removedBy));
   const unreadMessages = visibleMessages.filter(
     (message) =>
-      isUnread(message, {userId, readAt}) && message.createdAt <= unreadUntil,
+      !message.isHidden &&
+      isUnread(message, {userId, readAt}) &&
+      message.createdAt <= unreadUntil,
   );
   const isFirstUnreadLoaded = !hasOlder || messages[0]?.createdAt <= readAt;
   const rows = [];

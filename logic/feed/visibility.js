@@ -1,7 +1,7 @@
 import {isModerator} from '@streamside/functions/domain/groups';
 
 /**
- * Returns the posts or comments that a member with `role` may see. Those of
+ * Returns the posts, comments or messages that a member with `role` may see. Those of
  * `hiddenUserIds` remain only for a moderator, marked `isHidden`.
  */
 export function listVisibleContent(items, {role, hiddenUserIds}) {

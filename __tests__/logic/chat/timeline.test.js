@@ -91,6 +91,25 @@ describe('buildTimeline', () => {
       }),
     ).toEqual([]);
   });
+
+  test('marks the message of a hidden author for a moderator, without an unread row', () => {
+    expect(
+      buildRows([createMessage(0)], {
+        role: 'cohost',
+        readAt: 0,
+        hiddenUserIds: new Set(['joy']),
+      }),
+    ).toMatchObject([{type: 'day'}, {message: {isHidden: true}}]);
+  });
+
+  test('has no row for the removed message of a hidden author', () => {
+    expect(
+      buildRows([createMessage(0, {removedBy: 'moderator'})], {
+        role: 'host',
+        hiddenUserIds: new Set(['joy']),
+      }),
+    ).toEqual([]);
+  });
 });
 
 test('mergeMessages replaces by ID and sorts by time', () => {

@@ -28,11 +28,12 @@ export function MessageActions({conversationId, groupRole, menu, onReply}) {
   function listActions(message) {
     const isOwn = message.authorId === userId;
     return [
-      !message.status && {
-        icon: 'reply-outline',
-        label: translate('chat.actions.reply'),
-        onPress: () => onReply(message.id),
-      },
+      !message.status &&
+        !message.isHidden && {
+          icon: 'reply-outline',
+          label: translate('chat.actions.reply'),
+          onPress: () => onReply(message.id),
+        },
       message.text && {
         icon: 'content-copy',
         label: translate('chat.actions.copy'),

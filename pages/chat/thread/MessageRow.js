@@ -1,8 +1,10 @@
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useSession} from '../../../data/session/SessionContext';
+import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
+import {HiddenContentNotice} from '../../feed/HiddenContentNotice';
 import {ProfileAvatar} from '../../profiles/ProfileAvatar';
 import {MediaBubble} from './MediaBubble';
 import {MessageStatus} from './MessageStatus';
@@ -22,7 +24,19 @@ export const MessageRow = memo(function MessageRowContent({
   const isOwn = message.authorId === useSession().userId;
   const showsAuthor = showsAuthors && !isOwn;
   const Bubble = message.attachment ? MediaBubble : TextBubble;
+  // An ID rather than a flag, because the list recycles this component.
+  const [revealedId, setRevealedId] = useState(null);
 
+  if (message.isHidden && revealedId !== message.id) {
+    return (
+      <View style={styles.hiddenRow}>
+        <HiddenContentNotice
+          message={translate('chat.hiddenMessage')}
+          onReview={() => setRevealedId(message.id)}
+        />
+      </View>
+    );
+  }
   return (
     <View
       style={[
@@ -31,7 +45,9 @@ export const MessageRow = memo(function MessageRowContent({
         showsAuthor && styles.rowWithAvatar,
       ]}
       testID={`chat.message.${message.id}`}>
-      {isRunStart && <RunHeading message={message} showsAuthor={showsAuthor} />}
+      {(isRunStart || message.isHidden) && (
+        <RunHeading message={message} showsAuthor={showsAuthor} />
+      )}
       <Bubble
         conversationId={conversationId}
         message={message}
@@ -50,6 +66,7 @@ export const MessageRow = memo(function MessageRowContent({
 
 const styles = StyleSheet.create({
   row: {alignItems: 'flex-start', paddingBottom: SPACING.xs},
+  hiddenRow: {paddingVertical: SPACING.xs},
   ownRow: {alignItems: 'flex-end'},
   rowWithAvatar: {paddingLeft: AVATAR_SIZE + SPACING.sm},
   avatar: {position: 'absolute', left: 0, bottom: SPACING.xs},

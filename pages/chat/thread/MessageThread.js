@@ -18,7 +18,7 @@ export function MessageThread({
   emptyMessage,
   onReply,
 }) {
-  const thread = useThread({conversation, readAt});
+  const thread = useThread({conversation, role: group?.role, readAt});
   const menu = usePopup();
   const isEmpty = thread.rows.length === 0 && !thread.hasOlder;
   const {open: openMenu} = menu;

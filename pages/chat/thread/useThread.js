@@ -29,7 +29,7 @@ function useMarkReadWhenVisible(conversationId, receivedAt) {
 }
 
 /** Returns the result of `useMessages` with the timeline's `rows`, and marks the messages read. */
-export function useThread({conversation, readAt}) {
+export function useThread({conversation, role, readAt}) {
   const {id: conversationId} = conversation;
   const {userId} = useSession();
   const timeZone = useTimeZone();
@@ -59,6 +59,7 @@ export function useThread({conversation, readAt}) {
         messages: appendLocalMessages(messages ?? [], unsentMessages ?? []),
         hasOlder,
         hiddenUserIds,
+        role,
         userId,
         readAt: initial.readAt,
         unreadUntil: initial.lastMessageAt,
@@ -69,6 +70,7 @@ export function useThread({conversation, readAt}) {
       unsentMessages,
       hasOlder,
       hiddenUserIds,
+      role,
       userId,
       initial,
       timeZone,

@@ -38,7 +38,10 @@ export function PostList({group, kind, header}) {
 
   function renderPost({item: post}) {
     return post.isHidden ? (
-      <HiddenContentNotice kind={kind} onReview={() => openPost(post)} />
+      <HiddenContentNotice
+        message={translate(`feed.${kind}.hidden`)}
+        onReview={() => openPost(post)}
+      />
     ) : (
       <PostCard
         post={post}

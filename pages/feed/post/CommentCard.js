@@ -17,7 +17,7 @@ export function CommentCard({comment, authorRole, onOpenActions}) {
   if (comment.isHidden && revealedId !== comment.id) {
     return (
       <HiddenContentNotice
-        kind="comment"
+        message={translate('feed.comment.hidden')}
         onReview={() => setRevealedId(comment.id)}
       />
     );
