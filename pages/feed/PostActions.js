@@ -7,10 +7,8 @@ import {useSnackbar} from '../../components/popups/useSnackbar';
 import {usePinPost} from '../../data/feed/posts';
 import {useSession} from '../../data/session/SessionContext';
 import {translate} from '../../logic/localization/translate';
-import {BlockSheet} from '../friends/BlockSheet';
-import {createBlockAction} from '../friends/createBlockAction';
-import {createReportAction} from '../reports/createReportAction';
-import {ReportSheet} from '../reports/ReportSheet';
+import {SafetySheets} from '../reports/SafetySheets';
+import {useSafetyActions} from '../reports/useSafetyActions';
 import {FunctionConfirmationSheet} from '../sync/FunctionConfirmationSheet';
 import {createEditAction, createRemoveAction} from './contentActions';
 import {useShowRefusal} from './useShowRefusal';
@@ -23,8 +21,7 @@ export function PostActions({group, menu, onRemoved}) {
   const showRefusal = useShowRefusal();
   const {mutate: pinPost} = usePinPost();
   const removal = usePopup();
-  const report = usePopup();
-  const block = usePopup();
+  const safety = useSafetyActions();
 
   function listActions(post) {
     const input = {groupId: group.id, postId: post.id};
@@ -50,11 +47,7 @@ export function PostActions({group, menu, onRemoved}) {
         createEditAction(() => navigation.navigate('PostEditor', input)),
       (isAuthor || canModerate) &&
         createRemoveAction(textKey, () => removal.open({textKey, input})),
-      !isAuthor &&
-        createReportAction(() => report.open({kind: 'post', ...input})),
-      !isAuthor &&
-        !post.isHidden &&
-        createBlockAction(() => block.open(post.authorId)),
+      ...safety.listActions(post.authorId, {kind: 'post', ...input}),
     ].filter(Boolean);
   }
 
@@ -79,12 +72,7 @@ export function PostActions({group, menu, onRemoved}) {
           onSuccess={onRemoved}
         />
       )}
-      {report.isOpen && (
-        <ReportSheet target={report.value} onClose={report.close} />
-      )}
-      {block.isOpen && (
-        <BlockSheet userId={block.value} onClose={block.close} />
-      )}
+      <SafetySheets safety={safety} />
     </>
   );
 }

@@ -6,10 +6,8 @@ import {useWithdrawActivity} from '../../../data/activities';
 import {useSession} from '../../../data/session/SessionContext';
 import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
 import {translate} from '../../../logic/localization/translate';
-import {BlockSheet} from '../../friends/BlockSheet';
-import {createBlockAction} from '../../friends/createBlockAction';
-import {createReportAction} from '../../reports/createReportAction';
-import {ReportSheet} from '../../reports/ReportSheet';
+import {SafetySheets} from '../../reports/SafetySheets';
+import {useSafetyActions} from '../../reports/useSafetyActions';
 
 /** Renders the actions on the feed item that is the value of the popup `menu`. */
 export function FeedItemMenu({menu}) {
@@ -17,17 +15,15 @@ export function FeedItemMenu({menu}) {
   const {showSnackbar} = useSnackbar();
   const withdrawal = useWithdrawActivity();
   const withdrawalSheet = usePopup();
-  const reportSheet = usePopup();
-  const blockSheet = usePopup();
+  const safety = useSafetyActions();
 
   function listActions({ownerId, activityId}) {
     if (ownerId !== userId) {
-      return [
-        createReportAction(() =>
-          reportSheet.open({kind: 'activity', ownerId, activityId}),
-        ),
-        createBlockAction(() => blockSheet.open(ownerId)),
-      ];
+      return safety.listActions(ownerId, {
+        kind: 'activity',
+        ownerId,
+        activityId,
+      });
     }
     return [
       {
@@ -76,12 +72,7 @@ export function FeedItemMenu({menu}) {
         onClose={withdrawalSheet.close}
         testID="activity.withdrawalSheet"
       />
-      {reportSheet.isOpen && (
-        <ReportSheet target={reportSheet.value} onClose={reportSheet.close} />
-      )}
-      {blockSheet.isOpen && (
-        <BlockSheet userId={blockSheet.value} onClose={blockSheet.close} />
-      )}
+      <SafetySheets safety={safety} />
     </>
   );
 }

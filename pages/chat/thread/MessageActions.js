@@ -6,10 +6,8 @@ import {usePopup} from '../../../components/popups/usePopup';
 import {useSnackbar} from '../../../components/popups/useSnackbar';
 import {useSession} from '../../../data/session/SessionContext';
 import {translate} from '../../../logic/localization/translate';
-import {BlockSheet} from '../../friends/BlockSheet';
-import {createBlockAction} from '../../friends/createBlockAction';
-import {createReportAction} from '../../reports/createReportAction';
-import {ReportSheet} from '../../reports/ReportSheet';
+import {SafetySheets} from '../../reports/SafetySheets';
+import {useSafetyActions} from '../../reports/useSafetyActions';
 import {RemoveMessageSheet} from './RemoveMessageSheet';
 
 /** Renders the actions of `menu.value`, a message, and the confirmations that they open. */
@@ -17,8 +15,7 @@ export function MessageActions({conversationId, groupRole, menu, onReply}) {
   const {userId} = useSession();
   const {showSnackbar} = useSnackbar();
   const removal = usePopup();
-  const report = usePopup();
-  const block = usePopup();
+  const safety = useSafetyActions();
 
   async function copyText(text) {
     await setStringAsync(text);
@@ -45,11 +42,11 @@ export function MessageActions({conversationId, groupRole, menu, onReply}) {
         isDestructive: true,
         onPress: () => removal.open(message),
       },
-      !isOwn &&
-        createReportAction(() =>
-          report.open({kind: 'message', conversationId, messageId: message.id}),
-        ),
-      !isOwn && createBlockAction(() => block.open(message.authorId)),
+      ...safety.listActions(message.authorId, {
+        kind: 'message',
+        conversationId,
+        messageId: message.id,
+      }),
     ].filter(Boolean);
   }
 
@@ -70,12 +67,7 @@ export function MessageActions({conversationId, groupRole, menu, onReply}) {
           onClose={removal.close}
         />
       )}
-      {report.isOpen && (
-        <ReportSheet target={report.value} onClose={report.close} />
-      )}
-      {block.isOpen && (
-        <BlockSheet userId={block.value} onClose={block.close} />
-      )}
+      <SafetySheets safety={safety} />
     </>
   );
 }

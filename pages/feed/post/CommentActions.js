@@ -4,10 +4,8 @@ import {ActionSheet} from '../../../components/popups/ActionSheet';
 import {usePopup} from '../../../components/popups/usePopup';
 import {useSession} from '../../../data/session/SessionContext';
 import {translate} from '../../../logic/localization/translate';
-import {BlockSheet} from '../../friends/BlockSheet';
-import {createBlockAction} from '../../friends/createBlockAction';
-import {createReportAction} from '../../reports/createReportAction';
-import {ReportSheet} from '../../reports/ReportSheet';
+import {SafetySheets} from '../../reports/SafetySheets';
+import {useSafetyActions} from '../../reports/useSafetyActions';
 import {FunctionConfirmationSheet} from '../../sync/FunctionConfirmationSheet';
 import {createEditAction, createRemoveAction} from '../contentActions';
 import {CommentEditor} from './CommentEditor';
@@ -17,8 +15,7 @@ export function CommentActions({group, post, menu}) {
   const {userId} = useSession();
   const editor = usePopup();
   const removal = usePopup();
-  const report = usePopup();
-  const block = usePopup();
+  const safety = useSafetyActions();
 
   function listActions(comment) {
     const input = {groupId: group.id, postId: post.id, commentId: comment.id};
@@ -28,11 +25,7 @@ export function CommentActions({group, post, menu}) {
       isAuthor && createEditAction(() => editor.open(comment)),
       (isAuthor || isModerator(group.role)) &&
         createRemoveAction(textKey, () => removal.open({textKey, input})),
-      !isAuthor &&
-        createReportAction(() => report.open({kind: 'comment', ...input})),
-      !isAuthor &&
-        !comment.isHidden &&
-        createBlockAction(() => block.open(comment.authorId)),
+      ...safety.listActions(comment.authorId, {kind: 'comment', ...input}),
     ].filter(Boolean);
   }
 
@@ -63,12 +56,7 @@ export function CommentActions({group, post, menu}) {
           onClose={removal.close}
         />
       )}
-      {report.isOpen && (
-        <ReportSheet target={report.value} onClose={report.close} />
-      )}
-      {block.isOpen && (
-        <BlockSheet userId={block.value} onClose={block.close} />
-      )}
+      <SafetySheets safety={safety} />
     </>
   );
 }

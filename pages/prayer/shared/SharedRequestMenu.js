@@ -6,10 +6,8 @@ import {ActionSheet} from '../../../components/popups/ActionSheet';
 import {usePopup} from '../../../components/popups/usePopup';
 import {useMyGroups} from '../../../data/groups';
 import {translate} from '../../../logic/localization/translate';
-import {BlockSheet} from '../../friends/BlockSheet';
-import {createBlockAction} from '../../friends/createBlockAction';
-import {createReportAction} from '../../reports/createReportAction';
-import {ReportSheet} from '../../reports/ReportSheet';
+import {SafetySheets} from '../../reports/SafetySheets';
+import {useSafetyActions} from '../../reports/useSafetyActions';
 import {FunctionConfirmationSheet} from '../../sync/FunctionConfirmationSheet';
 import {useStepBackAction} from './useStepBackAction';
 
@@ -19,8 +17,7 @@ export function SharedRequestMenu({request}) {
   const stepBackAction = useStepBackAction(request);
   const menu = usePopup();
   const removalSheet = usePopup();
-  const reportSheet = usePopup();
-  const blockSheet = usePopup();
+  const safety = useSafetyActions();
   const removalActions = groups
     .filter(({id, role}) => request.groupIds.includes(id) && isModerator(role))
     .map((group) => ({
@@ -33,15 +30,12 @@ export function SharedRequestMenu({request}) {
     request.status === 'answered' &&
       stepBackAction && {...stepBackAction, icon: 'undo-variant'},
     ...removalActions,
-    createReportAction(() =>
-      reportSheet.open({
-        kind: 'prayer',
-        ownerId: request.addedById,
-        requestId: request.id,
-        groupId: request.groupIds[0],
-      }),
-    ),
-    createBlockAction(() => blockSheet.open()),
+    ...safety.listActions(request.addedById, {
+      kind: 'prayer',
+      ownerId: request.addedById,
+      requestId: request.id,
+      groupId: request.groupIds[0],
+    }),
   ];
 
   return (
@@ -75,12 +69,7 @@ export function SharedRequestMenu({request}) {
           onSuccess={() => navigation.goBack()}
         />
       )}
-      {reportSheet.isOpen && (
-        <ReportSheet target={reportSheet.value} onClose={reportSheet.close} />
-      )}
-      {blockSheet.isOpen && (
-        <BlockSheet userId={request.addedById} onClose={blockSheet.close} />
-      )}
+      <SafetySheets safety={safety} />
     </>
   );
 }

@@ -29,11 +29,7 @@ export function OtherProfile({userId, profile, isBlocked}) {
           isBlocked={isBlocked}
         />
       </ProfileHeader>
-      <ProfileActions
-        userId={userId}
-        isFriend={isFriend}
-        isBlocked={isBlocked}
-      />
+      <ProfileActions userId={userId} isFriend={isFriend} />
     </Page>
   );
 }

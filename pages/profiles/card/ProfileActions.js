@@ -4,43 +4,30 @@ import {ListCard} from '../../../components/lists/ListCard';
 import {ListRow} from '../../../components/lists/ListRow';
 import {usePopup} from '../../../components/popups/usePopup';
 import {translate} from '../../../logic/localization/translate';
-import {BlockSheet} from '../../friends/BlockSheet';
-import {createBlockAction} from '../../friends/createBlockAction';
 import {PersonConfirmationSheet} from '../../friends/PersonConfirmationSheet';
-import {createReportAction} from '../../reports/createReportAction';
-import {ReportSheet} from '../../reports/ReportSheet';
+import {SafetySheets} from '../../reports/SafetySheets';
+import {useSafetyActions} from '../../reports/useSafetyActions';
 
-export function ProfileActions({userId, isFriend, isBlocked}) {
+export function ProfileActions({userId, isFriend}) {
   const {groupId} = useRoute().params;
   const removal = usePopup();
-  const report = usePopup();
-  const block = usePopup();
+  const safety = useSafetyActions();
   const actions = [
     isFriend && {
       icon: 'account-minus-outline',
       label: translate('friends.removeFriendship.action'),
       onPress: () => removal.open(),
     },
-    createReportAction(() =>
-      report.open({kind: 'person', memberId: userId, groupId}),
-    ),
-    !isBlocked && createBlockAction(() => block.open()),
+    ...safety.listActions(userId, {kind: 'person', memberId: userId, groupId}),
   ].filter(Boolean);
 
   return (
     <>
-      {actions.length > 0 && (
-        <ListCard>
-          {actions.map(({label, ...rowProps}) => (
-            <ListRow
-              key={label}
-              title={label}
-              hasChevron={false}
-              {...rowProps}
-            />
-          ))}
-        </ListCard>
-      )}
+      <ListCard>
+        {actions.map(({label, ...rowProps}) => (
+          <ListRow key={label} title={label} hasChevron={false} {...rowProps} />
+        ))}
+      </ListCard>
       {removal.isOpen && (
         <PersonConfirmationSheet
           functionName="removeFriendship"
@@ -49,10 +36,7 @@ export function ProfileActions({userId, isFriend, isBlocked}) {
           onClose={removal.close}
         />
       )}
-      {report.isOpen && (
-        <ReportSheet target={report.value} onClose={report.close} />
-      )}
-      {block.isOpen && <BlockSheet userId={userId} onClose={block.close} />}
+      <SafetySheets safety={safety} />
     </>
   );
 }
