@@ -33,7 +33,7 @@ export async function startChallenge(store, {challenge, today}) {
   }
 }
 
-export function setEnrollmentStatus(store, {enrollmentId, status}) {
+function setEnrollmentStatus(store, {enrollmentId, status}) {
   return store.saveRecord(ENROLLMENTS, enrollmentId, {status});
 }
 

@@ -63,15 +63,6 @@ export function stepHabitCount(store, {habit, date, step}) {
   );
 }
 
-/** Brings the count of `date` to its target. Safe to repeat. */
-export function completeHabit(store, {habit, date}) {
-  return stepHabitCount(store, {
-    habit,
-    date,
-    step: getTargetOnDate(habit, date),
-  });
-}
-
 /** Queries every logged count of a habit, as a map from date to count. */
 export function useHabitCounts(habitId) {
   return useStoreQuery({
@@ -106,12 +97,4 @@ export function useIsLogAwaitingRetry(habitId, date) {
 /** Returns a mutation whose variables are `{habit, date, step}`. */
 export function useStepHabitCount() {
   return useStoreMutation(stepHabitCount);
-}
-
-/** Returns a mutation whose variable is the habit to complete today. */
-export function useCompleteHabitToday() {
-  const today = useToday();
-  return useStoreMutation((store, habit) =>
-    completeHabit(store, {habit, date: today}),
-  );
 }

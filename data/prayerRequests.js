@@ -21,18 +21,18 @@ import {
 
 const COLLECTION = 'prayerRequests';
 
-export function createPrayerRequest(store, {values, userId, now}) {
+function createPrayerRequest(store, {values, userId, now}) {
   const fields = buildNewRequest({values, userId, now});
   return store.saveRecord(COLLECTION, createRecordId(), fields);
 }
 
-export function editPrayerRequest(store, {requestId, initialValues, values}) {
+function editPrayerRequest(store, {requestId, initialValues, values}) {
   const changes = buildRequestChanges({initialValues, values});
   return store.saveRecord(COLLECTION, requestId, changes);
 }
 
 /** Adds an update, or replaces the text of `updateId` and keeps its date. */
-export function savePrayerUpdate(
+function savePrayerUpdate(
   store,
   {requestId, updateId = createRecordId(), text, now},
 ) {

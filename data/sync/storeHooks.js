@@ -9,7 +9,7 @@ import {getRecordsQueryKey} from './queryInvalidation';
  * runs again when a record of `collection` whose ID starts with `idPrefix`
  * changes. `key` names the query and lists the other values that it depends on.
  */
-export function createStoreQuery(
+function createStoreQuery(
   session,
   {collection, idPrefix = '', key, readData, enabled = true, ...options},
 ) {

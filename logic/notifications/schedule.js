@@ -10,7 +10,7 @@ import {
 } from './notificationContent';
 
 /** iOS holds 64 pending notifications. */
-export const MAX_PENDING_COUNT = 60;
+const MAX_PENDING_COUNT = 60;
 
 const HORIZON_DAYS = 366;
 

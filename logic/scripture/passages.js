@@ -59,7 +59,7 @@ export function resolvePassage(osis, translation) {
 }
 
 /** Returns `{bookId, chapter}` for each chapter that a range overlaps. */
-export function listChapters({start, end}) {
+function listChapters({start, end}) {
   const chapters = [];
   let position = {bookId: start.bookId, chapter: start.chapter};
   while (position && comparePositions(position, end) <= 0) {
