@@ -119,6 +119,9 @@ export const QUERIES_BY_FILE = {
     describeQuery('feedItems', {contains: ['encouragerIds']}),
     describeQuery('feedItems', {equal: ['ownerId']}),
   ],
+  'functions/activity/withdrawDeletedHabit.js': [
+    describeQuery('activities', {equal: ['kind']}),
+  ],
   'functions/assistant/messages.js': [
     describeQuery('assistantMessages', {order: NEWEST_FIRST}),
   ],
