@@ -21,13 +21,13 @@
       }
 
       @media (min-width: 600px) {
-        body {
+        .phone-frame body {
           display: grid;
           place-items: center;
           background: #dde3e0;
         }
 
-        #root {
+        .phone-frame #root {
           width: 390px;
           height: min(844px, 100vh);
           overflow: hidden;
@@ -39,11 +39,17 @@
       }
 
       @media (min-width: 600px) and (prefers-color-scheme: dark) {
-        body {
+        .phone-frame body {
           background: #2b3231;
         }
       }
     </style>
+    <script>
+      // The content editor is laid out for a desktop.
+      if (!location.pathname.startsWith('/editor')) {
+        document.documentElement.classList.add('phone-frame');
+      }
+    </script>
   </head>
   <body>
     <div id="root"></div>

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Portal, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 
 import {Landscape} from '../../../components/media/Landscape';
 import {AppText} from '../../../components/text/AppText';
@@ -22,9 +22,7 @@ export function EntryLayout({children}) {
         </AppText>
       </View>
       <View style={styles.column}>
-        <Portal.Host>
-          <View style={styles.content}>{children}</View>
-        </Portal.Host>
+        <View style={styles.content}>{children}</View>
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Portal, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 
 import {Row} from '../../../components/layout/Row';
 import {LandscapeTile} from '../../../components/media/LandscapeTile';
@@ -26,7 +26,6 @@ const LINKS_BY_ROLE = {
   ],
 };
 
-/** Its portal host keeps the sign-out sheet within the sidebar's width. */
 export function Sidebar({section}) {
   const {colors} = useTheme();
   const {email} = useSession();
@@ -36,39 +35,37 @@ export function Sidebar({section}) {
     <View
       role="navigation"
       style={[styles.sidebar, {backgroundColor: colors.surface}]}>
-      <Portal.Host>
-        <Row style={styles.brand}>
-          <LandscapeTile size={44} />
-          <View>
-            <AppText variant="subheadline">
-              {translate('navigation.appName')}
-            </AppText>
-            <AppText variant="caption">{translate('editor.name')}</AppText>
-          </View>
-        </Row>
-        <ScrollView contentContainerStyle={styles.links}>
-          {roles.map((role) => (
-            <View key={role}>
-              <AppText variant="overline" style={styles.groupTitle}>
-                {translate(`editor.roles.${role}`)}
-              </AppText>
-              {LINKS_BY_ROLE[role].map((link) => (
-                <SidebarLink
-                  key={link.routeName}
-                  {...link}
-                  isCurrent={link.routeName === section}
-                />
-              ))}
-            </View>
-          ))}
-        </ScrollView>
-        <View style={[styles.account, {borderColor: colors.outlineVariant}]}>
-          <AppText variant="caption" align="center" numberOfLines={1}>
-            {email}
+      <Row style={styles.brand}>
+        <LandscapeTile size={44} />
+        <View>
+          <AppText variant="subheadline">
+            {translate('navigation.appName')}
           </AppText>
-          <SignOutButton />
+          <AppText variant="caption">{translate('editor.name')}</AppText>
         </View>
-      </Portal.Host>
+      </Row>
+      <ScrollView contentContainerStyle={styles.links}>
+        {roles.map((role) => (
+          <View key={role}>
+            <AppText variant="overline" style={styles.groupTitle}>
+              {translate(`editor.roles.${role}`)}
+            </AppText>
+            {LINKS_BY_ROLE[role].map((link) => (
+              <SidebarLink
+                key={link.routeName}
+                {...link}
+                isCurrent={link.routeName === section}
+              />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+      <View style={[styles.account, {borderColor: colors.outlineVariant}]}>
+        <AppText variant="caption" align="center" numberOfLines={1}>
+          {email}
+        </AppText>
+        <SignOutButton />
+      </View>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import {sanitizeHtml} from '../../../../logic/journal/richText';
 import {translate} from '../../../../logic/localization/translate';
 import {BodyInput} from '../../../../pages/journal/editor/BodyInput';
 import {EditorToolbar} from '../../../../pages/journal/editor/EditorToolbar';
+import './articleInput.css';
 import {SPACING} from '../../../../styles/metrics';
 
 /** Binds the journal's uncontrolled rich-text input to the form. */
@@ -59,7 +60,10 @@ export function RichTextField({control, name, label, testID}) {
         onToggleFormat={toggleFormat}
       />
       <FieldBox isFocused={isFocused} isInvalid={Boolean(fieldState.error)}>
-        <ScrollView style={styles.body} contentContainerStyle={styles.content}>
+        <ScrollView
+          dataSet={{articleInput: true}}
+          style={styles.body}
+          contentContainerStyle={styles.content}>
           <BodyInput
             ref={inputRef}
             label={label}
