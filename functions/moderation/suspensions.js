@@ -12,7 +12,7 @@ export async function suspendAccount({firestore, auth, userId, reason, now}) {
   await auth.revokeRefreshTokens(userId);
   await getSuspensionCollection(firestore)
     .doc(userId)
-    .set({userId, reason, createdAt: now});
+    .set({reason, createdAt: now});
   await deleteMapPresence({firestore, userId});
 }
 

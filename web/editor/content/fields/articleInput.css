@@ -1,4 +1,4 @@
-/* An article has space between its paragraphs; a journal entry has none. */
+/* Overrides the rich-text input, which sets no space between paragraphs. */
 [data-article-input] [contenteditable] > :is(p, h2, ul, ol, blockquote) {
-  margin-bottom: 0.75em;
+  margin-bottom: 0.75em !important;
 }
