@@ -1,14 +1,7 @@
-import {Asset} from 'expo-asset';
-
 import {FONT_ASSETS, FONT_FAMILIES} from '../styles/fonts';
 
-export function createBookFonts(files) {
-  async function readFont(family) {
-    const {localUri} = await Asset.fromModule(
-      FONT_ASSETS[family],
-    ).downloadAsync();
-    return files.readBase64(localUri);
-  }
+export function createBookFonts(readAssetBase64) {
+  const readFont = (family) => readAssetBase64(FONT_ASSETS[family]);
 
   return {
     /** Resolves with the base64 of each bundled face that a PDF embeds. */

@@ -1,6 +1,7 @@
 import {HOST_PRODUCT_IDS} from '@streamside/functions/domain/billing';
 
 const MONTHS_PER_YEAR = 12;
+const RESUMABLE_STATUSES = ['pending', 'on-hold', 'paused'];
 
 function computeSavingsPercent({yearly, monthly}) {
   const costRatio = yearly.price / (monthly.price * MONTHS_PER_YEAR);
@@ -25,4 +26,17 @@ export function listOffers(products) {
           ? computeSavingsPercent({yearly, monthly})
           : 0,
     }));
+}
+
+/**
+ * Returns only the offer of `subscription` while Google Play can still resume it.
+ * Google Play would bill the other product in addition, not instead.
+ */
+export function filterPurchasableOffers(offers, subscription) {
+  const isResumable =
+    subscription?.store === 'playStore' &&
+    RESUMABLE_STATUSES.includes(subscription.status);
+  return isResumable
+    ? offers.filter(({productId}) => productId === subscription.productId)
+    : offers;
 }

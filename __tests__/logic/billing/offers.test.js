@@ -1,5 +1,8 @@
 import {HOST_PRODUCT_IDS} from '../../../functions/domain/billing';
-import {listOffers} from '../../../logic/billing/offers';
+import {
+  filterPurchasableOffers,
+  listOffers,
+} from '../../../logic/billing/offers';
 
 function createProducts(pricesByPeriod) {
   return Object.entries(pricesByPeriod).map(([period, price]) => ({
@@ -24,3 +27,23 @@ test.each([
     expectedPercent,
   );
 });
+
+test.each([
+  ['playStore', 'on-hold', ['monthly']],
+  ['playStore', 'paused', ['monthly']],
+  ['playStore', 'pending', ['monthly']],
+  ['playStore', 'expired', ['yearly', 'monthly']],
+  ['appStore', 'on-hold', ['yearly', 'monthly']],
+])(
+  'a monthly %s subscription with status %s leaves the offers %j',
+  (store, status, expectedPeriods) => {
+    const offers = listOffers(createProducts({monthly: 5, yearly: 48}));
+    const subscription = {store, status, productId: HOST_PRODUCT_IDS.monthly};
+
+    const purchasableOffers = filterPurchasableOffers(offers, subscription);
+
+    expect(purchasableOffers.map(({period}) => period)).toEqual(
+      expectedPeriods,
+    );
+  },
+);

@@ -1,7 +1,8 @@
 import {Notice} from '../../../components/states/Notice';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {Skeleton} from '../../../components/states/Skeleton';
-import {useOffers} from '../../../data/billing/billingHooks';
+import {useOffers, useSubscription} from '../../../data/billing/billingHooks';
+import {filterPurchasableOffers} from '../../../logic/billing/offers';
 import {translate} from '../../../logic/localization/translate';
 import {useServices} from '../../../services/ServicesContext';
 import {useIsOnline} from '../../../services/useIsOnline';
@@ -13,7 +14,8 @@ import {OFFER_HEIGHT} from './OfferOption';
 export function StoreOffers({checkout}) {
   const {billing} = useServices();
   const isOnline = useIsOnline();
-  const {data: offers = [], isFetching, refetch} = useOffers();
+  const {data: storeOffers = [], isFetching, refetch} = useOffers();
+  const offers = filterPurchasableOffers(storeOffers, useSubscription());
 
   if (!billing.store) {
     return (
