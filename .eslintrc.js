@@ -60,6 +60,32 @@ const APP_RESTRICTIONS = [
 const VIEW_LAYERS = ['navigation', 'pages', 'components', 'styles'];
 const APP_LAYERS = [...VIEW_LAYERS, 'data', 'services', 'logic'];
 
+// Node and Chromium have these, so no test would fail on them.
+const HERMES_MESSAGE = 'Hermes may lack this API on iOS or Android.';
+const HERMES_RESTRICTED_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'indexedDB',
+  'Iterator',
+  'localStorage',
+  'navigator',
+  'WebAssembly',
+  'window',
+];
+const HERMES_RESTRICTED_SELECTORS = [
+  'MemberExpression[property.name=/^(toSorted|formatToParts|formatRange|throwIfAborted)$/]',
+  'MemberExpression[object.name=/^(Array|Map|Object|Promise|RegExp)$/][property.name=/^(fromAsync|groupBy|try|escape)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  // Set methods.
+  'CallExpression[callee.property.name=/^(union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/]',
+  // Iterator helpers, as in `map.values().toArray()`.
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+  // Expo's TextDecoder decodes UTF-8 only.
+  'NewExpression[callee.name="TextDecoder"][arguments.length>0][arguments.0.value!="utf-8"]',
+];
+
 function omitRestriction(omitted) {
   return APP_RESTRICTIONS.filter((restriction) => restriction !== omitted);
 }
@@ -104,6 +130,30 @@ module.exports = {
       env: {node: true},
     },
     {files: ['jest/**'], env: {jest: true}},
+    {
+      files: [
+        './index.js',
+        './App.js',
+        `{${APP_LAYERS},modules,functions/domain,dev/native}/**`,
+      ],
+      excludedFiles: ['services/browser/**'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          ...HERMES_RESTRICTED_GLOBALS.map((name) => ({
+            name,
+            message: HERMES_MESSAGE,
+          })),
+        ],
+        'no-restricted-syntax': [
+          'error',
+          ...HERMES_RESTRICTED_SELECTORS.map((selector) => ({
+            selector,
+            message: HERMES_MESSAGE,
+          })),
+        ],
+      },
+    },
     restrictImports({files: ['./index.js', './App.js', 'navigation/**']}),
     restrictImports({
       files: ['web/**'],

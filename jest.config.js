@@ -33,6 +33,19 @@ const NODE_PROJECT = {
   setupFiles: ['<rootDir>/jest/setUpEmulators.js'],
 };
 
+const PHONE_PROJECT = {
+  resolver: '<rootDir>/jest/resolver.js',
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns,
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/jest/setUpEmulators.js',
+    '<rootDir>/jest/setUpNativeLibraries.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/jest/setUpTestingLibrary.js'],
+};
+
 module.exports = {
   testTimeout: 120_000,
   // A closed Firestore connection leaves a 45 s timer that would delay the exit.
@@ -53,23 +66,20 @@ module.exports = {
       testMatch: ['<rootDir>/__tests__/rules/**/*.test.js'],
     },
     {
+      ...PHONE_PROJECT,
       displayName: 'phone',
       preset: 'jest-expo/ios',
       testMatch: [
-        '<rootDir>/__tests__/{components,pages,navigation,services}/**/*.test.js',
+        '<rootDir>/__tests__/{components,pages,navigation,platforms,services}/**/*.test.js',
         // An entity module's hooks import React Native.
         '<rootDir>/__tests__/data/*.test.js',
       ],
-      resolver: '<rootDir>/jest/resolver.js',
-      transform: {'\\.mjs$': 'babel-jest'},
-      transformIgnorePatterns,
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '@shopify/flash-list/jestSetup',
-        '<rootDir>/jest/setUpEmulators.js',
-        '<rootDir>/jest/setUpNativeLibraries.js',
-      ],
-      setupFilesAfterEnv: ['<rootDir>/jest/setUpTestingLibrary.js'],
+    },
+    {
+      ...PHONE_PROJECT,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/__tests__/platforms/*.test.js'],
     },
   ],
 };

@@ -32,7 +32,7 @@ import {ThemedNavigationContainer} from './ThemedNavigationContainer';
 import {useInitialState} from './useInitialState';
 
 /** The tabs, then the pages that cover the tab bar and open from any tab. */
-const MAIN_ROUTES = [
+export const MAIN_ROUTES = [
   {name: 'Tabs', component: TabNavigation, routes: TABS},
   ...HABIT_ROUTES,
   ...SNAPSHOT_ROUTES,

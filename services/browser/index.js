@@ -26,7 +26,7 @@ export function createBrowserServices({googleWebClientId} = {}) {
   return {
     bibleText,
     billing,
-    bookFonts: createBookFonts(files),
+    bookFonts: createBookFonts(readAssetBase64),
     clock: systemClock,
     columnWidth: 640,
     crashReporter,

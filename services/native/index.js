@@ -28,7 +28,7 @@ export function createNativeServices({
   return {
     bibleText,
     billing: createBilling(),
-    bookFonts: createBookFonts(files),
+    bookFonts: createBookFonts(readAssetBase64),
     clock: systemClock,
     crashReporter,
     DateTimePicker,
