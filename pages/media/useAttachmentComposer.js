@@ -34,7 +34,8 @@ export function useAttachmentComposer({
       services.crashReporter.recordError(error);
     }
     Keyboard.dismiss();
-    const message = getRefusalMessage(error, 'media');
+    const details = error.details ?? {reason: 'file-failure'};
+    const message = getRefusalMessage({details}, 'media');
     setFailureMessages((messages) => [...messages, message]);
   }
 
