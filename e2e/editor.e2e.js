@@ -181,6 +181,29 @@ test.describe('an editor', () => {
     await expect(getField(page, 'Title')).toHaveValue('Half a thought');
   });
 
+  test('keeps unsaved work when a second tab follows another editor', async ({
+    page,
+    openDevice,
+  }) => {
+    await clickButton(page, 'New devotional');
+    await fillFields(page, {Title: 'Original'});
+    await saveDraft(page);
+    const secondTab = await page.context().newPage();
+    await secondTab.goto(page.url());
+    await expect(getField(secondTab, 'Title')).toHaveValue('Original');
+    const otherPage = await openDevice();
+    await signInWithRole(otherPage, 'editor');
+    await otherPage.goto(page.url());
+    await fillFields(page, {Title: 'Half a thought'});
+
+    await fillFields(otherPage, {Title: 'Second editor'});
+    await saveDraft(otherPage);
+    await expect(getField(secondTab, 'Title')).toHaveValue('Second editor');
+    await page.reload();
+
+    await expect(getField(page, 'Title')).toHaveValue('Half a thought');
+  });
+
   test('duplicates a draft and deletes the copy', async ({page}) => {
     await clickButton(page, 'New devotional');
     await fillFields(page, {Title: 'Zarephath'});

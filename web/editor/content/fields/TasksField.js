@@ -105,7 +105,7 @@ export function TasksField({control, name, label}) {
 const styles = StyleSheet.create({
   number: {minWidth: SPACING.xxl},
   task: {flex: 1},
-  input: {minHeight: 0},
+  input: {minHeight: 0, fieldSizing: 'content'},
   addButton: {
     alignSelf: 'flex-start',
     marginTop: SPACING.xs,

@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {PUBLISH_SCHEMAS} from '@streamside/functions/domain/content';
 import {hashKey} from '@tanstack/react-query';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
 import {useStoreUnsavedWork} from '../../../../data/editor/unsavedWork';
@@ -31,6 +31,7 @@ export function useContentForm(item) {
   const fields = useWatch({control: form.control});
   const {mutate: storeUnsavedWork} = useStoreUnsavedWork(collection, item.id);
   const isDirty = !areValuesEqual(fields, base.fields);
+  const hasStoredWork = useRef(Boolean(unsavedWork));
 
   function loadServerVersion() {
     setBase(getBase(item));
@@ -50,7 +51,11 @@ export function useContentForm(item) {
   }, [item, isDirty]);
 
   useEffect(() => {
-    storeUnsavedWork(isDirty ? {fields, base} : null);
+    // An unchanged form must not delete the work that another tab stored.
+    if (isDirty || hasStoredWork.current) {
+      storeUnsavedWork(isDirty ? {fields, base} : null);
+    }
+    hasStoredWork.current = isDirty;
   }, [fields, base, isDirty, storeUnsavedWork]);
 
   return {
