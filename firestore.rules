@@ -16,7 +16,7 @@ service cloud.firestore {
       return exists(/databases/$(database)/documents/suspensions/$(request.auth.uid));
     }
 
-    // The ID token of a deleted or suspended account stays valid for up to an hour.
+    // A suspended account can sign in, and a deleted one's ID token stays valid for up to an hour.
     function isActiveUser(userId) {
       return isUser(userId) && !isSuspended() && !exists(/databases/$(database)/documents/accountDeletions/$(userId));
     }
@@ -100,7 +100,7 @@ service cloud.firestore {
 
     match /users/{userId} {
       // Only the server writes plan, planExpiresAt, limits, subscription, billingAccountToken,
-      // assistantConsent, profile, isDeleted, blockedUserIds and hiddenUserIds.
+      // assistantConsent, profile, isDeleted, isSuspended, blockedUserIds and hiddenUserIds.
       function getOwnerFields() {
         return [
           'versions', 'updatedAt', 'createdAt', 'consent', 'onboardedAt',

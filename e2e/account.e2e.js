@@ -29,6 +29,7 @@ import {
   createHostedGroup,
   fillField,
   offerHosting,
+  signInSuspended,
   writePhotoEntry,
 } from './support/ownData';
 
@@ -148,6 +149,23 @@ test('the download holds the journal as JSON, with its photo', async ({
   expect(photo.content.equals(entries[`media/${photo.storagePath}`])).toBe(
     true,
   );
+});
+
+test('a suspended member downloads their data and deletes the account', async ({
+  page,
+}) => {
+  const member = await createMember();
+  await writePhotoEntry(member, 'Grace upon grace');
+  await signInSuspended(page, member);
+
+  await tapButton(page, 'Download my data');
+  await tapButton(page, 'Prepare my download');
+  await expect(page.getByText('your records and 1 media file')).toBeVisible();
+
+  await page.goto('/');
+  await tapButton(page, 'Delete account');
+  await confirmDeletion(page, member.password);
+  await expect(page.getByTestId('accountDeleted.page')).toBeVisible();
 });
 
 test('deletion from the public address signs out every device, then erases records, media and the Auth user', async ({

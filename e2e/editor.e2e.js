@@ -1,5 +1,6 @@
 import {seedOperatorQueues} from '../dev/seed/sampleOperatorQueues.mjs';
 import {createMember, expect, signIn, test} from './support';
+import {fillCredentials, tapButton} from './support/account';
 import {getFrame} from './support/content';
 import {
   clickButton,
@@ -204,6 +205,21 @@ test.describe('an editor', () => {
     await expect(getField(page, 'Title')).toHaveValue('Half a thought');
   });
 
+  test('restores the unsaved work of each tab after its reload', async ({
+    page,
+  }) => {
+    await clickButton(page, 'New devotional');
+    await fillFields(page, {Title: 'First tab'});
+    const secondTab = await page.context().newPage();
+    await secondTab.goto(page.url());
+    await fillFields(secondTab, {Title: 'Second tab'});
+
+    await page.reload();
+    await expect(getField(page, 'Title')).toHaveValue('First tab');
+    await secondTab.reload();
+    await expect(getField(secondTab, 'Title')).toHaveValue('Second tab');
+  });
+
   test('duplicates a draft and deletes the copy', async ({page}) => {
     await clickButton(page, 'New devotional');
     await fillFields(page, {Title: 'Zarephath'});
@@ -242,7 +258,7 @@ test.describe('an editor', () => {
 });
 
 test.describe('a moderator', () => {
-  test('suspends a reported account, which then cannot sign in', async ({
+  test('suspends a reported account, whose owner then sees the suspension page', async ({
     page,
     openDevice,
   }) => {
@@ -254,9 +270,11 @@ test.describe('a moderator', () => {
 
     await expect(report).toBeHidden();
     const authorPage = await openDevice();
-    await submitEditorSignIn(authorPage, author);
+    await authorPage.goto('/sign-in');
+    await fillCredentials(authorPage, author);
+    await tapButton(authorPage, 'Sign in');
     await expect(
-      authorPage.getByText('This account is suspended'),
+      authorPage.getByText('Your account is suspended'),
     ).toBeVisible();
   });
 

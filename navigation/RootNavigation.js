@@ -8,7 +8,7 @@ import {
   useSessionStatus,
 } from '../data/session/SessionContext';
 import {useLocalWriteFailures} from '../data/sync/useLocalWriteFailures';
-import {useUser} from '../data/users';
+import {useUser, useUserField} from '../data/users';
 import {hasFinishedFirstRun} from '../logic/account/firstRun';
 import {translate} from '../logic/localization/translate';
 import {UpdateRequiredPage} from '../pages/account/UpdateRequiredPage';
@@ -21,7 +21,9 @@ import {
   FIRST_RUN_ROUTES,
   LEGAL_ROUTES,
   SIGNED_OUT_ROUTES,
+  SUSPENDED_ROUTES,
 } from './routes/accountRoutes';
+import {OWN_DATA_ROUTES} from './routes/ownDataRoutes';
 import {ThemedNavigationContainer} from './ThemedNavigationContainer';
 
 function StackNavigation({routes}) {
@@ -36,8 +38,16 @@ function StackNavigation({routes}) {
 function SignedInNavigation() {
   const [startRouteName, setStartRouteName] = useState(null);
   const {data: isOnboarded} = useUser({select: hasFinishedFirstRun});
+  const isSuspended = useUserField('isSuspended');
   useSignOutOnDeletion();
 
+  if (isSuspended) {
+    return (
+      <StackNavigation
+        routes={[...SUSPENDED_ROUTES, ...OWN_DATA_ROUTES, ...LEGAL_ROUTES]}
+      />
+    );
+  }
   if (isOnboarded) {
     return <MainNavigation startRouteName={startRouteName} />;
   }

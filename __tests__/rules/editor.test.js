@@ -52,6 +52,16 @@ describe.each(['editor', 'moderator'])('the %s role', (userId) => {
   });
 });
 
+test('a member cannot write isSuspended', async () => {
+  expect(
+    await canWrite({
+      userId: OWNER_ID,
+      path: `users/${OWNER_ID}`,
+      data: addSyncFields({isSuspended: false}),
+    }),
+  ).toBe(false);
+});
+
 describe('suspension', () => {
   const getMessagePath = (messageId) =>
     `conversations/group1/messages/${messageId}`;
@@ -82,7 +92,7 @@ describe('suspension', () => {
           data: addSyncFields({displayName: id}),
         }),
     ],
-  ])('denies %s with an unexpired token', async (_operation, tryOperation) => {
+  ])('denies %s', async (_operation, tryOperation) => {
     await seedDocument(`groups/group1/memberships/${OWNER_ID}`, {
       role: 'member',
     });

@@ -7,6 +7,7 @@ import {
   createHostedGroup,
   fillField,
   offerHosting,
+  signInSuspended,
   writePhotoEntry,
 } from '../support/ownData';
 
@@ -34,6 +35,15 @@ describeEachWidth('ownData', (captureWhenVisible) => {
     );
     await tapButton(page, 'Try again');
     await captureWhenVisible(page, 'and 1 media file', 'download-ready');
+  });
+
+  test('suspension', async ({page}) => {
+    const host = await createMember({profile: true});
+    await createHostedGroup(host);
+    await signInSuspended(page, host);
+    await captureWhenVisible(page, 'Think this is a mistake?', 'suspended');
+    await tapButton(page, 'Delete account');
+    await captureWhenVisible(page, 'Groups you host', 'suspended-deletion');
   });
 
   test('deletion', async ({page}) => {

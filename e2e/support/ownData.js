@@ -1,11 +1,13 @@
 import {readFile} from 'node:fs/promises';
 
+import {adminFirestore} from '../../dev/seed/admin.mjs';
 import {writeRecords} from '../../dev/seed/documents.mjs';
 import {createTestGroup} from '../../dev/seed/groups.mjs';
 import {createEntryRecord} from '../../dev/seed/journalRecords.mjs';
 import {storeAttachment} from '../../dev/seed/media.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
-import {tapButton} from './account';
+import {suspendAccount} from '../../functions/moderation/suspensions.js';
+import {fillCredentials, tapButton} from './account';
 
 /** Writes a journal entry with a photo, and resolves the photo's `storagePath` and `content`. */
 export async function writePhotoEntry(member, text) {
@@ -35,6 +37,19 @@ export async function createHostedGroup(host) {
     memberIds: [successor.uid],
   });
   return {group, successor};
+}
+
+export async function signInSuspended(page, member) {
+  await suspendAccount({
+    firestore: adminFirestore,
+    userId: member.uid,
+    reason: 'spam',
+    now: Date.now(),
+  });
+  await page.goto('/sign-in');
+  await fillCredentials(page, member);
+  await tapButton(page, 'Sign in');
+  await page.getByText('Your account is suspended', {exact: true}).waitFor();
 }
 
 export async function offerHosting(page) {

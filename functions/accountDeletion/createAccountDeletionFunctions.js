@@ -22,6 +22,7 @@ export function createAccountDeletionFunctions({
       schema: z.object({}),
       handler: deleteAccount,
       dependencies,
+      allowsSuspended: true,
       timeoutSeconds: 540,
     }),
     getAccountStatus: createPublicCallable({

@@ -8,7 +8,6 @@ import {getDeletionReference} from './deletionRecords.js';
 export async function startDeletion({firestore, auth, userId, now}) {
   const batch = firestore.batch();
   batch.set(getDeletionReference(firestore, userId), {requestedAt: now});
-  // In the same batch, because lifting a remaining suspension would enable sign-in.
   batch.delete(getSuspensionCollection(firestore).doc(userId));
   // Each of the member's devices erases its copy when it pulls this field.
   batch.set(

@@ -15,6 +15,7 @@ export function createAccountExportFunctions({firestore}) {
       }),
       handler: readExportPage,
       dependencies: {firestore},
+      allowsSuspended: true,
       memory: '512MiB',
     }),
   };

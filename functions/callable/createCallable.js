@@ -17,37 +17,48 @@ function parseInput(schema, data) {
   return result.data;
 }
 
-/** The ID token of a deleted or suspended account stays valid for up to an hour. */
-async function isActiveAccount(firestore, userId) {
-  const results = await Promise.all([
-    isDeletionPending(firestore, userId),
-    isSuspended(firestore, userId),
-  ]);
-  return !results.includes(true);
-}
-
-async function requireActiveAccount(firestore, auth) {
-  if (!auth || !(await isActiveAccount(firestore, auth.uid))) {
-    throw createRefusal({
-      code: 'unauthenticated',
-      reason: 'unauthenticated',
-      message: 'request.auth is missing or belongs to an inactive account',
-    });
+/** Resolves `{isSuspended}`. The ID token of a deleted account stays valid for up to an hour. */
+async function requireAccount({firestore, auth, allowsSuspended}) {
+  if (auth) {
+    const [hasDeletion, hasSuspension] = await Promise.all([
+      isDeletionPending(firestore, auth.uid),
+      isSuspended(firestore, auth.uid),
+    ]);
+    if (!hasDeletion && (allowsSuspended || !hasSuspension)) {
+      return {isSuspended: hasSuspension};
+    }
   }
+  throw createRefusal({
+    code: 'unauthenticated',
+    reason: 'unauthenticated',
+    message: 'request.auth is missing or belongs to an inactive account',
+  });
 }
 
 /**
  * Returns a callable that requires sign-in, validates its data with `schema`
- * and resolves `handler({...dependencies, userId, claims, input, now})`.
+ * and resolves `handler({...dependencies, userId, claims, isSuspended, input, now})`.
+ * It refuses a suspended account unless `allowsSuspended` is true.
  * `dependencies` must include `firestore`. Other properties are `onCall` options.
  */
-export function createCallable({schema, handler, dependencies, ...options}) {
+export function createCallable({
+  schema,
+  handler,
+  dependencies,
+  allowsSuspended = false,
+  ...options
+}) {
   return onCall(options, async ({auth, data}) => {
-    await requireActiveAccount(dependencies.firestore, auth);
+    const account = await requireAccount({
+      firestore: dependencies.firestore,
+      auth,
+      allowsSuspended,
+    });
     return handler({
       ...dependencies,
       userId: auth.uid,
       claims: auth.token,
+      isSuspended: account.isSuspended,
       input: parseInput(schema, data),
       now: Date.now(),
     });

@@ -35,14 +35,16 @@ export function createMediaFunctions({
 }) {
   const dependencies = {firestore, mediaBucket};
 
-  function createMediaCallable(schema, handler) {
-    return createCallable({schema, handler, dependencies, secrets});
+  function createMediaCallable(schema, handler, options) {
+    return createCallable({schema, handler, dependencies, secrets, ...options});
   }
 
   return {
     signMediaUpload: createMediaCallable(uploadSchema, signMediaUpload),
     confirmMediaUpload: createMediaCallable(pathSchema, confirmMediaUpload),
-    signMediaDownload: createMediaCallable(pathSchema, signMediaDownload),
+    signMediaDownload: createMediaCallable(pathSchema, signMediaDownload, {
+      allowsSuspended: true,
+    }),
     removeMedia: createMediaCallable(pathSchema, removeMedia),
     // It follows clearDeletedRecords, which marks the files of cleared records.
     deleteUnusedMedia: onSchedule(

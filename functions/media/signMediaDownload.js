@@ -11,18 +11,32 @@ async function canReadMedia({firestore, userId, media}) {
   return media.ownerId === userId || canRead({firestore, userId, media});
 }
 
+async function canDownloadMedia({isSuspended, ...access}) {
+  if (isSuspended && access.media?.ownerId !== access.userId) {
+    return false;
+  }
+  return (await canReadMedia(access)) || canReviewMedia(access);
+}
+
 /** Resolves `{url}` for a GET. A missing file and a forbidden one get the same refusal. */
 export async function signMediaDownload({
   firestore,
   mediaBucket,
   userId,
   claims,
+  isSuspended,
   input: {storagePath},
 }) {
   requireBucket(mediaBucket);
   const snapshot = await getMediaReference(firestore, storagePath).get();
-  const access = {firestore, userId, claims, media: snapshot.data()};
-  if (!(await canReadMedia(access)) && !(await canReviewMedia(access))) {
+  const access = {
+    firestore,
+    userId,
+    claims,
+    isSuspended,
+    media: snapshot.data(),
+  };
+  if (!(await canDownloadMedia(access))) {
     throw createRefusal({
       code: 'not-found',
       reason: 'media-not-found',

@@ -68,7 +68,6 @@ async function removeTarget({firestore, userId, target, now}) {
 /** `suspend` includes `remove`. Both take effect even after another moderator's dismissal. */
 export async function resolveOperatorReport({
   firestore,
-  auth,
   userId,
   claims,
   input: {reportId, action},
@@ -102,7 +101,6 @@ export async function resolveOperatorReport({
   if (action === 'suspend') {
     await suspendAccount({
       firestore,
-      auth,
       userId: reportedUserId,
       reason,
       now,

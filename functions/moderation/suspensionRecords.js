@@ -1,4 +1,4 @@
-/** One document per suspended account. Rules and callables refuse its ID tokens, which stay valid for up to an hour. */
+/** One document per suspended account. Rules and callables check for it on each request. */
 export function getSuspensionCollection(firestore) {
   return firestore.collection('suspensions');
 }

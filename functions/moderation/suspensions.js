@@ -1,25 +1,45 @@
+import {FieldValue} from 'firebase-admin/firestore';
+
 import {isDeletionPending} from '../accountDeletion/deletionRecords.js';
 import {deleteMapPresence} from '../nearby/mapPresence.js';
 import {readPublicName} from './readPublicName.js';
 import {getSuspensionCollection, isSuspended} from './suspensionRecords.js';
 
+/** The member's devices pull `isSuspended` to choose their screens. */
+function writeUserStatus({firestore, batch, userId, status}) {
+  batch.set(
+    firestore.doc(`users/${userId}`),
+    {...status, updatedAt: FieldValue.serverTimestamp()},
+    {merge: true},
+  );
+}
+
 /** An account that is being deleted is already refused, and must leave no document behind. */
-export async function suspendAccount({firestore, auth, userId, reason, now}) {
+export async function suspendAccount({firestore, userId, reason, now}) {
   if (await isDeletionPending(firestore, userId)) {
     return;
   }
-  await auth.updateUser(userId, {disabled: true});
-  await auth.revokeRefreshTokens(userId);
-  await getSuspensionCollection(firestore)
-    .doc(userId)
-    .set({reason, createdAt: now});
+  const batch = firestore.batch();
+  batch.set(getSuspensionCollection(firestore).doc(userId), {
+    reason,
+    createdAt: now,
+  });
+  writeUserStatus({firestore, batch, userId, status: {isSuspended: true}});
+  await batch.commit();
   await deleteMapPresence({firestore, userId});
 }
 
-export async function liftSuspension({firestore, auth, input: {memberId}}) {
+export async function liftSuspension({firestore, input: {memberId}}) {
   if (await isSuspended(firestore, memberId)) {
-    await auth.updateUser(memberId, {disabled: false});
-    await getSuspensionCollection(firestore).doc(memberId).delete();
+    const batch = firestore.batch();
+    batch.delete(getSuspensionCollection(firestore).doc(memberId));
+    writeUserStatus({
+      firestore,
+      batch,
+      userId: memberId,
+      status: {isSuspended: false},
+    });
+    await batch.commit();
   }
 }
 

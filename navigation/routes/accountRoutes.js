@@ -40,6 +40,15 @@ export const DELETED_ROUTES = [
   },
 ];
 
+export const SUSPENDED_ROUTES = [
+  {
+    name: 'AccountSuspended',
+    path: '',
+    getComponent: () =>
+      require('../../pages/account/AccountSuspendedPage').AccountSuspendedPage,
+  },
+];
+
 export const FIRST_RUN_ROUTES = [
   {
     name: 'FirstRun',

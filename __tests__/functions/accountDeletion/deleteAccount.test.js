@@ -89,7 +89,7 @@ describe('deleteAccount', () => {
 describe('getAccountStatus', () => {
   test.each([
     [
-      'a suspended account',
+      'a disabled Auth user',
       false,
       () => dependencies.auth.updateUser(userId, {disabled: true}),
     ],

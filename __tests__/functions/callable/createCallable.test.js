@@ -18,6 +18,7 @@ test('passes the dependencies, the caller and the parsed input to the handler', 
     firestore,
     userId: 'ana',
     claims: {editor: true},
+    isSuspended: false,
     input: {name: 'Ana'},
     now: expect.any(Number),
   });

@@ -4,8 +4,7 @@ import {hashKey} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
-import {useStoreUnsavedWork} from '../../../../data/editor/unsavedWork';
-import {getNewestFields} from '../contentItems';
+import {useTabWork} from './useTabWork';
 
 export function areValuesEqual(first, second) {
   return hashKey([first]) === hashKey([second]);
@@ -21,17 +20,17 @@ function getBase({revision, fields}) {
  * base, and has a conflict when the server's revision is newer.
  */
 export function useContentForm(item) {
-  const {collection, unsavedWork} = item;
-  const [base, setBase] = useState(unsavedWork?.base ?? getBase(item));
+  const {collection} = item;
+  const {initialWork, storeWork} = useTabWork(item);
+  const [base, setBase] = useState(initialWork?.base ?? getBase(item));
   const form = useForm({
-    defaultValues: getNewestFields(item),
+    defaultValues: initialWork?.fields ?? item.fields,
     resolver: zodResolver(PUBLISH_SCHEMAS[collection], undefined, {raw: true}),
     mode: 'onChange',
   });
   const fields = useWatch({control: form.control});
-  const {mutate: storeUnsavedWork} = useStoreUnsavedWork(collection, item.id);
   const isDirty = !areValuesEqual(fields, base.fields);
-  const hasStoredWork = useRef(Boolean(unsavedWork));
+  const hasStoredWork = useRef(Boolean(initialWork));
 
   function loadServerVersion() {
     setBase(getBase(item));
@@ -53,10 +52,10 @@ export function useContentForm(item) {
   useEffect(() => {
     // An unchanged form must not delete the work that another tab stored.
     if (isDirty || hasStoredWork.current) {
-      storeUnsavedWork(isDirty ? {fields, base} : null);
+      storeWork(isDirty ? {fields, base} : null);
     }
     hasStoredWork.current = isDirty;
-  }, [fields, base, isDirty, storeUnsavedWork]);
+  }, [fields, base, isDirty, storeWork]);
 
   return {
     form,
@@ -68,6 +67,6 @@ export function useContentForm(item) {
     loadServerVersion,
     keepOwnVersion: () => setBase(getBase(item)),
     markSaved: setBase,
-    deleteUnsavedWork: () => storeUnsavedWork(null),
+    deleteUnsavedWork: () => storeWork(null),
   };
 }
