@@ -268,6 +268,7 @@ test.describe('a moderator', () => {
 
     await confirmAction(page, 'Suspend account', report);
 
+    await expect(page.getByText('Account suspended')).toBeVisible();
     await expect(report).toBeHidden();
     const authorPage = await openDevice();
     await authorPage.goto('/sign-in');
