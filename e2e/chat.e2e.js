@@ -5,7 +5,14 @@ import {
   readMessages,
   writeMessages,
 } from '../dev/seed/messages.mjs';
-import {expect, goOffline, goOnline, signIn, test} from './support';
+import {
+  expect,
+  goOffline,
+  goOnline,
+  signIn,
+  test,
+  waitForStoredText,
+} from './support';
 import {refuseWrites, tapButton} from './support/account';
 import {
   getBubble,
@@ -150,6 +157,7 @@ test('a draft written offline survives a restart', async ({page}) => {
     page.getByText('Your draft is kept until you reconnect.'),
   ).toBeVisible();
   await expect(page.getByRole('button', {name: 'Send'})).toBeDisabled();
+  await waitForStoredText(page, 'We can');
 
   await page.reload();
   await expect(getMessageInput(page)).toHaveValue('We can');

@@ -24,7 +24,9 @@ export async function startPuller({
     if (isStopped) {
       return;
     }
-    await store.mergeRemoteRecords(collection, records);
+    if (records.length > 0) {
+      await store.mergeRemoteRecords(collection, records);
+    }
     if (!position || isStopped) {
       return;
     }

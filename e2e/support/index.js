@@ -6,3 +6,4 @@ export {captureScreen} from './captureScreen';
 export {test} from './fixtures';
 export {goOffline, goOnline} from './network';
 export {signIn} from './signIn';
+export {waitForStoredText} from './storage';

@@ -10,7 +10,7 @@ import {RemoteView} from './RemoteView';
 
 /** Renders an article's body, a video, or the web page of an article without a body. */
 export function LibraryItemContent({item}) {
-  if (item.type === 'article' && item.body) {
+  if (item.type === 'article' && (item.body || !item.url)) {
     return <Article item={item} />;
   }
   if (!isHttpsUrl(item.url)) {
