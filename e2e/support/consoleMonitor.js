@@ -3,6 +3,8 @@ const NETWORK_FAILURE_PATTERNS = [
   /@firebase\/firestore: .*Could not reach Cloud Firestore backend/,
   /@firebase\/firestore: .*WebChannelConnection RPC .* transport errored/,
   /@firebase\/firestore: .*RestConnection RPC .* failed with error: .*"code":"unavailable"/s,
+  // A commit that is sent twice or meets another device's; the SDK retries the transaction.
+  /@firebase\/firestore: .*RestConnection RPC 'Commit' .*"code":"(already-exists|failed-precondition)"/s,
 ];
 
 /** Collects the uncaught errors, console errors and console warnings of browser contexts. */
