@@ -1,20 +1,38 @@
+import waitUntil from 'p-wait-for';
 import {printTestLogins, seedTestLogins} from '../dev/seed/testLogins.mjs';
 import {runWithEmulators} from './support/emulatorProcess.mjs';
-import {requireFreePorts} from './support/prerequisites.mjs';
-import {runCommand, runScript} from './support/processes.mjs';
+import {isPortInUse, requireFreePorts} from './support/prerequisites.mjs';
+import {interruptSignal, runCommand, runScript} from './support/processes.mjs';
 
 // Metro's default port, 8081, stays free for `npm run android` and `npm run ios`.
 const PREVIEW_PORT = 8082;
+const START_TIMEOUT_MS = 120_000;
+
+async function announcePreview() {
+  await waitUntil(
+    () => {
+      interruptSignal.throwIfAborted();
+      return isPortInUse(PREVIEW_PORT);
+    },
+    {
+      interval: 200,
+      timeout: START_TIMEOUT_MS,
+    },
+  );
+  console.log(`Preview: http://localhost:${PREVIEW_PORT}`);
+  printTestLogins();
+}
 
 async function servePreview() {
   await seedTestLogins();
-  console.log(`Preview: http://localhost:${PREVIEW_PORT}`);
-  printTestLogins();
-  await runCommand('expo', [
-    'start',
-    'dev/browser',
-    '--localhost',
-    `--port=${PREVIEW_PORT}`,
+  await Promise.all([
+    runCommand('expo', [
+      'start',
+      'dev/browser',
+      '--localhost',
+      `--port=${PREVIEW_PORT}`,
+    ]),
+    announcePreview(),
   ]);
 }
 
