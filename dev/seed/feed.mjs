@@ -43,12 +43,10 @@ export async function createTestGroupReminder({
   id = createTestId(),
   ...fields
 }) {
-  await firestore
-    .doc(`groups/${groupId}/reminders/${id}`)
-    .set(
-      createGroupReminderFields({
-        ...fields,
-        updatedAt: FieldValue.serverTimestamp(),
-      }),
-    );
+  await firestore.doc(`groups/${groupId}/reminders/${id}`).set(
+    createGroupReminderFields({
+      ...fields,
+      updatedAt: FieldValue.serverTimestamp(),
+    }),
+  );
 }
