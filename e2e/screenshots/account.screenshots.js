@@ -1,6 +1,7 @@
 import {
   adminAuth,
   captureScreen,
+  createFeatureCapture,
   createMember,
   goOffline,
   signIn,
@@ -13,7 +14,6 @@ import {
   giveConsent,
   tapButton,
 } from '../support/account';
-import {describeEachWidth} from '../support/describeEachWidth';
 
 async function submitSignIn(page, credentials) {
   await page.goto('/sign-in');
@@ -21,58 +21,54 @@ async function submitSignIn(page, credentials) {
   await tapButton(page, 'Sign in');
 }
 
-describeEachWidth('account', (captureWhenVisible) => {
-  test('sign-up and onboarding', async ({page}) => {
-    await page.goto('/');
-    await captureWhenVisible(page, 'Psalm 1:3', 'welcome');
-    await tapButton(page, 'Create an account');
-    await captureWhenVisible(page, 'Create your account', 'sign-up');
-    await tapButton(page, 'Create account');
-    await captureWhenVisible(page, 'Enter your email.', 'sign-up-invalid');
-    await page.getByRole('link', {name: 'Terms of use'}).tap();
-    await captureWhenVisible(page, 'In short', 'terms');
-    await tapButton(page, 'Back');
-    await page.getByRole('link', {name: 'Privacy policy'}).tap();
-    await captureWhenVisible(page, 'We show no ads', 'privacy');
-    await tapButton(page, 'Back');
-    await fillCredentials(page, createCredentials());
-    await giveConsent(page);
-    await tapButton(page, 'Create account');
-    await page.getByLabel('Name', {exact: true}).fill('Ana');
-    await captureWhenVisible(page, 'Step 1 of 3', 'onboarding-name');
-    await tapButton(page, 'Continue');
-    await captureWhenVisible(page, 'Step 2 of 3', 'onboarding-time');
-    await tapButton(page, 'Continue');
-    await captureWhenVisible(page, 'Step 3 of 3', 'onboarding-snapshot');
-  });
+const captureWhenVisible = createFeatureCapture('account');
 
-  test('sign-in and password reset', async ({page}) => {
-    await page.goto('/sign-in');
-    await captureWhenVisible(page, 'Welcome back', 'sign-in');
-    await submitSignIn(page, createCredentials());
-    await captureWhenVisible(page, 'don’t match', 'sign-in-refused');
-    await tapButton(page, 'Forgot your password?');
-    await captureWhenVisible(page, 'Reset your password', 'reset');
-    await tapButton(page, 'Send reset link');
-    await captureWhenVisible(page, 'Check your email', 'reset-sent');
-  });
+test('sign-up and onboarding', async ({page}) => {
+  await page.goto('/');
+  await captureWhenVisible(page, 'Psalm 1:3', 'welcome');
+  await tapButton(page, 'Create an account');
+  await captureWhenVisible(page, 'Create your account', 'sign-up');
+  await tapButton(page, 'Create account');
+  await captureWhenVisible(page, 'Enter your email.', 'sign-up-invalid');
+  await page.getByRole('link', {name: 'Terms of use'}).tap();
+  await captureWhenVisible(page, 'In short', 'terms');
+  await tapButton(page, 'Back');
+  await page.getByRole('link', {name: 'Privacy policy'}).tap();
+  await captureWhenVisible(page, 'We show no ads', 'privacy');
+  await tapButton(page, 'Back');
+  await fillCredentials(page, createCredentials());
+  await giveConsent(page);
+  await tapButton(page, 'Create account');
+  await page.getByLabel('Name', {exact: true}).fill('Ana');
+  await captureWhenVisible(page, 'Step 1 of 3', 'onboarding-name');
+  await tapButton(page, 'Continue');
+  await captureWhenVisible(page, 'Step 2 of 3', 'onboarding-time');
+  await tapButton(page, 'Continue');
+  await captureWhenVisible(page, 'Step 3 of 3', 'onboarding-snapshot');
+});
 
-  test('consent', async ({page}) => {
-    await submitSignIn(page, await createAccountWithoutConsent());
-    await captureWhenVisible(page, 'Before you begin', 'consent');
-  });
+test('sign-in and password reset', async ({page}) => {
+  await page.goto('/sign-in');
+  await captureWhenVisible(page, 'Welcome back', 'sign-in');
+  await submitSignIn(page, createCredentials());
+  await captureWhenVisible(page, 'don’t match', 'sign-in-refused');
+  await tapButton(page, 'Forgot your password?');
+  await captureWhenVisible(page, 'Reset your password', 'reset');
+  await tapButton(page, 'Send reset link');
+  await captureWhenVisible(page, 'Check your email', 'reset-sent');
+});
 
-  test('first pull, loading and offline', async ({page}) => {
-    await page.route(/Firestore\/Listen/, (route) => route.abort());
-    await submitSignIn(page, await createMember());
-    await captureWhenVisible(
-      page,
-      'Getting your account ready',
-      'pull-loading',
-    );
-    await goOffline(page);
-    await captureWhenVisible(page, 'You’re offline', 'pull-offline');
-  });
+test('consent', async ({page}) => {
+  await submitSignIn(page, await createAccountWithoutConsent());
+  await captureWhenVisible(page, 'Before you begin', 'consent');
+});
+
+test('first pull, loading and offline', async ({page}) => {
+  await page.route(/Firestore\/Listen/, (route) => route.abort());
+  await submitSignIn(page, await createMember());
+  await captureWhenVisible(page, 'Getting your account ready', 'pull-loading');
+  await goOffline(page);
+  await captureWhenVisible(page, 'You’re offline', 'pull-offline');
 });
 
 test('first pull, failed', async ({page}) => {

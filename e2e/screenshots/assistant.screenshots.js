@@ -1,6 +1,6 @@
 import {SAMPLE_EXCHANGE} from '../../dev/seed/assistant.mjs';
 import {createEntryRecord} from '../../dev/seed/journalRecords.mjs';
-import {captureScreen, goOffline, test} from '../support';
+import {createFeatureCapture, goOffline, test} from '../support';
 import {tapButton} from '../support/account';
 import {
   ASK_URL_PATTERN,
@@ -9,41 +9,35 @@ import {
   refuseNextQuestion,
   sendQuestion,
 } from '../support/assistant';
-import {describeEachWidth} from '../support/describeEachWidth';
 import {getVerse} from '../support/scripture';
 
-async function captureState(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, `assistant/${name}`);
-}
+const captureWhenVisible = createFeatureCapture('assistant');
 
-describeEachWidth('assistant', (captureWhenVisible) => {
-  test('thread and limit', async ({page}) => {
-    await openAssistant(page, {used: 9, exchanges: [SAMPLE_EXCHANGE]});
-    await captureWhenVisible(page, 'I am the vine', 'thread');
-    await sendQuestion(page, 'What about John 22:1 and Psalm 117:2-5?');
-    await captureWhenVisible(page, 'reset at', 'limit');
-    await page
-      .getByTestId('assistant.citation')
-      .filter({hasText: 'Psalm 117'})
-      .tap();
-    await getVerse(page, 'all you nations').tap();
-    await captureWhenVisible(page, 'Bible app', 'verse-actions');
-  });
+test('thread and limit', async ({page}) => {
+  await openAssistant(page, {used: 9, exchanges: [SAMPLE_EXCHANGE]});
+  await captureWhenVisible(page, 'I am the vine', 'thread');
+  await sendQuestion(page, 'What about John 22:1 and Psalm 117:2-5?');
+  await captureWhenVisible(page, 'reset at', 'limit');
+  await page
+    .getByTestId('assistant.citation')
+    .filter({hasText: 'Psalm 117'})
+    .tap();
+  await getVerse(page, 'all you nations').tap();
+  await captureWhenVisible(page, 'Bible app', 'verse-actions');
 });
 
 test('first use', async ({page}) => {
   await openAssistant(page, {user: {assistantConsent: null}});
-  await captureState(page, 'Try asking', 'empty');
+  await captureWhenVisible(page, 'Try asking', 'empty');
   await page.getByText('Why do Christians fast?').tap();
   await tapButton(page, 'Send');
-  await captureState(page, 'Agree and send', 'consent');
+  await captureWhenVisible(page, 'Agree and send', 'consent');
   await refuseNextQuestion(page, 'model-busy');
   await tapButton(page, 'Agree and send');
-  await captureState(page, 'is busy', 'failed');
+  await captureWhenVisible(page, 'is busy', 'failed');
   await page.route(ASK_URL_PATTERN, () => {});
   await sendQuestion(page, 'Some days I don’t want to be here anymore.');
-  await captureState(page, 'Writing a reply', 'waiting-help');
+  await captureWhenVisible(page, 'Writing a reply', 'waiting-help');
 });
 
 test('journal guidance', async ({page}) => {
@@ -52,17 +46,17 @@ test('journal guidance', async ({page}) => {
   });
   await page.getByRole('radio', {name: 'Journal guidance'}).tap();
   await tapButton(page, 'Choose a journal entry');
-  await captureState(page, 'An early walk', 'entry-picker');
+  await captureWhenVisible(page, 'An early walk', 'entry-picker');
   await page.getByText('An early walk').tap();
-  await captureState(page, 'this question only', 'entry');
+  await captureWhenVisible(page, 'this question only', 'entry');
   await tapButton(page, 'Send');
   await tapButton(page, 'Insert into journal');
-  await captureState(page, 'Start a new entry', 'insert');
+  await captureWhenVisible(page, 'Start a new entry', 'insert');
   await page.getByText('Start a new entry').tap();
   await page.getByTestId('snackbar.action').tap();
-  await captureState(page, 'Reflect with the assistant', 'inserted');
+  await captureWhenVisible(page, 'Reflect with the assistant', 'inserted');
   await page.goto('/prayer/edit');
-  await captureState(page, 'Help me find the words', 'prayer-editor');
+  await captureWhenVisible(page, 'Help me find the words', 'prayer-editor');
 });
 
 test('unavailable and offline', async ({page}) => {
@@ -70,11 +64,11 @@ test('unavailable and offline', async ({page}) => {
     route.fulfill({json: {result: {isAvailable: false}}}),
   );
   await openAssistant(page);
-  await captureState(page, 'isn’t available', 'unavailable');
+  await captureWhenVisible(page, 'isn’t available', 'unavailable');
   await goOffline(page);
   await page.reload();
   await getQuestionInput(page).fill('I don’t feel safe at home');
-  await captureState(page, 'Talk to a person now', 'offline-help');
+  await captureWhenVisible(page, 'Talk to a person now', 'offline-help');
   await page.getByTestId('assistant.helpPrompt').tap();
-  await captureState(page, 'Call 988', 'helplines');
+  await captureWhenVisible(page, 'Call 988', 'helplines');
 });

@@ -1,6 +1,6 @@
 import {createTestGroup, writePlan} from '../../dev/seed/groups.mjs';
 import {createSubscriber} from '../../dev/seed/subscriptions.mjs';
-import {captureScreen, createMember, goOffline, test} from '../support';
+import {createFeatureCapture, createMember, goOffline, test} from '../support';
 import {createCredentials, tapButton} from '../support/account';
 import {
   failCallable,
@@ -8,35 +8,29 @@ import {
   openPlanPage,
   setStoreOutcome,
 } from '../support/billing';
-import {describeEachWidth} from '../support/describeEachWidth';
 import {openGroupsTab} from '../support/groups';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
-async function captureState(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, `billing/${name}`);
-}
+const captureWhenVisible = createFeatureCapture('billing');
 
-describeEachWidth('billing', (captureWhenVisible) => {
-  test('subscribing', async ({page}) => {
-    const member = await createMember();
-    await createTestGroup({hostId: member.uid, memberCount: 14});
-    await openGroupsTab(page, member);
-    await page.getByText('Tuesday Table').waitFor();
-    await tapButton(page, 'Create group');
-    await captureWhenVisible(page, 'See plans', 'upgrade-prompt');
-    await tapButton(page, 'See plans');
-    await captureWhenVisible(page, '14 of 30', 'personal');
-    await tapButton(page, 'Subscribe yearly');
-    await captureWhenVisible(page, 'Renews on', 'host');
-  });
+test('subscribing', async ({page}) => {
+  const member = await createMember();
+  await createTestGroup({hostId: member.uid, memberCount: 14});
+  await openGroupsTab(page, member);
+  await page.getByText('Tuesday Table').waitFor();
+  await tapButton(page, 'Create group');
+  await captureWhenVisible(page, 'See plans', 'upgrade-prompt');
+  await tapButton(page, 'See plans');
+  await captureWhenVisible(page, '14 of 30', 'personal');
+  await tapButton(page, 'Subscribe yearly');
+  await captureWhenVisible(page, 'Renews on', 'host');
 });
 
 test('purchase outcomes', async ({page}) => {
   await openPlanPage(page, await createMember());
   await tapButton(page, 'Restore purchases');
-  await captureState(page, 'No active subscription', 'restore-empty');
+  await captureWhenVisible(page, 'No active subscription', 'restore-empty');
   await failCallable(page, 'verifyPurchase');
   for (const [outcome, text, name = outcome] of [
     ['cancelled', 'Purchase canceled'],
@@ -46,7 +40,7 @@ test('purchase outcomes', async ({page}) => {
   ]) {
     await setStoreOutcome(page, outcome);
     await tapButton(page, 'Subscribe yearly');
-    await captureState(page, text, name);
+    await captureWhenVisible(page, text, name);
   }
 });
 
@@ -59,7 +53,7 @@ for (const [name, options, text] of [
       window.fakeBillingOptions = value;
     }, options);
     await openPlanPage(page, await createMember());
-    await captureState(page, text, name);
+    await captureWhenVisible(page, text, name);
   });
 }
 
@@ -73,31 +67,31 @@ for (const subscription of [
     await createTestGroup({hostId: member.uid, memberCount: 18});
     await createTestGroup({hostId: member.uid});
     await openPlanPage(page, member);
-    await captureState(page, '18 of', subscription.status);
+    await captureWhenVisible(page, '18 of', subscription.status);
   });
 }
 
 test('offline', async ({page}) => {
   await openPlanPage(page, await createMember());
   await goOffline(page);
-  await captureState(page, 'Reconnect to see prices', 'offline');
+  await captureWhenVisible(page, 'Reconnect to see prices', 'offline');
 });
 
 test('Organization', async ({page}) => {
   const member = await createMember({email: createCredentials().email});
   await openPlanPage(page, member);
   await page.getByRole('button', {name: 'Organization'}).tap();
-  await captureState(page, 'How many people', 'inquiry');
+  await captureWhenVisible(page, 'How many people', 'inquiry');
   await tapButton(page, 'Send');
-  await captureState(page, 'Choose the closest size', 'inquiry-errors');
+  await captureWhenVisible(page, 'Choose the closest size', 'inquiry-errors');
   await fillInquiry(page);
   await tapButton(page, 'Send');
-  await captureState(page, 'We have your message', 'inquiry-sent');
+  await captureWhenVisible(page, 'We have your message', 'inquiry-sent');
   await tapButton(page, 'Done');
   await writePlan({
     userId: member.uid,
     plan: 'organization',
     limits: {groupCount: 40, memberCount: 500},
   });
-  await captureState(page, 'Need different limits', 'organization');
+  await captureWhenVisible(page, 'Need different limits', 'organization');
 });

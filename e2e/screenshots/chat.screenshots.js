@@ -9,7 +9,7 @@ import {
   writeSampleGroupMessages,
 } from '../../dev/seed/sampleMessages.mjs';
 import {getPairId} from '../../functions/domain/friends.js';
-import {captureScreen, goOffline, signIn, test} from '../support';
+import {createFeatureCapture, goOffline, signIn, test} from '../support';
 import {refuseWrites, tapButton} from '../support/account';
 import {
   getBubble,
@@ -19,10 +19,7 @@ import {
 } from '../support/chat';
 import {pickFixtures} from '../support/media';
 
-async function captureWhenVisible(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, `chat/${name}`);
-}
+const captureWhenVisible = createFeatureCapture('chat');
 
 test('group chat', async ({page}) => {
   const members = await createChatMembers(['Ana', 'Miriam', 'Daniel', 'Joy']);
@@ -70,9 +67,6 @@ test('group chat', async ({page}) => {
     'Glad to. Is six o’clock a good time to drop it off?',
   );
   await captureWhenVisible(page, 'You’re offline.', 'offline');
-  await page.setViewportSize({width: 320, height: 640});
-  await captureScreen(page, 'chat/offline-320');
-  await page.setViewportSize({width: 390, height: 844});
   await page.reload();
   await captureWhenVisible(page, 'Messages appear when', 'offline-start');
 });
@@ -134,9 +128,7 @@ test('direct messages', async ({page, consoleMonitor}) => {
   await captureWhenVisible(page, 'Not sent', 'direct');
   await tapButton(page, 'Chat options');
   await page.getByText('Mute notifications').tap();
-  await page.setViewportSize({width: 320, height: 640});
-  await captureWhenVisible(page, 'Muted', 'direct-320');
-  await page.setViewportSize({width: 390, height: 844});
+  await captureWhenVisible(page, 'Muted', 'direct-muted');
   await page.getByTestId('chat.page.backButton').tap();
   await captureWhenVisible(page, 'Joy Adeyemi', 'list');
 });

@@ -1,5 +1,10 @@
 import {seedOperatorQueues} from '../../dev/seed/sampleOperatorQueues.mjs';
-import {captureScreen, createMember, test} from '../support';
+import {
+  captureScreen,
+  createFeatureCapture,
+  createMember,
+  test,
+} from '../support';
 import {getFrame} from '../support/content';
 import {
   clickButton,
@@ -20,33 +25,30 @@ test.beforeEach(async ({page}) => {
 });
 test.afterEach(() => restoreContent());
 
-async function captureWithText(page, text, name) {
-  await page.getByText(text).filter({visible: true}).first().waitFor();
-  await captureScreen(page, `editor/${name}`);
-}
+const captureWhenVisible = createFeatureCapture('editor');
 
 test('sign-in and refusal', async ({page}) => {
   await page.goto('/editor');
-  await captureWithText(page, 'Forgot', 'sign-in');
+  await captureWhenVisible(page, 'Forgot', 'sign-in');
   await submitEditorSignIn(page, await createMember());
-  await captureWithText(page, 'This is for editors', 'no-role');
+  await captureWhenVisible(page, 'This is for editors', 'no-role');
 });
 
 test('the list and the forms', async ({page}) => {
   await signInWithRole(page, 'editor');
-  await captureWithText(page, 'A certain place', 'list');
+  await captureWhenVisible(page, 'A certain place', 'list');
   await page.getByLabel('Search titles').fill('zeppelin');
-  await captureWithText(page, 'Nothing matches', 'list-no-match');
+  await captureWhenVisible(page, 'Nothing matches', 'list-no-match');
   await clickButton(page, 'New devotional');
   await fillFields(page, {Passage: 'Psalm 151'});
   await clickButton(page, 'Publish');
-  await captureWithText(page, 'Fill this in', 'errors');
+  await captureWhenVisible(page, 'Fill this in', 'errors');
   await page.goto('/editor/devotionals/01-planted-by-the-water');
-  await captureWithText(page, 'Blessed is the man', 'devotional');
+  await captureWhenVisible(page, 'Blessed is the man', 'devotional');
   await page.goto('/editor/challenges/a-week-of-quiet-prayer');
-  await captureWithText(page, 'Daily tasks', 'challenge');
+  await captureWhenVisible(page, 'Daily tasks', 'challenge');
   await page.goto('/editor/themes/prayer');
-  await captureWithText(page, 'Suggested habit', 'theme');
+  await captureWhenVisible(page, 'Suggested habit', 'theme');
   await page.goto('/editor/library/your-first-fast');
   await getFrame(page, 'Your first fast').getByRole('main').waitFor();
   await page
@@ -77,26 +79,26 @@ test('the calendar and a conflict', async ({page, openDevice}) => {
   await fillFields(page, {Title: 'Love takes its time'});
   await fillFields(otherPage, {Passage: '1 Cor 13:4-8'});
   await saveDraft(otherPage);
-  await captureWithText(page, 'Compare versions', 'conflict');
+  await captureWhenVisible(page, 'Compare versions', 'conflict');
   await clickButton(page, 'Compare versions');
-  await captureWithText(page, 'Keep mine', 'conflict-comparison');
+  await captureWhenVisible(page, 'Keep mine', 'conflict-comparison');
   await clickButton(page, 'Use theirs');
   await clickButton(page, 'Calendar');
-  await captureWithText(page, 'Dust and mercy', 'calendar');
+  await captureWhenVisible(page, 'Dust and mercy', 'calendar');
 });
 
 test('the queues', async ({page}) => {
   const {author} = await seedOperatorQueues();
   await signInWithRole(page, 'moderator');
-  await captureWithText(page, author.handle, 'reports');
+  await captureWhenVisible(page, author.handle, 'reports');
   await clickButton(
     page.getByRole('article').filter({hasText: author.handle}),
     'Suspend account',
   );
-  await captureWithText(page, 'Suspend this account?', 'suspend');
+  await captureWhenVisible(page, 'Suspend this account?', 'suspend');
   await clickButton(page.getByRole('dialog'), 'Suspend account');
   await clickButton(page, 'Suspensions');
-  await captureWithText(page, 'Lift suspension', 'suspensions');
+  await captureWhenVisible(page, 'Lift suspension', 'suspensions');
   await clickButton(page, 'Inquiries');
-  await captureWithText(page, 'Riverbend', 'inquiries');
+  await captureWhenVisible(page, 'Riverbend', 'inquiries');
 });

@@ -2,15 +2,12 @@ import {createTestGroupReminder} from '../../dev/seed/feed.mjs';
 import {DEFAULT_TIME_ZONE} from '../../dev/seed/members.mjs';
 import {createTestBlock} from '../../dev/seed/profiles.mjs';
 import {seedSampleFeed} from '../../dev/seed/sampleFeed.mjs';
-import {captureScreen, goOffline, test} from '../support';
+import {captureScreen, createFeatureCapture, goOffline, test} from '../support';
 import {tapButton} from '../support/account';
 import {createFeedGroup, openPathAs} from '../support/feed';
 import {NOW} from '../support/habits';
 
-async function captureWhenVisible(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, `feed/${name}`);
-}
+const captureWhenVisible = createFeatureCapture('feed');
 
 test('a sample feed', async ({openDevice}) => {
   const {groupId, groupPath, ana, daniel, joy, miriam} =
@@ -26,12 +23,8 @@ test('a sample feed', async ({openDevice}) => {
   const page = await openPathAs(await openDevice({now: NOW}), ana, groupPath);
   await page.getByTestId('attachments').locator('img').waitFor();
   await captureWhenVisible(page, 'Daniel', 'home');
-  await page.setViewportSize({width: 320, height: 640});
-  await captureScreen(page, 'feed/home-320');
   await tapButton(page, '2 comments');
-  await captureWhenVisible(page, 'Miriam', 'post-320');
-  await page.setViewportSize({width: 390, height: 844});
-  await captureScreen(page, 'feed/post');
+  await captureWhenVisible(page, 'Miriam', 'post');
   await tapButton(page, 'Post options');
   await captureWhenVisible(page, 'Unpin', 'actions');
   await tapButton(page, 'Remove from group');

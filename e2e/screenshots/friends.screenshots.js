@@ -5,7 +5,7 @@ import {
 import {updateFriendshipNotifications} from '../../functions/friends/updateFriendshipNotifications';
 import {
   adminFirestore,
-  captureScreen,
+  createFeatureCapture,
   createMember,
   goOffline,
   test,
@@ -29,10 +29,7 @@ const PEOPLE = [
   {name: 'Josephine Park', handle: 'jopark', status: 'pending'},
 ];
 
-async function captureWhenVisible(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, `friends/${name}`);
-}
+const captureWhenVisible = createFeatureCapture('friends');
 
 async function createConnectedMember() {
   const member = await createMember({
@@ -90,13 +87,11 @@ test('a member with friends', async ({openDevice}) => {
   await page.getByTestId('settings.blockedPeople').tap();
   await captureWhenVisible(page, 'Tom Reed', 'blocked');
 
-  await page.setViewportSize({width: 320, height: 640});
   await page.goto('/friends');
-  await captureWhenVisible(page, 'Caleb Wright', 'list-320');
   await page.getByText('@anaruiz').tap();
-  await captureWhenVisible(page, 'Edit profile', 'profile-own-320');
+  await captureWhenVisible(page, 'Edit profile', 'profile-own');
   await tapButton(page, 'Edit profile');
-  await captureWhenVisible(page, 'Yours alone', 'editor-320');
+  await captureWhenVisible(page, 'Yours alone', 'editor');
 });
 
 test('a first visit', async ({openDevice}) => {

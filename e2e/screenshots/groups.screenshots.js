@@ -8,16 +8,16 @@ import {DEFAULT_TIME_ZONE} from '../../dev/seed/members.mjs';
 import {createTestProfile} from '../../dev/seed/profiles.mjs';
 import {seedSampleFeed} from '../../dev/seed/sampleFeed.mjs';
 import {SAMPLE_PEOPLE} from '../../dev/seed/sampleGroups.mjs';
-import {adminFirestore, captureScreen, goOffline, test} from '../support';
+import {
+  adminFirestore,
+  createFeatureCapture,
+  goOffline,
+  test,
+} from '../support';
 import {tapButton} from '../support/account';
 import {enterInviteCode, openGroupHome, openGroupsTab} from '../support/groups';
 
-const NARROW_VIEWPORT = {width: 320, height: 640};
-
-async function captureWhenVisible(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, `groups/${name}`);
-}
+const captureWhenVisible = createFeatureCapture('groups');
 
 /** Writes profiles without accounts, and without reserving their handles. */
 function createProfiles() {
@@ -135,17 +135,17 @@ test('subgroups and offline', async ({page}) => {
   await captureWhenVisible(page, 'needs a connection', 'members-offline');
 });
 
-test('a full group with an offer, 320 points wide', async ({openDevice}) => {
+test('a full group with an offer', async ({openDevice}) => {
   const noah = await createNamedMember('Noah');
   const {ana, group} = await createGroups({
     extraMemberIds: [noah.uid],
     memberCount: 30,
   });
   await createTestHandoff({group, toId: noah.uid});
-  const hostPage = await openDevice({viewport: NARROW_VIEWPORT});
+  const hostPage = await openDevice();
   await openGroupHome(hostPage, ana, group);
-  await captureWhenVisible(hostPage, 'You asked Noah', 'home-full-320');
-  const recipientPage = await openDevice({viewport: NARROW_VIEWPORT});
+  await captureWhenVisible(hostPage, 'You asked Noah', 'home-full');
+  const recipientPage = await openDevice();
   await openGroupHome(recipientPage, noah, group);
-  await captureWhenVisible(recipientPage, 'Ana Ruiz asked you', 'offer-320');
+  await captureWhenVisible(recipientPage, 'Ana Ruiz asked you', 'offer');
 });

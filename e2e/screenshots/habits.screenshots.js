@@ -2,13 +2,7 @@ import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
 import {createSampleRecords} from '../../dev/seed/habits.sample.mjs';
 import {captureScreen, createMember, signIn, test} from '../support';
 import {tapButton} from '../support/account';
-import {
-  LONGEST_NAME,
-  NARROW_VIEWPORT,
-  NOW,
-  openToday,
-  TODAY,
-} from '../support/habits';
+import {LONGEST_NAME, NOW, openToday, TODAY} from '../support/habits';
 import {failCursorWrites} from '../support/storage';
 
 async function openSampleAccount(openDevice) {
@@ -89,7 +83,7 @@ test('habit detail with streaks hidden', async ({openDevice}) => {
   await captureDetail(page, 'habit1', 'detail-streaks-hidden');
 });
 
-test('habits at 320 points with a long name', async ({openDevice}) => {
+test('habits with a long name', async ({openDevice}) => {
   const {page} = await openToday(openDevice, {
     records: createHabitRecords(TODAY, [
       {
@@ -100,17 +94,16 @@ test('habits at 320 points with a long name', async ({openDevice}) => {
         pattern: 'D'.repeat(140),
       },
     ]),
-    viewport: NARROW_VIEWPORT,
   });
   await captureLink(page, {
     path: '/habits',
     testID: 'habits.habit.habit1',
-    name: 'narrow-list',
+    name: 'long-name-list',
   });
-  await captureDetail(page, 'habit1', 'narrow-detail');
+  await captureDetail(page, 'habit1', 'long-name-detail');
   await tapButton(page, 'Edit habit');
   await page.getByTestId('habitEditor.target').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'habits/narrow-editor');
+  await captureScreen(page, 'habits/long-name-editor');
 });
 
 test('habit detail before the first pull of logs', async ({openDevice}) => {

@@ -1,8 +1,7 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import {createSampleRecords} from '../../dev/seed/journal.sample.mjs';
-import {test} from '../support';
+import {createFeatureCapture, test} from '../support';
 import {tapButton} from '../support/account';
-import {describeEachWidth} from '../support/describeEachWidth';
 import {NOW, TODAY} from '../support/habits';
 import {
   downloadDocx,
@@ -53,37 +52,37 @@ test('sample books', async ({page}) => {
   await writeFile(`${OUTPUT_DIRECTORY}/book.docx`, await downloadDocx(page));
 });
 
-describeEachWidth('journalExport', (captureWhenVisible) => {
-  test('empty journal', async ({page}) => {
-    await openExportPage(page, []);
-    await captureWhenVisible(page, 'Nothing to export yet', 'empty');
-  });
+const captureWhenVisible = createFeatureCapture('journalExport');
 
-  test('options', async ({page}) => {
-    await openExportPage(page, DEFINITIONS);
-    await captureWhenVisible(page, 'Everything', 'options');
-    await selectOption(page, 'A date range');
-    await page.getByTestId('journalExport.startDate').fill('2027-02-01');
-    await captureWhenVisible(page, 'on or after', 'reversed-range');
-    await selectOption(page, 'Chosen entries');
-    await page.getByRole('checkbox').nth(1).tap();
-    await captureWhenVisible(page, 'Use 1 entry', 'picker');
-  });
+test('empty journal', async ({page}) => {
+  await openExportPage(page, []);
+  await captureWhenVisible(page, 'Nothing to export yet', 'empty');
+});
 
-  test('progress and results', async ({page, consoleMonitor}) => {
-    consoleMonitor.allowMessage(/Failed to fetch/);
-    await openExportPage(page, DEFINITIONS);
-    const heldRoute = new Promise((resolve) =>
-      page.route(/signMediaDownload/, resolve, {times: 1}),
-    );
-    await tapButton(page, `Export ${DEFINITIONS.length} entries`);
-    await captureWhenVisible(page, 'Adding photo 1', 'progress');
-    await (await heldRoute).abort();
-    await captureWhenVisible(page, '1 photo is missing', 'missing-photo');
-    await page.route(/Literata/, (route) => route.abort(), {times: 1});
-    await tapButton(page, 'Try again');
-    await captureWhenVisible(page, 'did not finish', 'failed');
-    await tapButton(page, 'Try again');
-    await captureWhenVisible(page, 'Your book is ready', 'ready');
-  });
+test('options', async ({page}) => {
+  await openExportPage(page, DEFINITIONS);
+  await captureWhenVisible(page, 'Everything', 'options');
+  await selectOption(page, 'A date range');
+  await page.getByTestId('journalExport.startDate').fill('2027-02-01');
+  await captureWhenVisible(page, 'on or after', 'reversed-range');
+  await selectOption(page, 'Chosen entries');
+  await page.getByRole('checkbox').nth(1).tap();
+  await captureWhenVisible(page, 'Use 1 entry', 'picker');
+});
+
+test('progress and results', async ({page, consoleMonitor}) => {
+  consoleMonitor.allowMessage(/Failed to fetch/);
+  await openExportPage(page, DEFINITIONS);
+  const heldRoute = new Promise((resolve) =>
+    page.route(/signMediaDownload/, resolve, {times: 1}),
+  );
+  await tapButton(page, `Export ${DEFINITIONS.length} entries`);
+  await captureWhenVisible(page, 'Adding photo 1', 'progress');
+  await (await heldRoute).abort();
+  await captureWhenVisible(page, '1 photo is missing', 'missing-photo');
+  await page.route(/Literata/, (route) => route.abort(), {times: 1});
+  await tapButton(page, 'Try again');
+  await captureWhenVisible(page, 'did not finish', 'failed');
+  await tapButton(page, 'Try again');
+  await captureWhenVisible(page, 'Your book is ready', 'ready');
 });

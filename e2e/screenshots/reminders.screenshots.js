@@ -1,8 +1,7 @@
 import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
 import {createSampleRecords} from '../../dev/seed/reminders.sample.mjs';
-import {goOffline, test} from '../support';
+import {createFeatureCapture, goOffline, test} from '../support';
 import {tapButton} from '../support/account';
-import {describeEachWidth} from '../support/describeEachWidth';
 import {openToday, TODAY} from '../support/habits';
 import {
   addPrayerRequest,
@@ -16,62 +15,58 @@ function scrollToCenter(page, testID) {
     .evaluate((element) => element.scrollIntoView({block: 'center'}));
 }
 
-describeEachWidth('reminders', (captureWhenVisible) => {
-  test('reminders', async ({openDevice}) => {
-    const {member, page} = await openToday(openDevice, {
-      records: {
-        ...createSampleRecords({today: TODAY}),
-        ...createHabitRecords(TODAY, [{reminderTime: '06:30'}]),
-      },
-    });
-    await addPrayerRequest(member);
-    await scrollToCenter(page, 'today.reminders');
-    await captureWhenVisible(page, 'Due today', 'today');
-    await page.getByTestId('today.remindersHeader.action').tap();
-    await captureWhenVisible(page, 'Earlier', 'list');
-    await page.getByTestId('reminders.row.reminder1').tap();
-    await captureWhenVisible(page, REQUEST_TITLE, 'actions');
-    await tapButton(page, 'Edit');
-    await page.getByRole('radio', {name: 'Weekly'}).tap();
-    await captureWhenVisible(page, 'On these days', 'editor');
-    await page.getByTestId('linkedRequest').tap();
-    await captureWhenVisible(page, 'Link a prayer request', 'request-picker');
+const captureWhenVisible = createFeatureCapture('reminders');
 
-    await page.goto('/habits/edit?habitId=habit1');
-    await scrollToCenter(page, 'habitEditor.reminderTime');
-    await captureWhenVisible(page, 'Reminder time', 'habit-time');
-    await page.goto('/prayer/request1');
-    await scrollToCenter(page, 'prayerDetail.reminders');
-    await captureWhenVisible(page, 'Add another reminder', 'prayer-detail');
+test('reminders', async ({openDevice}) => {
+  const {member, page} = await openToday(openDevice, {
+    records: {
+      ...createSampleRecords({today: TODAY}),
+      ...createHabitRecords(TODAY, [{reminderTime: '06:30'}]),
+    },
   });
+  await addPrayerRequest(member);
+  await scrollToCenter(page, 'today.reminders');
+  await captureWhenVisible(page, 'Due today', 'today');
+  await page.getByTestId('today.remindersHeader.action').tap();
+  await captureWhenVisible(page, 'Earlier', 'list');
+  await page.getByTestId('reminders.row.reminder1').tap();
+  await captureWhenVisible(page, REQUEST_TITLE, 'actions');
+  await tapButton(page, 'Edit');
+  await page.getByRole('radio', {name: 'Weekly'}).tap();
+  await captureWhenVisible(page, 'On these days', 'editor');
+  await page.getByTestId('linkedRequest').tap();
+  await captureWhenVisible(page, 'Link a prayer request', 'request-picker');
 
-  test('first reminder without permission', async ({openDevice}) => {
-    const {page} = await openToday(openDevice);
-    await configurePush(page, {
-      initialPermission: 'undetermined',
-      promptResult: 'denied',
-    });
-    await page.goto('/settings');
-    await scrollToCenter(page, 'settings.notifiesMorning');
-    await captureWhenVisible(page, 'Allow notifications', 'settings');
+  await page.goto('/habits/edit?habitId=habit1');
+  await scrollToCenter(page, 'habitEditor.reminderTime');
+  await captureWhenVisible(page, 'Reminder time', 'habit-time');
+  await page.goto('/prayer/request1');
+  await scrollToCenter(page, 'prayerDetail.reminders');
+  await captureWhenVisible(page, 'Add another reminder', 'prayer-detail');
+});
 
-    await page.goto('/reminders');
-    await captureWhenVisible(page, 'No reminders yet', 'empty');
-    await tapButton(page, 'Add a reminder');
-    await tapButton(page, 'Add reminder');
-    await captureWhenVisible(
-      page,
-      'Give your reminder a title.',
-      'editor-error',
+test('first reminder without permission', async ({openDevice}) => {
+  const {page} = await openToday(openDevice);
+  await configurePush(page, {
+    initialPermission: 'undetermined',
+    promptResult: 'denied',
+  });
+  await page.goto('/settings');
+  await scrollToCenter(page, 'settings.notifiesMorning');
+  await captureWhenVisible(page, 'Allow notifications', 'settings');
+
+  await page.goto('/reminders');
+  await captureWhenVisible(page, 'No reminders yet', 'empty');
+  await tapButton(page, 'Add a reminder');
+  await tapButton(page, 'Add reminder');
+  await captureWhenVisible(page, 'Give your reminder a title.', 'editor-error');
+  await goOffline(page);
+  await page
+    .getByLabel('Title', {exact: true})
+    .fill(
+      'Ask the Okonkwo family whether they would like meals during the week after the move',
     );
-    await goOffline(page);
-    await page
-      .getByLabel('Title', {exact: true})
-      .fill(
-        'Ask the Okonkwo family whether they would like meals during the week after the move',
-      );
-    await page.getByRole('radio', {name: 'Weekly'}).tap();
-    await tapButton(page, 'Add reminder');
-    await captureWhenVisible(page, 'Notifications are off.', 'denied-offline');
-  });
+  await page.getByRole('radio', {name: 'Weekly'}).tap();
+  await tapButton(page, 'Add reminder');
+  await captureWhenVisible(page, 'Notifications are off.', 'denied-offline');
 });

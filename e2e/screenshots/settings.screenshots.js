@@ -1,6 +1,11 @@
-import {createMember, goOffline, signIn, test} from '../support';
+import {
+  createFeatureCapture,
+  createMember,
+  goOffline,
+  signIn,
+  test,
+} from '../support';
 import {createCredentials, refuseWrites, tapButton} from '../support/account';
-import {describeEachWidth} from '../support/describeEachWidth';
 
 const SNAPSHOT_RESULT = {
   id: 'result1',
@@ -30,60 +35,60 @@ async function openMore(page, displayName = 'Ana Ruiz') {
   await page.getByRole('tab', {name: 'More'}).tap();
 }
 
-describeEachWidth('settings', (captureWhenVisible) => {
-  test('More and Settings', async ({page}) => {
-    await openMore(page);
-    await captureWhenVisible(page, 'Theme: ', 'more');
-    await tapButton(page, 'Open settings');
-    await captureWhenVisible(page, 'Appearance', 'settings');
-    await tapButton(page, /Time zone/);
-    await captureWhenVisible(page, 'Abidjan', 'time-zone');
-    await page.getByRole('searchbox').fill('usa');
-    await captureWhenVisible(page, 'Denver', 'time-zone-search');
-    await page.getByRole('searchbox').fill('narnia');
-    await captureWhenVisible(page, 'No place by that name', 'time-zone-empty');
-    await tapButton(page, 'Close');
-    await tapButton(page, /Name/);
-    await captureWhenVisible(page, 'Your name', 'name');
-    await tapButton(page, 'Back');
-    await tapButton(page, /Everything is synced/);
-    await captureWhenVisible(page, 'ready for your other devices', 'sync');
-    await tapButton(page, 'Back');
-    await tapButton(page, 'Sign out');
-    await captureWhenVisible(page, 'Stay signed in', 'sign-out');
-  });
+const captureWhenVisible = createFeatureCapture('settings');
 
-  test('offline changes', async ({page}) => {
-    await openMore(page);
-    await tapButton(page, 'Open settings');
-    await goOffline(page);
-    await tapButton(page, /You’re offline/);
-    await captureWhenVisible(page, 'Nothing is waiting', 'sync-offline');
-    await tapButton(page, 'Back');
-    await page.getByRole('switch', {name: 'Hide completed'}).tap();
-    await tapButton(page, /1 change waiting/);
-    await captureWhenVisible(page, 'nothing you need to do', 'sync-pending');
-    await tapButton(page, 'Back');
-    await tapButton(page, 'Sign out');
-    await captureWhenVisible(page, 'Discard and sign out', 'sign-out-warning');
-  });
+test('More and Settings', async ({page}) => {
+  await openMore(page);
+  await captureWhenVisible(page, 'Theme: ', 'more');
+  await tapButton(page, 'Open settings');
+  await captureWhenVisible(page, 'Appearance', 'settings');
+  await tapButton(page, /Time zone/);
+  await captureWhenVisible(page, 'Abidjan', 'time-zone');
+  await page.getByRole('searchbox').fill('usa');
+  await captureWhenVisible(page, 'Denver', 'time-zone-search');
+  await page.getByRole('searchbox').fill('narnia');
+  await captureWhenVisible(page, 'No place by that name', 'time-zone-empty');
+  await tapButton(page, 'Close');
+  await tapButton(page, /Name/);
+  await captureWhenVisible(page, 'Your name', 'name');
+  await tapButton(page, 'Back');
+  await tapButton(page, /Everything is synced/);
+  await captureWhenVisible(page, 'ready for your other devices', 'sync');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Sign out');
+  await captureWhenVisible(page, 'Stay signed in', 'sign-out');
+});
 
-  test('a refused change and a long name', async ({page, consoleMonitor}) => {
-    consoleMonitor.allowMessage(/permission-denied/);
-    await openMore(
-      page,
-      'María de los Ángeles Fernández-Villanueva y Castellanos',
-    );
-    await refuseWrites(page);
-    await tapButton(page, 'Open settings');
-    await page.getByRole('switch', {name: 'Hide completed'}).tap();
-    await tapButton(page, /1 change could not sync/);
-    await captureWhenVisible(page, 'Your name and settings', 'sync-refused');
-    await tapButton(page, 'Try again');
-    await captureWhenVisible(page, 'Trying again now', 'sync-retrying');
-    await tapButton(page, 'Back');
-    await captureWhenVisible(page, 'Sign out', 'settings-refused');
-    await tapButton(page, 'Back');
-    await captureWhenVisible(page, 'See what’s waiting', 'more-refused');
-  });
+test('offline changes', async ({page}) => {
+  await openMore(page);
+  await tapButton(page, 'Open settings');
+  await goOffline(page);
+  await tapButton(page, /You’re offline/);
+  await captureWhenVisible(page, 'Nothing is waiting', 'sync-offline');
+  await tapButton(page, 'Back');
+  await page.getByRole('switch', {name: 'Hide completed'}).tap();
+  await tapButton(page, /1 change waiting/);
+  await captureWhenVisible(page, 'nothing you need to do', 'sync-pending');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Sign out');
+  await captureWhenVisible(page, 'Discard and sign out', 'sign-out-warning');
+});
+
+test('a refused change and a long name', async ({page, consoleMonitor}) => {
+  consoleMonitor.allowMessage(/permission-denied/);
+  await openMore(
+    page,
+    'María de los Ángeles Fernández-Villanueva y Castellanos',
+  );
+  await refuseWrites(page);
+  await tapButton(page, 'Open settings');
+  await page.getByRole('switch', {name: 'Hide completed'}).tap();
+  await tapButton(page, /1 change could not sync/);
+  await captureWhenVisible(page, 'Your name and settings', 'sync-refused');
+  await tapButton(page, 'Try again');
+  await captureWhenVisible(page, 'Trying again now', 'sync-retrying');
+  await tapButton(page, 'Back');
+  await captureWhenVisible(page, 'Sign out', 'settings-refused');
+  await tapButton(page, 'Back');
+  await captureWhenVisible(page, 'See what’s waiting', 'more-refused');
 });

@@ -10,27 +10,16 @@ import {sendEncouragement} from '../../functions/activity/sendEncouragement.js';
 import {getLocalDate} from '../../logic/calendar/timeZones';
 import {
   adminFirestore,
-  captureScreen,
+  createFeatureCapture,
   goOffline,
   test,
   writeRecords,
 } from '../support';
 import {tapButton} from '../support/account';
-import {NARROW_VIEWPORT} from '../support/habits';
 import {tapOption} from '../support/prayer';
 import {createNamedMembers, openPath} from '../support/sharing';
 
-async function captureWhenVisible(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, `sharing/${name}`);
-}
-
-async function captureNarrow(page, name) {
-  const viewport = page.viewportSize();
-  await page.setViewportSize(NARROW_VIEWPORT);
-  await captureScreen(page, `sharing/${name}-320`);
-  await page.setViewportSize(viewport);
-}
+const captureWhenVisible = createFeatureCapture('sharing');
 
 async function createSampleMember() {
   const members = await createNamedMembers('Ana', 'Miriam', 'Daniel', 'Joy');
@@ -73,7 +62,6 @@ test('shared prayer', async ({openDevice}) => {
   await page.goto('/pray');
   await tapOption(page, 'Shared with me');
   await captureWhenVisible(page, 'Added by Miriam', 'shared-list');
-  await captureNarrow(page, 'shared-list');
   await page.getByTestId('pray.guidedCard').tap();
   await tapButton(page, 'Begin');
   await tapButton(page, 'Skip');
@@ -94,7 +82,6 @@ test('activity', async ({openDevice}) => {
   const {member, friendId} = await createSampleMember();
   const page = await openPath(openDevice, member, '/activity');
   await captureWhenVisible(page, '30-day streak', 'feed');
-  await captureNarrow(page, 'feed');
   await page.getByText('Last four weeks').tap();
   await captureWhenVisible(page, 'A missed day', 'shared-habit');
   await tapButton(page, 'Encourage');

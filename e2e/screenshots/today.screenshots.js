@@ -2,13 +2,7 @@ import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
 import {createSampleRecords} from '../../dev/seed/habits.sample.mjs';
 import {createSampleRecords as createSnapshotRecords} from '../../dev/seed/snapshot.sample.mjs';
 import {captureScreen, createMember, goOffline, signIn, test} from '../support';
-import {
-  LONGEST_NAME,
-  NARROW_VIEWPORT,
-  NOW,
-  openToday,
-  TODAY,
-} from '../support/habits';
+import {LONGEST_NAME, NOW, openToday, TODAY} from '../support/habits';
 import {failCursorWrites} from '../support/storage';
 
 const SAMPLE_RECORDS = {
@@ -57,17 +51,16 @@ test('Today with nothing scheduled', async ({openDevice}) => {
   await captureScreen(page, 'today/nothing-scheduled');
 });
 
-test('Today at 320 points with long names', async ({openDevice}) => {
+test('Today with long names', async ({openDevice}) => {
   const {page} = await openToday(openDevice, {
     user: {displayName: 'Maximiliana Oyelaran'},
     records: createHabitRecords(TODAY, [
       {name: LONGEST_NAME, targetPerDay: 10, pattern: 'DDxD7'},
       {name: LONGEST_NAME},
     ]),
-    viewport: NARROW_VIEWPORT,
   });
   await page.getByText('4-day streak').waitFor();
-  await captureScreen(page, 'today/narrow');
+  await captureScreen(page, 'today/long-names');
 });
 
 test('Today before the first pull of habits', async ({openDevice}) => {
