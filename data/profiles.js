@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
 import {useQueries, useQuery} from '@tanstack/react-query';
 import {doc, getDocFromServer} from 'firebase/firestore';
 
@@ -11,7 +12,7 @@ import {useOwnProfile} from './ownProfile';
 import {useSession} from './session/SessionContext';
 import {useRecord, useRecords} from './sync/storeHooks';
 
-const PROFILE_STALE_MS = 10 * 60 * 1000;
+const PROFILE_STALE_MS = 10 * MINUTE_MS;
 
 async function readPublicProfile(backend, userId) {
   const snapshot = await getDocFromServer(

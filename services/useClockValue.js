@@ -1,9 +1,8 @@
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
 import {useCallback, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 
 import {useServices} from './ServicesContext';
-
-const MINUTE_MS = 60 * 1000;
 
 function subscribeToMinutes(clock, listener) {
   let timer;

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
 import {
   listStoragePaths,
   parseStoragePath,
@@ -13,7 +14,7 @@ import {getRetryDelayMs} from '../sync/backoff';
 import {readPhoto} from './attachments';
 
 /** Half the lifetime of a signed download URL. */
-const URL_STALE_MS = 30 * 60 * 1000;
+const URL_STALE_MS = 30 * MINUTE_MS;
 
 /**
  * Returns `{url, isUnavailable, retry}`. An unavailable file is requested again

@@ -1,5 +1,7 @@
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
+
 /** A write can commit this long after one that has a later `updatedAt`. */
-export const CURSOR_OVERLAP_MS = 5 * 60 * 1000;
+export const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
 
 /**
  * `time` is the latest `updatedAt` saved, and `advancedAt` the device's time

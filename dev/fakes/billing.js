@@ -1,9 +1,9 @@
 import {HOST_PRODUCT_IDS} from '@streamside/functions/domain/billing';
+import {DAY_MS} from '@streamside/functions/domain/durations';
 
 import {createEmitter} from '../../logic/events/emitter';
 import {createFakeStorage} from './storage';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PURCHASES_KEY = 'purchases';
 const PRODUCTS = [
   {

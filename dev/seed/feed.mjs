@@ -1,9 +1,10 @@
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
 import {FieldValue, Timestamp} from 'firebase-admin/firestore';
 import {adminFirestore} from './admin.mjs';
 import {createGroupReminderFields, createPostFields} from './feedRecords.mjs';
 import {createTestId} from './groups.mjs';
 
-const COMMENT_INTERVAL_MS = 60 * 1000;
+const COMMENT_INTERVAL_MS = MINUTE_MS;
 
 /**
  * Writes a post with its reactions and its `comments`, `{authorId, body}` items

@@ -1,6 +1,6 @@
-import {createPrayerRecords} from './prayerRecords.mjs';
+import {DAY_MS} from '@streamside/functions/domain/durations';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+import {createPrayerRecords} from './prayerRecords.mjs';
 
 export function createSampleRecords({userId, now}) {
   const subtractDays = (dayCount) => now - dayCount * DAY_MS;

@@ -1,8 +1,8 @@
 import {readFile} from 'node:fs/promises';
+import {HOUR_MS} from '@streamside/functions/domain/durations';
+
 import {createTestGroupReminder, createTestPost} from './feed.mjs';
 import {storeAttachment} from './media.mjs';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** Gives a group posts, resources and a weekly reminder. `memberIds` needs two members. */
 export async function seedSampleFeed({

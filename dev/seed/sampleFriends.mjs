@@ -1,9 +1,9 @@
+import {HOUR_MS} from '@streamside/functions/domain/durations';
+
 import {updateFriendshipNotifications} from '../../functions/friends/updateFriendshipNotifications.js';
 import {adminFirestore} from './admin.mjs';
 import {createTestFriendship} from './profiles.mjs';
 import {writeSampleDirectMessages} from './sampleMessages.mjs';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** Members of the sample group. The sample member sent each request, except the pending one. */
 const FRIENDSHIPS = [

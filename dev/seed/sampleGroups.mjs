@@ -1,3 +1,5 @@
+import {DAY_MS} from '@streamside/functions/domain/durations';
+
 import {createTestGroup} from './groups.mjs';
 import {createMember} from './members.mjs';
 import {createTestProfile} from './profiles.mjs';
@@ -6,7 +8,7 @@ import {seedSampleFeed} from './sampleFeed.mjs';
 export const SAMPLE_GROUP_ID = 'sampleGroup';
 export const SAMPLE_INVITE_CODE = 'ABCD2345';
 
-const GROUP_AGE_MS = 90 * 24 * 60 * 60 * 1000;
+const GROUP_AGE_MS = 90 * DAY_MS;
 
 /** The fictional members of the sample group, besides its Host. */
 export const SAMPLE_PEOPLE = [

@@ -1,9 +1,10 @@
 /** Model-written conversations. */
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
+
 import {getPairId} from '../../functions/domain/friends.js';
 import {writeRecords} from './documents.mjs';
 import {writeMessages} from './messages.mjs';
 
-const MINUTE_MS = 60 * 1000;
 const READ_AGE_MINUTES = 120;
 
 /** Each of `lines` is `[ageMinutes, authorId, text]`. `userId` has read the older ones. */

@@ -1,3 +1,5 @@
+import {HOUR_MS} from '@streamside/functions/domain/durations';
+
 import {rebuildActivity} from '../../functions/activity/rebuildFeedItems.js';
 import {submitOrganizationInquiry} from '../../functions/billing/submitOrganizationInquiry.js';
 import {createReport} from '../../functions/reports/createReport.js';
@@ -5,8 +7,6 @@ import {adminFirestore as firestore} from './admin.mjs';
 import {createMember} from './members.mjs';
 import {createTestFriendship} from './profiles.mjs';
 import {writeActivity} from './sharing.mjs';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** Creates two friends. `reporter` reports an activity of `author`, and sends an inquiry. */
 export async function seedOperatorQueues({now = Date.now()} = {}) {

@@ -1,8 +1,8 @@
+import {HOUR_MS} from '@streamside/functions/domain/durations';
+
 import {createReport} from '../../functions/reports/createReport.js';
 import {adminFirestore} from './admin.mjs';
 import {createTestPost} from './feed.mjs';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** Writes an advertisement by `authorId` to the group, and a report of it by `reporterId`. */
 export async function seedSampleReport({

@@ -1,3 +1,5 @@
+import {DAY_MS} from '@streamside/functions/domain/durations';
+
 import {writeRecords} from './documents.mjs';
 import {createHabitRecords} from './habitRecords.mjs';
 import {
@@ -6,8 +8,6 @@ import {
   writeCommit,
   writeRequest,
 } from './sharing.mjs';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Shares requests with `userId` from `friendId` and from the three `memberIds` of `groupId`, and one of their own. */
 export async function seedSharedPrayers({

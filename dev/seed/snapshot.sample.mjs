@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import {DAY_MS} from '@streamside/functions/domain/durations';
 
 // Each group of digits holds one discipline's four answers.
 const SAMPLES = [

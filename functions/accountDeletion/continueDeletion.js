@@ -2,6 +2,7 @@
  * Every step takes `{firestore, auth, mediaBucket, userId, requestedAt, now}`
  * and works from current state, so repeating all steps resumes a deletion.
  */
+import {processDocuments} from '../documents/processDocuments.js';
 import {UPLOAD_TIMEOUT_MS} from '../media/mediaRecords.js';
 import {disableSignIn, ignoreMissingUser} from './authUsers.js';
 import {deleteDocumentTree} from './bulkWrites.js';
@@ -78,18 +79,11 @@ export async function continueAccountDeletions(context) {
   const {docs} = await getDeletionCollection(context.firestore)
     .orderBy('requestedAt')
     .get();
-  const errors = [];
-  for (const snapshot of docs) {
-    await continueDeletion({
+  await processDocuments(docs, (snapshot) =>
+    continueDeletion({
       ...context,
       userId: snapshot.id,
       requestedAt: snapshot.get('requestedAt'),
-    }).catch((error) => errors.push(error));
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(
-      errors,
-      `${errors.length} of ${docs.length} account deletions failed`,
-    );
-  }
+    }),
+  );
 }

@@ -5,7 +5,7 @@ import {
   createCallable,
   createPublicCallable,
 } from '../callable/createCallable.js';
-import {profileIdSchema} from '../domain/profiles.js';
+import {documentIdSchema} from '../domain/ids.js';
 import {continueAccountDeletions} from './continueDeletion.js';
 import {deleteAccount} from './deleteAccount.js';
 import {getAccountStatus} from './getAccountStatus.js';
@@ -26,7 +26,7 @@ export function createAccountDeletionFunctions({
       timeoutSeconds: 540,
     }),
     getAccountStatus: createPublicCallable({
-      schema: z.object({userId: profileIdSchema}),
+      schema: z.object({userId: documentIdSchema}),
       handler: getAccountStatus,
       dependencies,
     }),

@@ -1,7 +1,8 @@
 import {createRefusal} from '../callable/refusal.js';
+import {MINUTE_MS} from '../domain/durations.js';
 import {startDeletion} from './startDeletion.js';
 
-export const MAX_SIGN_IN_AGE_MS = 5 * 60 * 1000;
+export const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 
 /** Starts the caller's deletion, if their sign-in is recent. */
 export async function deleteAccount({firestore, auth, userId, claims, now}) {

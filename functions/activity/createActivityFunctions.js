@@ -6,7 +6,7 @@ import {z} from 'zod';
 
 import {createCallable} from '../callable/createCallable.js';
 import {ENCOURAGEMENT_PHRASES} from '../domain/activities.js';
-import {documentIdSchema} from '../domain/sharing.js';
+import {documentIdSchema} from '../domain/ids.js';
 import {readSharedHabit} from './readSharedHabit.js';
 import {rebuildActivity} from './rebuildFeedItems.js';
 import {sendEncouragement} from './sendEncouragement.js';

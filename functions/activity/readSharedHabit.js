@@ -1,14 +1,13 @@
 import {FieldPath} from 'firebase-admin/firestore';
 import {z} from 'zod';
 
+import {addDays, getUserDate} from '../calendar/localDates.js';
 import {SHARED_HABIT_DAY_COUNT} from '../domain/activities.js';
 import {isLiveRecord} from '../domain/records.js';
 import {
   createUnavailableActivityRefusal,
   requireVisibleActivity,
 } from './requireVisibleActivity.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function createHistorySchema(valueSchema) {
   return z
@@ -21,15 +20,6 @@ const historiesSchema = z.object({
   scheduleHistory: createHistorySchema(z.array(z.int())),
   targetHistory: createHistorySchema(z.int()),
 });
-
-/** Returns the `YYYY-MM-DD` date of `now`. Rules accept any text as `timeZone`; an unknown one is UTC. */
-function getLocalDate(now, timeZone = 'UTC') {
-  try {
-    return new Intl.DateTimeFormat('sv-SE', {timeZone}).format(now);
-  } catch {
-    return getLocalDate(now);
-  }
-}
 
 /** Returns the entries of `history`, a map by effective date, that apply from `firstDate` on. */
 function trimHistory(history = {}, firstDate) {
@@ -68,10 +58,8 @@ export function readSharedHabit({
       if (!historiesSchema.safeParse(habit).success || !isLiveRecord(habit)) {
         throw createUnavailableActivityRefusal({ownerId, activityId});
       }
-      const today = getLocalDate(now, owner.get('timeZone'));
-      const firstDate = getLocalDate(
-        Date.parse(today) - (SHARED_HABIT_DAY_COUNT - 1) * DAY_MS,
-      );
+      const today = getUserDate(owner.data(), now);
+      const firstDate = addDays(today, 1 - SHARED_HABIT_DAY_COUNT);
       const {docs} = await transaction.get(
         firestore
           .collection(`users/${ownerId}/habitLogs`)

@@ -1,9 +1,9 @@
 import {FieldPath, FieldValue} from 'firebase-admin/firestore';
 
+import {readSnapshots} from '../documents/readSnapshots.js';
 import {isInActivityAudience} from '../domain/activities.js';
 import {listFriendIds, readFriendship} from '../friends/relationships.js';
 import {readFriendKinds} from '../sharing/readFriendKinds.js';
-import {readSnapshots} from '../sharing/readSnapshots.js';
 import {
   getActivityCollection,
   getFeedCollection,

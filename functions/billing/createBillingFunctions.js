@@ -4,6 +4,7 @@ import {z} from 'zod';
 
 import {createCallable} from '../callable/createCallable.js';
 import {STORES} from '../domain/billing.js';
+import {generatedIdSchema} from '../domain/ids.js';
 import {organizationInquirySchema} from '../domain/organizationInquiries.js';
 import {preparePurchase} from './preparePurchase.js';
 import {handleStoreNotification, verifyPurchase} from './purchaseHandlers.js';
@@ -16,7 +17,7 @@ const receiptSchema = storeSchema.extend({
   receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH),
 });
 const inquirySchema = organizationInquirySchema.extend({
-  requestId: z.string().regex(/^[A-Za-z0-9]{1,64}$/),
+  requestId: generatedIdSchema,
 });
 
 export function createBillingFunctions({

@@ -1,12 +1,11 @@
-import {createHash} from 'node:crypto';
-
+import {createHashId} from '../documents/createHashId.js';
 import {createPlanFields, selectSubscription} from './planFields.js';
 
 const UNPAID_STATUSES = ['pending', 'abandoned'];
 
 // A purchase token has no documented maximum length; a document ID has.
 function getPurchaseReference({firestore, store, storeId}) {
-  const hash = createHash('sha256').update(storeId).digest('hex');
+  const hash = createHashId(storeId);
   return firestore.doc(`purchases/${store}-${hash}`);
 }
 

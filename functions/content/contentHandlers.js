@@ -1,6 +1,7 @@
 import {FieldValue} from 'firebase-admin/firestore';
 
 import {createRefusal} from '../callable/refusal.js';
+import {createTombstone} from '../documents/syncedFields.js';
 import {getContentTitle, UNIQUE_FIELDS} from '../domain/content.js';
 import {writeRevision} from './writeRevision.js';
 
@@ -23,14 +24,10 @@ async function requireUniqueValue({transaction, reference, fields}) {
   }
 }
 
-/** Devices pull by `updatedAt`, so they would not notice a deleted document. */
 function createTombstoneWriter(now) {
   return (transaction, published) => {
     if (published.exists) {
-      transaction.set(published.ref, {
-        clearedAt: now,
-        updatedAt: FieldValue.serverTimestamp(),
-      });
+      transaction.set(published.ref, createTombstone(now));
     }
   };
 }

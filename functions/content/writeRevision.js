@@ -1,6 +1,5 @@
-import {createHash} from 'node:crypto';
-
 import {createRefusal} from '../callable/refusal.js';
+import {createHashId} from '../documents/createHashId.js';
 
 /**
  * Advances an item's revision from `input.baseRevision`, stores `draft` (fields
@@ -17,9 +16,7 @@ export function writeRevision({
 }) {
   const {collection, itemId, baseRevision} = input;
   const revision = baseRevision + 1;
-  const requestHash = createHash('sha256')
-    .update(JSON.stringify([action, input]))
-    .digest('hex');
+  const requestHash = createHashId(JSON.stringify([action, input]));
 
   return firestore.runTransaction(async (transaction) => {
     const [edit, published] = await transaction.getAll(

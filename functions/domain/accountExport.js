@@ -1,10 +1,8 @@
-import {listSchemas} from './collections.js';
+import {listOwnedSchemas} from './collections.js';
 
 /** The sections that are a whole collection below `users/{uid}`. */
 export const USER_COLLECTION_SECTIONS = [
-  ...listSchemas()
-    .filter(({scope, writer}) => scope === 'account' && writer === 'owner')
-    .map(({name}) => name),
+  ...listOwnedSchemas().map(({name}) => name),
   'activities',
   'assistantMessages',
   'assistantUsage',

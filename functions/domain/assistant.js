@@ -1,19 +1,19 @@
 import {z} from 'zod';
 
+import {generatedIdSchema} from './ids.js';
+
 export const ASSISTANT_MODES = ['question', 'journal', 'prayer'];
 export const MAX_QUESTION_LENGTH = 2000;
 export const MAX_ENTRY_LENGTH = 6000;
 export const MAX_PASSAGE_COUNT = 10;
 export const MAX_TOTAL_PASSAGE_LENGTH = 6000;
 
-export const requestIdSchema = z.string().regex(/^[A-Za-z0-9]{1,64}$/);
-
 export function sumTextLengths(items) {
   return items.reduce((total, {text}) => total + text.length, 0);
 }
 
 export const assistantRequestSchema = z.object({
-  requestId: requestIdSchema,
+  requestId: generatedIdSchema,
   mode: z.enum(ASSISTANT_MODES),
   text: z.string().trim().min(1).max(MAX_QUESTION_LENGTH),
   passages: z

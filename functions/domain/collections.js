@@ -89,6 +89,13 @@ export function listSchemas() {
   return SCHEMAS;
 }
 
+/** Returns the schemas of the collections below `users/{uid}` that their owner writes. */
+export function listOwnedSchemas() {
+  return SCHEMAS.filter(
+    ({scope, writer}) => scope === 'account' && writer === 'owner',
+  );
+}
+
 export function getSchema(collection) {
   const schema = SCHEMAS.find(({name}) => name === collection);
   if (!schema) {

@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import {DAY_MS} from './durations.js';
+
 export const GROUP_TYPES = [
   'study',
   'church',
@@ -13,10 +15,7 @@ export const MAX_GROUP_NAME_LENGTH = 60;
 export const MAX_GROUP_DESCRIPTION_LENGTH = 500;
 export const HANDOFF_DURATION_DAYS = 7;
 
-const HANDOFF_DURATION_MS = HANDOFF_DURATION_DAYS * 24 * 60 * 60 * 1000;
-
-/** Has no underscore, so it never equals the ID of a direct conversation. */
-export const groupIdSchema = z.string().regex(/^[A-Za-z0-9]{1,64}$/);
+const HANDOFF_DURATION_MS = HANDOFF_DURATION_DAYS * DAY_MS;
 
 /** Shared by the form and the server. Error messages are translation keys. */
 export const groupDetailsSchema = z.object({

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {groupIdSchema} from './groups.js';
+import {generatedIdSchema} from './ids.js';
 import {isCellInGrid, MAP_PRECISIONS} from './mapGrid.js';
 
 /** The visibility "off" is the absence of a presence. */
@@ -41,5 +41,5 @@ export const nearbyQuerySchema = z.object({
     longitudeDelta: z.number().min(0),
   }),
   churchText: mapNameSchema.optional(),
-  groupId: groupIdSchema.optional(),
+  groupId: generatedIdSchema.optional(),
 });

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 
+import {isDocumentId} from './ids.js';
 import {isLiveRecord} from './records.js';
-import {isDocumentId, sharedInstantSchema} from './sharing.js';
+import {sharedInstantSchema} from './sharing.js';
 
 // Together these two keep a request below Firestore's 1 MiB in any script.
 export const MAX_NOTE_LENGTH = 1000;

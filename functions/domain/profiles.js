@@ -8,9 +8,6 @@ export const MAX_HANDLE_LENGTH = 20;
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_RESULT_COUNT = 20;
 
-/** Has no underscore, which separates the two IDs of a pair. */
-export const profileIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
-
 // Error messages are translation keys.
 export const displayNameSchema = z
   .string()

@@ -2,7 +2,7 @@ import {onDocumentWritten} from 'firebase-functions/firestore';
 import {z} from 'zod';
 
 import {createCallable} from '../callable/createCallable.js';
-import {groupIdSchema} from '../domain/groups.js';
+import {generatedIdSchema} from '../domain/ids.js';
 import {handleCommentChange} from './handleCommentChange.js';
 import {pinPost} from './pinPost.js';
 import {updatePostSummary} from './postSummary.js';
@@ -10,8 +10,10 @@ import {removeComment, removePost} from './removeContent.js';
 
 const POST_PATH = 'groups/{groupId}/posts/{postId}';
 
-const idSchema = z.string().regex(/^[A-Za-z0-9]{1,64}$/);
-const postSchema = z.object({groupId: groupIdSchema, postId: idSchema});
+const postSchema = z.object({
+  groupId: generatedIdSchema,
+  postId: generatedIdSchema,
+});
 
 export function createFeedFunctions({firestore}) {
   const dependencies = {firestore};
@@ -27,7 +29,7 @@ export function createFeedFunctions({firestore}) {
       dependencies,
     }),
     removeComment: createCallable({
-      schema: postSchema.extend({commentId: idSchema}),
+      schema: postSchema.extend({commentId: generatedIdSchema}),
       handler: removeComment,
       dependencies,
     }),

@@ -1,6 +1,6 @@
 import {
   changeFriendship,
-  createUnavailableRefusal,
+  createUnavailablePersonRefusal,
 } from './changeFriendship.js';
 
 function listOtherBlockerIds(friendship, userId) {
@@ -10,7 +10,7 @@ function listOtherBlockerIds(friendship, userId) {
 export async function blockUser(request) {
   const {firestore, userId, input} = request;
   if (!(await firestore.doc(`users/${input.otherId}`).get()).exists) {
-    throw createUnavailableRefusal(input.otherId);
+    throw createUnavailablePersonRefusal(input.otherId);
   }
   await changeFriendship(request, (current) => ({
     status: 'blocked',

@@ -3,7 +3,7 @@ import {handleFriendshipChange} from './handleFriendshipChange.js';
 import {updateFriendship} from './updateFriendship.js';
 
 /** A block and a missing account get the same refusal, which therefore reveals neither. */
-export function createUnavailableRefusal(otherId) {
+export function createUnavailablePersonRefusal(otherId) {
   return createRefusal({
     code: 'not-found',
     reason: 'person-unavailable',
@@ -17,7 +17,7 @@ export async function changeFriendship(
   getFriendship,
 ) {
   if (otherId === userId) {
-    throw createUnavailableRefusal(otherId);
+    throw createUnavailablePersonRefusal(otherId);
   }
   await updateFriendship({firestore, userId, otherId}, getFriendship);
   await handleFriendshipChange({firestore, userIds: [userId, otherId], now});

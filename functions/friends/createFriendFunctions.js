@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {createCallable} from '../callable/createCallable.js';
 import {FRIENDSHIP_KINDS} from '../domain/friends.js';
-import {profileIdSchema} from '../domain/profiles.js';
+import {documentIdSchema} from '../domain/ids.js';
 import {blockUser, unblockUser} from './blocks.js';
 import {
   acceptFriendship,
@@ -10,7 +10,7 @@ import {
   requestFriendship,
 } from './friendRequests.js';
 
-const pairSchema = z.object({otherId: profileIdSchema});
+const pairSchema = z.object({otherId: documentIdSchema});
 
 export function createFriendFunctions({firestore}) {
   function createPairCallable(handler, schema = pairSchema) {

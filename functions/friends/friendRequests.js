@@ -1,26 +1,23 @@
 import {createRefusal} from '../callable/refusal.js';
-import {getProfileReference} from '../profiles/profileRecords.js';
+import {
+  getProfileReference,
+  requireProfile,
+} from '../profiles/profileRecords.js';
 import {enforceRateLimit} from '../safety/enforceRateLimit.js';
 import {
   changeFriendship,
-  createUnavailableRefusal,
+  createUnavailablePersonRefusal,
 } from './changeFriendship.js';
 
 export const MAX_REQUESTS_PER_HOUR = 100;
 
 async function requireProfiles({firestore, userId, input: {otherId}}) {
-  const [ownProfile, otherProfile] = await firestore.getAll(
-    getProfileReference(firestore, userId),
-    getProfileReference(firestore, otherId),
-  );
-  if (!ownProfile.exists) {
-    throw createRefusal({
-      reason: 'profile-required',
-      message: `userId ${userId} has no profile`,
-    });
-  }
+  const [otherProfile] = await Promise.all([
+    getProfileReference(firestore, otherId).get(),
+    requireProfile(firestore, userId),
+  ]);
   if (!otherProfile.exists) {
-    throw createUnavailableRefusal(otherId);
+    throw createUnavailablePersonRefusal(otherId);
   }
 }
 
@@ -36,7 +33,7 @@ export async function requestFriendship(request) {
   await requireProfiles(request);
   await changeFriendship(request, (current) => {
     if (current?.status === 'blocked') {
-      throw createUnavailableRefusal(input.otherId);
+      throw createUnavailablePersonRefusal(input.otherId);
     }
     if (current?.status === 'pending' && current.requestedById !== userId) {
       throw createRefusal({

@@ -1,9 +1,6 @@
 /** Each reader takes an optional `transaction`. */
+import {readSnapshot} from '../documents/readSnapshots.js';
 import {getPairId} from '../domain/friends.js';
-
-function readSnapshot(source, transaction) {
-  return transaction ? transaction.get(source) : source.get();
-}
 
 export function getFriendshipReference({firestore, userId, otherId}) {
   return firestore.doc(`friendships/${getPairId(userId, otherId)}`);

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {groupIdSchema} from '../domain/groups.js';
+import {generatedIdSchema} from '../domain/ids.js';
 import {reminderDetailsSchema} from '../domain/reminders.js';
 
 function isTimeZone(timeZone) {
@@ -13,8 +13,8 @@ function isTimeZone(timeZone) {
 }
 
 export const groupReminderIdsSchema = z.object({
-  groupId: groupIdSchema,
-  reminderId: z.string().regex(/^[A-Za-z0-9]{1,64}$/),
+  groupId: generatedIdSchema,
+  reminderId: generatedIdSchema,
 });
 
 export const groupReminderSchema = reminderDetailsSchema.safeExtend({

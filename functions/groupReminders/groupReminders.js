@@ -1,6 +1,8 @@
 import {FieldValue} from 'firebase-admin/firestore';
 
 import {createRefusal} from '../callable/refusal.js';
+import {createTombstone} from '../documents/syncedFields.js';
+import {HOUR_MS} from '../domain/durations.js';
 import {MODERATOR_ROLES} from '../domain/groups.js';
 import {MAX_GROUP_REMINDER_COUNT} from '../domain/reminders.js';
 import {
@@ -12,7 +14,7 @@ import {clearNotificationsOfSource} from '../notifications/clearNotifications.js
 import {createNotification} from '../notifications/createNotification.js';
 
 /** The westernmost time zone is UTC-12. */
-const MAX_ZONE_LAG_MS = 12 * 60 * 60 * 1000;
+const MAX_ZONE_LAG_MS = 12 * HOUR_MS;
 
 function getReminderReference(firestore, {groupId, reminderId}) {
   return firestore.doc(`groups/${groupId}/reminders/${reminderId}`);
@@ -110,9 +112,6 @@ export async function removeGroupReminder({firestore, userId, input, now}) {
     roles: MODERATOR_ROLES,
   });
   const reference = getReminderReference(firestore, input);
-  await reference.set({
-    clearedAt: now,
-    updatedAt: FieldValue.serverTimestamp(),
-  });
+  await reference.set(createTombstone(now));
   await clearNotificationsOfSource({firestore, sourceId: reference.path, now});
 }

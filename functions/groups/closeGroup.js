@@ -1,3 +1,4 @@
+import {processDocuments} from '../documents/processDocuments.js';
 import {
   getConversationReference,
   getGroupReference,
@@ -46,9 +47,10 @@ async function finishClosure({firestore, closure, now}) {
 export async function finishGroupClosures({firestore, hostId, now}) {
   const collection = getClosureCollection(firestore);
   const query = hostId ? collection.where('hostId', '==', hostId) : collection;
-  for (const closure of (await query.get()).docs) {
-    await finishClosure({firestore, closure, now});
-  }
+  const {docs} = await query.get();
+  await processDocuments(docs, (closure) =>
+    finishClosure({firestore, closure, now}),
+  );
 }
 
 /** Ends all access to the group and its subgroups atomically, then deletes their content. */

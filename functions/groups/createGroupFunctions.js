@@ -2,9 +2,9 @@ import {onSchedule} from 'firebase-functions/scheduler';
 import {z} from 'zod';
 
 import {createCallable} from '../callable/createCallable.js';
-import {groupDetailsSchema, groupIdSchema} from '../domain/groups.js';
+import {groupDetailsSchema} from '../domain/groups.js';
+import {documentIdSchema, generatedIdSchema} from '../domain/ids.js';
 import {inviteSchema} from '../domain/inviteCodes.js';
-import {profileIdSchema} from '../domain/profiles.js';
 import {acceptHandoff} from './acceptHandoff.js';
 import {closeGroup, finishGroupClosures} from './closeGroup.js';
 import {createGroup} from './createGroup.js';
@@ -15,13 +15,12 @@ import {leaveGroup, removeMember, unbanMember} from './memberRemoval.js';
 import {setMemberRole} from './setMemberRole.js';
 import {updateGroup} from './updateGroup.js';
 
-const idSchema = z.string().regex(/^[\w-]{1,128}$/);
-const groupSchema = z.object({groupId: groupIdSchema});
-const memberSchema = groupSchema.extend({memberId: profileIdSchema});
-const handoffSchema = groupSchema.extend({handoffId: idSchema});
+const groupSchema = z.object({groupId: generatedIdSchema});
+const memberSchema = groupSchema.extend({memberId: documentIdSchema});
+const handoffSchema = groupSchema.extend({handoffId: documentIdSchema});
 const creationSchema = groupDetailsSchema.extend({
-  requestId: idSchema,
-  parentId: groupIdSchema.optional(),
+  requestId: documentIdSchema,
+  parentId: generatedIdSchema.optional(),
 });
 const updateSchema = groupDetailsSchema.partial().extend(groupSchema.shape);
 const roleSchema = memberSchema.extend({role: z.enum(['cohost', 'member'])});

@@ -1,5 +1,6 @@
 import {createRefusal} from '../callable/refusal.js';
 import {retryOnConflict} from '../callable/retryOnConflict.js';
+import {DAY_MS} from '../domain/durations.js';
 import {canAdmitMember, getPlanLimits} from '../domain/plans.js';
 import {
   convertGroupSnapshot,
@@ -10,8 +11,6 @@ import {handleMembershipChange} from './handleMembershipChange.js';
 import {findInvitedGroup, requireEligibility} from './invites.js';
 import {writeNewMembership} from './membershipWrites.js';
 import {notifyMembers} from './notifyMembers.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function readHostUsage({firestore, hostId, now}) {
   const [host, hostedGroups] = await Promise.all([

@@ -4,6 +4,7 @@
  */
 import {FieldValue} from 'firebase-admin/firestore';
 
+import {createTombstone} from '../documents/syncedFields.js';
 import {
   getConversationReference,
   getGroupReference,
@@ -79,10 +80,10 @@ export function writeRole(writer, {firestore, groupId, userId, role}) {
 
 function deleteMembership(writer, {firestore, groupId, userId, now}) {
   writer.delete(getMembershipReference(firestore, groupId, userId));
-  writer.set(getMembershipCopyReference(firestore, groupId, userId), {
-    clearedAt: now,
-    updatedAt: FieldValue.serverTimestamp(),
-  });
+  writer.set(
+    getMembershipCopyReference(firestore, groupId, userId),
+    createTombstone(now),
+  );
 }
 
 export function writeMembershipRemoval(

@@ -1,11 +1,12 @@
 import {createRefusal} from '../callable/refusal.js';
+import {readSnapshot} from '../documents/readSnapshots.js';
 import {GROUP_ROLES} from '../domain/groups.js';
 import {getMembershipReference} from './groupReferences.js';
 
 /** Resolves the role of `userId`, or null for a non-member. `transaction` is optional. */
 export async function readRole({firestore, transaction, groupId, userId}) {
   const reference = getMembershipReference(firestore, groupId, userId);
-  const snapshot = await (transaction?.get(reference) ?? reference.get());
+  const snapshot = await readSnapshot(reference, transaction);
   return snapshot.get('role') ?? null;
 }
 

@@ -2,6 +2,7 @@ import {onSchedule} from 'firebase-functions/scheduler';
 import {z} from 'zod';
 
 import {createCallable} from '../callable/createCallable.js';
+import {compoundIdSchema} from '../domain/ids.js';
 import {MEDIA_KINDS, STORAGE_PATH_PATTERN} from '../domain/media.js';
 import {confirmMediaUpload} from './confirmMediaUpload.js';
 import {deleteUnusedMedia} from './deleteUnusedMedia.js';
@@ -21,10 +22,7 @@ const uploadSchema = pathSchema.extend({
   durationSec: z.int().nonnegative().optional(),
   scope: z.object({
     type: z.enum(Object.keys(MEDIA_SCOPES)),
-    id: z
-      .string()
-      .regex(/^[\w-]{1,128}$/)
-      .optional(),
+    id: compoundIdSchema.optional(),
   }),
 });
 

@@ -3,9 +3,10 @@
  * `pending` once an upload is signed, then `stored`, then `removed`.
  */
 import {createRefusal} from '../callable/refusal.js';
+import {DAY_MS} from '../domain/durations.js';
 
 /** How long after `signedAt` an upload may still be in progress. */
-export const UPLOAD_TIMEOUT_MS = 24 * 60 * 60 * 1000;
+export const UPLOAD_TIMEOUT_MS = DAY_MS;
 
 export function getMediaReference(firestore, storagePath) {
   return firestore.collection('media').doc(storagePath.replace('/', ':'));

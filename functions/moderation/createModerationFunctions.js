@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {createStaffCallable} from '../callable/createStaffCallable.js';
-import {profileIdSchema} from '../domain/profiles.js';
+import {compoundIdSchema, documentIdSchema} from '../domain/ids.js';
 import {listInquiries, markInquiry} from './inquiries.js';
 import {
   listOperatorReports,
@@ -27,11 +27,11 @@ export function createModerationFunctions(dependencies) {
     }),
     listSuspensions: createModeratorCallable(listSuspensions),
     liftSuspension: createModeratorCallable(liftSuspension, {
-      memberId: profileIdSchema,
+      memberId: documentIdSchema,
     }),
     listInquiries: createModeratorCallable(listInquiries),
     markInquiry: createModeratorCallable(markInquiry, {
-      inquiryId: z.string().regex(/^[\w-]{1,257}$/),
+      inquiryId: compoundIdSchema,
       isHandled: z.boolean(),
     }),
   };

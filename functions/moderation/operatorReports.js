@@ -1,10 +1,8 @@
-import {isDeepStrictEqual} from 'node:util';
-
 import {createRefusal} from '../callable/refusal.js';
+import {readPublicName} from '../profiles/profileRecords.js';
 import {getReportReference} from '../reports/reportRecords.js';
-import {closeReport} from '../reports/resolveReport.js';
+import {closeReport, closeReportsOfTarget} from '../reports/resolveReport.js';
 import {canOperatorReview} from './canOperatorReview.js';
-import {readPublicName} from './readPublicName.js';
 import {suspendAccount} from './suspensions.js';
 import {TARGET_REMOVERS} from './targetRemovers.js';
 
@@ -57,12 +55,13 @@ async function removeTarget({firestore, userId, target, now}) {
     input: target,
     now,
   });
-  const {docs} = await queryOperatorQueue(firestore).select('target').get();
-  for (const snapshot of docs) {
-    if (isDeepStrictEqual(snapshot.get('target'), target)) {
-      await closeReport({firestore, userId, snapshot, status: 'removed', now});
-    }
-  }
+  await closeReportsOfTarget({
+    firestore,
+    userId,
+    queue: queryOperatorQueue(firestore),
+    target,
+    now,
+  });
 }
 
 /** `suspend` includes `remove`. Both take effect even after another moderator's dismissal. */

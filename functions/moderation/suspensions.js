@@ -2,7 +2,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 
 import {isDeletionPending} from '../accountDeletion/deletionRecords.js';
 import {deleteMapPresence} from '../nearby/mapPresence.js';
-import {readPublicName} from './readPublicName.js';
+import {readPublicName} from '../profiles/profileRecords.js';
 import {getSuspensionCollection, isSuspended} from './suspensionRecords.js';
 
 /** The member's devices pull `isSuspended` to choose their screens. */

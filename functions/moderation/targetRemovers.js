@@ -5,7 +5,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {getActivityCollection} from '../activity/activityReferences.js';
 import {rebuildActivity} from '../activity/rebuildFeedItems.js';
 import {removeMessage} from '../chat/removeMessage.js';
-import {applyChanges} from '../domain/records.js';
+import {addVersions} from '../documents/syncedFields.js';
 import {removeComment, removePost} from '../feed/removeContent.js';
 import {deleteMapPresence} from '../nearby/mapPresence.js';
 import {
@@ -14,13 +14,6 @@ import {
   writeProfile,
 } from '../profiles/profileRecords.js';
 import {rebuildSharedPrayer} from '../sharedPrayer/rebuildSharedPrayer.js';
-
-/** Returns `changes` with the field versions that make the owner's devices accept them. */
-function addVersions({collection, record, changes, now}) {
-  const stamp = {time: now, deviceId: 'server', sequence: 0};
-  const {versions = {}} = applyChanges({collection, record, changes, stamp});
-  return {...changes, versions};
-}
 
 /** The owner keeps the request as a private one. */
 async function unsharePrayer({firestore, input: {ownerId, requestId}, now}) {

@@ -1,5 +1,4 @@
-import {createRefusal} from '../callable/refusal.js';
-import {getProfileReference} from '../profiles/profileRecords.js';
+import {requireProfile} from '../profiles/profileRecords.js';
 import {assertCleanText} from '../safety/assertCleanText.js';
 
 export function getPresenceReference(firestore, userId) {
@@ -8,12 +7,7 @@ export function getPresenceReference(firestore, userId) {
 
 export async function saveMapPresence({firestore, userId, input, now}) {
   assertCleanText({cityName: input.cityName, churchName: input.churchName});
-  if (!(await getProfileReference(firestore, userId).get()).exists) {
-    throw createRefusal({
-      reason: 'profile-required',
-      message: `user ${userId} has no public profile`,
-    });
-  }
+  await requireProfile(firestore, userId);
   await getPresenceReference(firestore, userId).set({
     ...input,
     userId,

@@ -1,15 +1,12 @@
-import {FieldValue} from 'firebase-admin/firestore';
+import {createTombstone} from '../documents/syncedFields.js';
+import {DAY_MS} from '../domain/durations.js';
 
-export const NOTIFICATION_RETENTION_MS = 60 * 24 * 60 * 60 * 1000;
+export const NOTIFICATION_RETENTION_MS = 60 * DAY_MS;
 
 async function writeTombstones({firestore, snapshots, now, ...fields}) {
   const writer = firestore.bulkWriter();
   const writes = snapshots.map(({ref}) =>
-    writer.set(ref, {
-      ...fields,
-      clearedAt: now,
-      updatedAt: FieldValue.serverTimestamp(),
-    }),
+    writer.set(ref, {...fields, ...createTombstone(now)}),
   );
   await Promise.all([...writes, writer.close()]);
 }

@@ -1,7 +1,6 @@
-import {createHash} from 'node:crypto';
-
 import {FieldValue} from 'firebase-admin/firestore';
 
+import {createHashId} from '../documents/createHashId.js';
 import {listHiddenUserIds} from '../friends/relationships.js';
 
 function isWritable(snapshot) {
@@ -31,9 +30,7 @@ export async function createNotification({
     ? [actorId, ...(await listHiddenUserIds({firestore, userId: actorId}))]
     : [];
   // A tombstone keeps its ID, which therefore must not name a member.
-  const id = createHash('sha256')
-    .update(JSON.stringify([feature, type, actorId, sourceId]))
-    .digest('hex');
+  const id = createHashId(JSON.stringify([feature, type, actorId, sourceId]));
   const references = [...new Set(recipientIds)]
     .filter((recipientId) => !excludedIds.includes(recipientId))
     .map((recipientId) =>

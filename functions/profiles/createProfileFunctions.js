@@ -1,11 +1,8 @@
 import {z} from 'zod';
 
 import {createCallable} from '../callable/createCallable.js';
-import {
-  MAX_NAME_LENGTH,
-  profileIdSchema,
-  profileSchema,
-} from '../domain/profiles.js';
+import {documentIdSchema} from '../domain/ids.js';
+import {MAX_NAME_LENGTH, profileSchema} from '../domain/profiles.js';
 import {readHiddenProfile} from './readHiddenProfile.js';
 import {refreshProfile} from './refreshProfile.js';
 import {saveProfile} from './saveProfile.js';
@@ -25,7 +22,7 @@ export function createProfileFunctions({firestore}) {
       dependencies,
     }),
     readHiddenProfile: createCallable({
-      schema: z.object({otherId: profileIdSchema}),
+      schema: z.object({otherId: documentIdSchema}),
       handler: readHiddenProfile,
       dependencies,
     }),

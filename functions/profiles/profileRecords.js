@@ -1,5 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
 
+import {createRefusal} from '../callable/refusal.js';
 import {listNameWords} from '../domain/profiles.js';
 
 export function getProfileReference(firestore, userId) {
@@ -41,4 +42,23 @@ export function writeProfile(
     },
     {merge: true},
   );
+}
+
+/** Resolves `{displayName, handle}`, or null without a `userId` or a public profile. */
+export async function readPublicName(firestore, userId) {
+  const profile =
+    userId && (await getProfileReference(firestore, userId).get()).data();
+  return profile
+    ? {displayName: profile.displayName, handle: profile.handle}
+    : null;
+}
+
+/** Refuses unless `userId` has a public profile. */
+export async function requireProfile(firestore, userId) {
+  if (!(await getProfileReference(firestore, userId).get()).exists) {
+    throw createRefusal({
+      reason: 'profile-required',
+      message: `userId ${userId} has no public profile`,
+    });
+  }
 }

@@ -1,7 +1,7 @@
 import {MODERATOR_ROLES} from '../domain/groups.js';
 import {readFriendship} from '../friends/relationships.js';
 import {readRole} from '../groups/requireRole.js';
-import {getProfileReference} from './profileRecords.js';
+import {readPublicName} from './profileRecords.js';
 
 async function isBlockerOf({firestore, userId, otherId}) {
   const friendship = await readFriendship({firestore, userId, otherId});
@@ -30,12 +30,6 @@ export async function readHiddenProfile({firestore, userId, input: {otherId}}) {
   if (!(await isBlockerOf(pair)) && !(await isModeratorOf(pair))) {
     return null;
   }
-  const profile = (await getProfileReference(firestore, otherId).get()).data();
-  return profile
-    ? {
-        displayName: profile.displayName,
-        handle: profile.handle,
-        avatarUrl: null,
-      }
-    : null;
+  const name = await readPublicName(firestore, otherId);
+  return name && {...name, avatarUrl: null};
 }

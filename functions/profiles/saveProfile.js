@@ -1,5 +1,5 @@
 import {createRefusal} from '../callable/refusal.js';
-import {applyChanges} from '../domain/records.js';
+import {addVersions} from '../documents/syncedFields.js';
 import {assertCleanText} from '../safety/assertCleanText.js';
 import {enforceRateLimit} from '../safety/enforceRateLimit.js';
 import {getHandleReference, writeProfile} from './profileRecords.js';
@@ -40,18 +40,17 @@ export async function saveProfile({firestore, userId, input, now}) {
     if (user.profile && user.profile.handle !== handle) {
       transaction.delete(getHandleReference(firestore, user.profile.handle));
     }
-    const changes = {displayName, isFindable};
-    const {versions = {}} = applyChanges({
-      collection: 'users',
-      record: user,
-      changes,
-      stamp: {time: now, deviceId: 'server', sequence: 0},
-    });
+
     writeProfile(transaction, {
       firestore,
       userId,
       profile: {...input, avatarUrl: user.avatarUrl ?? null},
-      userFields: {...changes, versions},
+      userFields: addVersions({
+        collection: 'users',
+        record: user,
+        changes: {displayName, isFindable},
+        now,
+      }),
     });
   });
 }

@@ -1,6 +1,5 @@
-import {createHash} from 'node:crypto';
-
 import {createRefusal} from '../callable/refusal.js';
+import {createHashId} from '../documents/createHashId.js';
 import {getGroupReference} from '../groups/groupReferences.js';
 import {enforceRateLimit} from '../safety/enforceRateLimit.js';
 import {retainReportedMedia} from './reportedMedia.js';
@@ -63,9 +62,7 @@ export async function createReport({firestore, userId, input, now}) {
     createdAt: now,
   };
   // A retry has the same ID. A report of edited content has another, so both copies remain.
-  const reportId = createHash('sha256')
-    .update(JSON.stringify([userId, input, content]))
-    .digest('hex');
+  const reportId = createHashId(JSON.stringify([userId, input, content]));
 
   await getReportReference(firestore, reportId).set(report);
   await retainReportedMedia({firestore, reportId, report});

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {createCallable} from '../callable/createCallable.js';
-import {groupIdSchema} from '../domain/groups.js';
+import {generatedIdSchema} from '../domain/ids.js';
 import {reportDetailsSchema} from '../domain/reports.js';
 import {createReport} from './createReport.js';
 import {listGroupReports} from './listGroupReports.js';
@@ -16,7 +16,7 @@ export function createReportFunctions(dependencies) {
       dependencies,
     }),
     listGroupReports: createCallable({
-      schema: z.object({groupId: groupIdSchema}),
+      schema: z.object({groupId: generatedIdSchema}),
       handler: listGroupReports,
       dependencies,
     }),

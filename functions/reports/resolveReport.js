@@ -20,6 +20,16 @@ export async function closeReport({firestore, userId, snapshot, status, now}) {
   });
 }
 
+/** Closes, as removed, each report of the query `queue` that is about `target`. */
+export async function closeReportsOfTarget({queue, target, ...request}) {
+  const {docs} = await queue.select('target').get();
+  for (const snapshot of docs) {
+    if (isDeepStrictEqual(snapshot.get('target'), target)) {
+      await closeReport({...request, snapshot, status: 'removed'});
+    }
+  }
+}
+
 /** Also closes the group's other reports about the same target. */
 async function removeReportedTarget({firestore, userId, snapshot, now}) {
   const {groupId, target} = snapshot.data();
@@ -29,18 +39,13 @@ async function removeReportedTarget({firestore, userId, snapshot, now}) {
     input: target,
     now,
   });
-  const {docs} = await queryGroupQueue(firestore, groupId).get();
-  for (const openSnapshot of docs) {
-    if (isDeepStrictEqual(openSnapshot.get('target'), target)) {
-      await closeReport({
-        firestore,
-        userId,
-        snapshot: openSnapshot,
-        status: 'removed',
-        now,
-      });
-    }
-  }
+  await closeReportsOfTarget({
+    firestore,
+    userId,
+    queue: queryGroupQueue(firestore, groupId),
+    target,
+    now,
+  });
 }
 
 export const REPORT_ACTIONS = {

@@ -1,10 +1,11 @@
-import {FieldValue} from 'firebase-admin/firestore';
-
-import {listSchemas} from '../domain/collections.js';
+import {processDocuments} from '../documents/processDocuments.js';
+import {createTombstone} from '../documents/syncedFields.js';
+import {listOwnedSchemas} from '../domain/collections.js';
+import {DAY_MS} from '../domain/durations.js';
 import {DELETED_RETENTION_DAYS} from '../domain/records.js';
 import {markAttachmentsRemoved} from '../media/markAttachmentsRemoved.js';
 
-const RETENTION_MS = DELETED_RETENTION_DAYS * 24 * 60 * 60 * 1000;
+const RETENTION_MS = DELETED_RETENTION_DAYS * DAY_MS;
 
 /** The records that are cleared with a parent, whose ID is in their `parentField`. */
 const DEPENDENTS = {
@@ -22,8 +23,7 @@ function clearDocument(firestore, snapshot) {
       transaction.set(snapshot.ref, {
         versions: current.get('versions'),
         ...(lineage && {lineage}),
-        clearedAt: current.readTime.toMillis(),
-        updatedAt: FieldValue.serverTimestamp(),
+        ...createTombstone(current.readTime.toMillis()),
       });
     }
   });
@@ -43,30 +43,42 @@ async function clearDependents(
   }
 }
 
-/**
- * Clears the content of every record deleted longer ago than the retention period.
- * For a record with a `text`, a later write restarts the period, so that text
- * which an offline device added can still be recovered.
- */
-export async function clearDeletedRecords({firestore, now}) {
-  const schemas = listSchemas().filter(
-    ({scope, writer}) => scope === 'account' && writer === 'owner',
-  );
-  const cutoffTime = now - RETENTION_MS;
-  for (const {name, text} of schemas) {
-    const expired = await firestore
-      .collectionGroup(name)
-      .where('deletedAt', '<=', cutoffTime)
-      .select('updatedAt')
-      .get();
-    for (const snapshot of expired.docs) {
-      if (text && snapshot.get('updatedAt')?.toMillis() > cutoffTime) {
-        continue;
-      }
-      if (name in DEPENDENTS) {
-        await clearDependents(firestore, snapshot, DEPENDENTS[name]);
-      }
-      await clearDocument(firestore, snapshot);
-    }
+async function clearRecord(firestore, snapshot) {
+  const dependents = DEPENDENTS[snapshot.ref.parent.id];
+  if (dependents) {
+    await clearDependents(firestore, snapshot, dependents);
   }
+  await clearDocument(firestore, snapshot);
+}
+
+/**
+ * For a record with a `text`, a later write restarts the retention period, so that
+ * text which an offline device added can still be recovered.
+ */
+async function listExpiredRecords({
+  firestore,
+  schema: {name, text},
+  cutoffTime,
+}) {
+  const {docs} = await firestore
+    .collectionGroup(name)
+    .where('deletedAt', '<=', cutoffTime)
+    .select('updatedAt')
+    .get();
+  const isRecentlyWritten = (snapshot) =>
+    snapshot.get('updatedAt')?.toMillis() > cutoffTime;
+  return text ? docs.filter((snapshot) => !isRecentlyWritten(snapshot)) : docs;
+}
+
+/** Clears the content of every record deleted longer ago than the retention period. */
+export async function clearDeletedRecords({firestore, now}) {
+  const cutoffTime = now - RETENTION_MS;
+  const snapshotLists = await Promise.all(
+    listOwnedSchemas().map((schema) =>
+      listExpiredRecords({firestore, schema, cutoffTime}),
+    ),
+  );
+  await processDocuments(snapshotLists.flat(), (snapshot) =>
+    clearRecord(firestore, snapshot),
+  );
 }

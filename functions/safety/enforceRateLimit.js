@@ -1,10 +1,9 @@
 import {FieldValue} from 'firebase-admin/firestore';
 
 import {createRefusal} from '../callable/refusal.js';
+import {HOUR_MS, MINUTE_MS} from '../domain/durations.js';
 
-const MINUTE_MS = 60 * 1000;
-
-export const RATE_LIMIT_WINDOW_MS = 60 * MINUTE_MS;
+export const RATE_LIMIT_WINDOW_MS = HOUR_MS;
 
 function getCounterReference({firestore, userId, action}) {
   return firestore.doc(`users/${userId}/rateLimits/${action}`);

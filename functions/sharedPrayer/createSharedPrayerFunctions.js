@@ -3,8 +3,7 @@ import {z} from 'zod';
 
 import {withdrawStaleAnswer} from '../activity/withdrawStaleAnswer.js';
 import {createCallable} from '../callable/createCallable.js';
-import {groupIdSchema} from '../domain/groups.js';
-import {documentIdSchema} from '../domain/sharing.js';
+import {documentIdSchema, generatedIdSchema} from '../domain/ids.js';
 import {handleCommitWrite, handleRequestWrite} from './handlePrayerWrites.js';
 import {removeGroupPrayer} from './removeGroupPrayer.js';
 
@@ -36,7 +35,7 @@ export function createSharedPrayerFunctions({firestore}) {
     ),
     removeGroupPrayer: createCallable({
       schema: z.object({
-        groupId: groupIdSchema,
+        groupId: generatedIdSchema,
         ownerId: documentIdSchema,
         requestId: documentIdSchema,
       }),

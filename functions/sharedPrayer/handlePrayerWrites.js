@@ -1,6 +1,6 @@
 /** An event's documents decide only whether there is work; content and recipients come from current state. */
+import {isDocumentId} from '../domain/ids.js';
 import {isSharedRequest} from '../domain/prayerRequests.js';
-import {isDocumentId} from '../domain/sharing.js';
 import {clearNotificationsOfSource} from '../notifications/clearNotifications.js';
 import {createNotification} from '../notifications/createNotification.js';
 import {getCopyId} from '../sharing/copyId.js';

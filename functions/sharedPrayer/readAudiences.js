@@ -1,8 +1,8 @@
+import {readSnapshots} from '../documents/readSnapshots.js';
 import {listAudienceIds} from '../domain/prayerRequests.js';
 import {isLiveRecord} from '../domain/records.js';
 import {getMembershipReference} from '../groups/groupReferences.js';
 import {readFriendKinds} from '../sharing/readFriendKinds.js';
-import {readSnapshots} from '../sharing/readSnapshots.js';
 
 /** Resolves a function that returns the IDs that one of `viewerIds` has no block with. */
 async function readBlockFilter({firestore, transaction}, viewerIds) {

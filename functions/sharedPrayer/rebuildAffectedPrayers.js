@@ -1,6 +1,6 @@
 /** Finds the requests that a change between members affects. A source is `{ownerId, requestId}`. */
-import {isDocumentId} from '../domain/sharing.js';
-import {readSnapshots} from '../sharing/readSnapshots.js';
+import {readSnapshots} from '../documents/readSnapshots.js';
+import {isDocumentId} from '../domain/ids.js';
 import {
   getFriendCopyReference,
   getGroupCopyReference,

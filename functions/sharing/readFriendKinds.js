@@ -1,5 +1,5 @@
+import {readSnapshots} from '../documents/readSnapshots.js';
 import {getFriendshipReference} from '../friends/relationships.js';
-import {readSnapshots} from './readSnapshots.js';
 
 /** Resolves a Map to the friendship's `kind` from each of `userIds` who is an accepted friend of `ownerId`. */
 export async function readFriendKinds({

@@ -2,7 +2,8 @@
  * Arithmetic on `YYYY-MM-DD` calendar dates. They are whole days without a
  * time zone, so daylight saving cannot affect them, and they sort as strings.
  */
-const DAY_MS = 24 * 60 * 60 * 1000;
+
+import {DAY_MS} from '@streamside/functions/domain/durations';
 
 function formatUtcDate(instant) {
   return new Date(instant).toISOString().slice(0, 10);

@@ -1,3 +1,5 @@
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
+
 /**
  * A range selects the conversations whose `lastMessageAt` is after `startTime` or
  * is one of `exactTimes`.
@@ -8,7 +10,7 @@ export const FULL_RANGE = {startTime: 0, exactTimes: []};
 const MAX_EXACT_TIME_COUNT = 29;
 
 /** A trigger writes `lastMessageAt`, so it can commit this long after a later one. */
-const OVERLAP_MS = 5 * 60 * 1000;
+const OVERLAP_MS = 5 * MINUTE_MS;
 
 /**
  * Returns the range that keeps the unread marks of the cached `conversations`

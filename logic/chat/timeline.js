@@ -1,8 +1,10 @@
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
+
 import {getLocalDate} from '../calendar/timeZones';
 import {listVisibleContent} from '../feed/visibility';
 import {isUnread} from './unread';
 
-const MAX_RUN_GAP_MS = 5 * 60 * 1000;
+const MAX_RUN_GAP_MS = 5 * MINUTE_MS;
 
 /** Returns both lists as one, oldest first. An item of `updates` replaces the message with its ID. */
 export function mergeMessages(messages, updates) {

@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import {DAY_MS} from '@streamside/functions/domain/durations';
 
 /**
  * A daily trigger is unchanged while its UTC time of day is. iOS stores a

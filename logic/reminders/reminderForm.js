@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@streamside/functions/domain/durations';
 import {reminderDetailsSchema} from '@streamside/functions/domain/reminders';
 import {z} from 'zod';
 
@@ -5,7 +6,6 @@ import {getWeekday} from '../calendar/dates';
 import {getLocalDate, getLocalTime} from '../calendar/timeZones';
 import {parseDueAt} from './recurrence';
 
-const HOUR_MS = 60 * 60 * 1000;
 const REOPENED_FIELDS = {done: false, doneOn: null, snoozedUntil: null};
 
 export const reminderSchema = reminderDetailsSchema.safeExtend({

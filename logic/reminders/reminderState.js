@@ -2,6 +2,8 @@
  * `done` finishes a one-time reminder, and `doneThrough` the occurrences of a
  * repeating one up to that date. `doneOn` is the date of the last check-off.
  */
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
+
 import {addDays} from '../calendar/dates';
 import {getInstant, getLocalDate, getLocalTime} from '../calendar/timeZones';
 import {
@@ -21,8 +23,6 @@ export const SNOOZE_OPTIONS = [
   {name: 'tomorrow', dayCount: 1},
   {name: 'nextWeek', dayCount: 7},
 ];
-
-const MINUTE_MS = 60 * 1000;
 
 /** Returns the schedule date of the open occurrence. */
 function getOpenDate({reminder, today, timeZone}) {

@@ -1,10 +1,12 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@streamside/functions/domain/durations';
+
 import {translate} from '../../logic/localization/translate';
 import {useClockValue} from '../../services/useClockValue';
 import {useFormatInstant} from '../prayer/useFormatInstant';
-
-const MINUTE_MS = 60 * 1000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 function formatAge(ageMs) {
   if (ageMs < MINUTE_MS) {

@@ -91,3 +91,15 @@ test('a tombstone keeps the lineage of its text', async () => {
     clearedAt: expect.any(Number),
   });
 });
+
+test('clears the other records when one cannot be cleared', async () => {
+  const malformedReference = firestore.doc('users/abe/habits/habit1');
+  await malformedReference.set({deletedAt: 1});
+  await habitReference.set({name: 'Pray', versions, deletedAt: 2});
+
+  await expect(clearDeletedRecords({firestore, now})).rejects.toThrow(
+    '1 of 2 documents failed',
+  );
+
+  expect(await readData(habitReference)).not.toHaveProperty('name');
+});

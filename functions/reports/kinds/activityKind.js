@@ -1,5 +1,5 @@
 import {getFeedItemReference} from '../../activity/activityReferences.js';
-import {documentIdSchema} from '../../domain/sharing.js';
+import {documentIdSchema} from '../../domain/ids.js';
 
 export const activityKind = {
   targetFields: {ownerId: documentIdSchema, activityId: documentIdSchema},

@@ -1,9 +1,9 @@
 import {getReplyReference} from '../../assistant/messages.js';
-import {requestIdSchema} from '../../domain/assistant.js';
+import {generatedIdSchema} from '../../domain/ids.js';
 
 /** The report copies the reply alone; the member's question stays private. */
 export const assistantReplyKind = {
-  targetFields: {requestId: requestIdSchema},
+  targetFields: {requestId: generatedIdSchema},
 
   async readTarget({firestore, userId, target: {requestId}}) {
     const reply = await getReplyReference({firestore, userId, requestId}).get();

@@ -1,6 +1,5 @@
-import {groupIdSchema} from '../../domain/groups.js';
+import {documentIdSchema, generatedIdSchema} from '../../domain/ids.js';
 import {parsePostAttachments} from '../../domain/posts.js';
-import {documentIdSchema} from '../../domain/sharing.js';
 import {
   getCommentReference,
   getPostReference,
@@ -11,7 +10,7 @@ import {joinTexts} from './joinTexts.js';
 
 function createFeedKind({idFields, getReference, copyContent, removeTarget}) {
   return {
-    targetFields: {groupId: groupIdSchema, ...idFields},
+    targetFields: {groupId: generatedIdSchema, ...idFields},
 
     async readTarget({firestore, userId, target}) {
       const {groupId} = target;

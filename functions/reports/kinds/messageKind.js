@@ -1,12 +1,9 @@
-import {z} from 'zod';
-
 import {removeMessage} from '../../chat/removeMessage.js';
+import {compoundIdSchema} from '../../domain/ids.js';
 import {getConversationReference} from '../../groups/groupReferences.js';
 
-const idSchema = z.string().regex(/^[\w-]{1,257}$/);
-
 export const messageKind = {
-  targetFields: {conversationId: idSchema, messageId: idSchema},
+  targetFields: {conversationId: compoundIdSchema, messageId: compoundIdSchema},
 
   async readTarget({firestore, userId, target: {conversationId, messageId}}) {
     const reference = getConversationReference(firestore, conversationId);

@@ -1,5 +1,4 @@
-import {groupIdSchema} from '../../domain/groups.js';
-import {profileIdSchema} from '../../domain/profiles.js';
+import {documentIdSchema, generatedIdSchema} from '../../domain/ids.js';
 import {readFriendship} from '../../friends/relationships.js';
 import {removeMember} from '../../groups/memberRemoval.js';
 import {readRole} from '../../groups/requireRole.js';
@@ -40,7 +39,10 @@ async function readVisibleMapNames({firestore, userId, memberId}) {
 }
 
 export const personKind = {
-  targetFields: {memberId: profileIdSchema, groupId: groupIdSchema.optional()},
+  targetFields: {
+    memberId: documentIdSchema,
+    groupId: generatedIdSchema.optional(),
+  },
 
   async readTarget({firestore, userId, target}) {
     const {memberId, groupId} = target;

@@ -1,5 +1,4 @@
-import {groupIdSchema} from '../../domain/groups.js';
-import {documentIdSchema} from '../../domain/sharing.js';
+import {documentIdSchema, generatedIdSchema} from '../../domain/ids.js';
 import {readRole} from '../../groups/requireRole.js';
 import {
   getFriendCopyReference,
@@ -12,7 +11,7 @@ export const prayerKind = {
   targetFields: {
     ownerId: documentIdSchema,
     requestId: documentIdSchema,
-    groupId: groupIdSchema.optional(),
+    groupId: generatedIdSchema.optional(),
   },
 
   /** Reads the reporter's shared copy, never the owner's private record. */

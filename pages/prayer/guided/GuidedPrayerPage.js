@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
 import {useState} from 'react';
 
 import {Page} from '../../../components/layout/Page';
@@ -21,7 +22,7 @@ export function GuidedPrayerPage() {
     setSession({
       requests: selectGuidedRequests({requests, commits, count: requestCount}),
       endTime:
-        timerMinutes > 0 ? clock.getNow() + timerMinutes * 60 * 1000 : null,
+        timerMinutes > 0 ? clock.getNow() + timerMinutes * MINUTE_MS : null,
     });
   }
 

@@ -1,3 +1,4 @@
+import {DAY_MS} from '@streamside/functions/domain/durations';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
@@ -15,7 +16,7 @@ const CHART_HEIGHT = 200;
 const MAX_MARKER_COUNT = 16;
 
 /** Over a longer span, axis labels show the year instead of the day. */
-const MAX_DAY_LABEL_SPAN_MS = 365 * 24 * 60 * 60 * 1000;
+const MAX_DAY_LABEL_SPAN_MS = 365 * DAY_MS;
 
 /** Renders `points`, oldest first, as an evenly spaced line on the 0-100 scale. */
 export function TrendChart({points, label, color}) {
