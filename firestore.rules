@@ -12,6 +12,7 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == userId;
     }
 
+    // A suspended account reads its own records, and nothing about other members.
     function isSuspended() {
       return exists(/databases/$(database)/documents/suspensions/$(request.auth.uid));
     }
@@ -209,15 +210,15 @@ service cloud.firestore {
       }
 
       match /notifications/{notificationId} {
-        allow read: if isUser(userId);
+        allow read: if isUser(userId) && !isSuspended();
       }
 
       match /sharedPrayers/{copyId} {
-        allow read: if isUser(userId);
+        allow read: if isUser(userId) && !isSuspended();
       }
 
       match /prayerSummaries/{requestId} {
-        allow read: if isUser(userId);
+        allow read: if isUser(userId) && !isSuspended();
       }
 
       match /activities/{activityId} {
@@ -241,7 +242,7 @@ service cloud.firestore {
       }
 
       match /feedItems/{copyId} {
-        allow read: if isUser(userId);
+        allow read: if isUser(userId) && !isSuspended();
       }
 
       match /habits/{habitId} {
@@ -560,18 +561,19 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/users/$(userId)).data.get('hiddenUserIds', []);
       }
 
-      allow get: if isSignedIn() && (resource == null || !(request.auth.uid in getHiddenUserIds()));
+      allow get: if isSignedIn() && !isSuspended() && (resource == null || !(request.auth.uid in getHiddenUserIds()));
     }
 
     match /friendships/{pairId} {
       allow read: if isSignedIn()
+        && !isSuspended()
         && request.auth.uid in resource.data.userIds
         && resource.data.status in ['pending', 'accepted'];
     }
 
     // The server empties participantIds of a direct conversation on a block or an unfriending.
     match /conversations/{conversationId} {
-      allow read: if isSignedIn() && request.auth.uid in resource.data.participantIds;
+      allow read: if isSignedIn() && !isSuspended() && request.auth.uid in resource.data.participantIds;
 
       match /messages/{messageId} {
         function isParticipant() {

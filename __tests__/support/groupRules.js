@@ -1,4 +1,4 @@
-import {listAllowedOperations, seedDocument, SIGNED_OUT} from './rules';
+import {listAllowedOperations, seedDocuments, SIGNED_OUT} from './rules';
 
 export const GROUP_ID = 'group1';
 export const GROUP_PATH = `groups/${GROUP_ID}`;
@@ -8,24 +8,21 @@ const MEMBER_IDS = ['host', 'cohost', 'member'];
 
 /** Writes a group of the users `host`, `cohost` and `member`, from which `removed` was removed. */
 export function seedGroup() {
-  return Promise.all([
-    seedDocument(GROUP_PATH, {hostId: 'host', parentId: null}),
-    seedDocument(`conversations/${GROUP_ID}`, {
+  const memberships = MEMBER_IDS.map((userId) => [
+    `${GROUP_PATH}/memberships/${userId}`,
+    {groupId: GROUP_ID, userId, role: userId, joinedAt: 1},
+  ]);
+  return seedDocuments({
+    [GROUP_PATH]: {hostId: 'host', parentId: null},
+    [`conversations/${GROUP_ID}`]: {
       kind: 'group',
       externalId: GROUP_ID,
       participantIds: MEMBER_IDS,
       lastMessageAt: null,
-    }),
-    seedDocument(`users/removed/groupMemberships/${GROUP_ID}`, {clearedAt: 1}),
-    ...MEMBER_IDS.map((userId) =>
-      seedDocument(`${GROUP_PATH}/memberships/${userId}`, {
-        groupId: GROUP_ID,
-        userId,
-        role: userId,
-        joinedAt: 1,
-      }),
-    ),
-  ]);
+    },
+    [`users/removed/groupMemberships/${GROUP_ID}`]: {clearedAt: 1},
+    ...Object.fromEntries(memberships),
+  });
 }
 
 /**

@@ -2,57 +2,84 @@ import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
+import {initializeApp} from 'firebase/app';
 import {
   collection,
+  connectFirestoreEmulator,
   deleteDoc,
   doc,
   getDoc,
   getDocs,
+  getFirestore,
   serverTimestamp,
   setDoc,
   setLogLevel,
-} from 'firebase/firestore';
+  writeBatch,
+} from 'firebase/firestore/lite';
 
 export const OWNER_ID = 'owner';
 export const SIGNED_OUT = null;
 
+// The tests clear their project, so no other run may share it.
+const PROJECT_ID = `demo-rules-${randomUUID().slice(0, 8)}`;
+// The emulator applies no rules to a request with this token.
+const ADMIN_TOKEN = 'owner';
 const CLAIMS_BY_USER_ID = {
   editor: {editor: true},
   moderator: {moderator: true},
 };
 
-let environment;
+/** The Lite SDK sends each operation as one HTTP request, and opens no stream. */
+function createFirestore(mockUserToken) {
+  const app = initializeApp({projectId: PROJECT_ID}, randomUUID());
+  const firestore = getFirestore(app);
+  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
+  connectFirestoreEmulator(firestore, host, Number(port), {mockUserToken});
+  return firestore;
+}
 
-// Each test file has its own project, which it can clear without affecting others.
-beforeAll(async () => {
-  // The SDK logs a warning for each of the denials that these tests expect.
-  setLogLevel('error');
-  environment = await initializeTestEnvironment({
-    projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
-    firestore: {rules: readFileSync('firestore.rules', 'utf8')},
+const adminFirestore = createFirestore(ADMIN_TOKEN);
+const firestoreByUserId = new Map([[SIGNED_OUT, createFirestore()]]);
+
+/** Declares the hooks that load `firestore.rules` and clear the project after each test. */
+export function setUpRulesProject() {
+  let environment;
+  beforeAll(async () => {
+    // The SDK logs a warning for each of the denials that these tests expect.
+    setLogLevel('error');
+    environment = await initializeTestEnvironment({
+      projectId: PROJECT_ID,
+      firestore: {rules: readFileSync('firestore.rules', 'utf8')},
+    });
   });
-});
-afterEach(() => environment.clearFirestore());
-afterAll(() => environment.cleanup());
-
-const firestoreByUserId = new Map();
+  afterEach(() => environment.clearFirestore());
+  afterAll(() => environment.cleanup());
+}
 
 /** Returns the Firestore client of `userId`, or of a signed-out client. */
 export function getFirestoreAs(userId) {
   if (!firestoreByUserId.has(userId)) {
-    const context = userId
-      ? environment.authenticatedContext(userId, CLAIMS_BY_USER_ID[userId])
-      : environment.unauthenticatedContext();
-    firestoreByUserId.set(userId, context.firestore());
+    const token = {sub: userId, ...CLAIMS_BY_USER_ID[userId]};
+    firestoreByUserId.set(userId, createFirestore(token));
   }
   return firestoreByUserId.get(userId);
 }
 
-/** Writes a document as the server does, without rules. */
+/** Writes documents as the server does, without rules. */
+export function seedDocuments(dataByPath) {
+  const batch = writeBatch(adminFirestore);
+  for (const [path, data] of Object.entries(dataByPath)) {
+    batch.set(doc(adminFirestore, path), data);
+  }
+  return batch.commit();
+}
+
 export function seedDocument(path, data) {
-  return environment.withSecurityRulesDisabled((context) =>
-    setDoc(doc(context.firestore(), path), data),
-  );
+  return seedDocuments({[path]: data});
+}
+
+export function deleteDocument(path) {
+  return deleteDoc(doc(adminFirestore, path));
 }
 
 export function addSyncFields(fields) {
@@ -72,6 +99,10 @@ export async function isAllowed(request) {
   }
 }
 
+export function canGet(userId, path) {
+  return isAllowed(getDoc(doc(getFirestoreAs(userId), path)));
+}
+
 export function canWrite({userId, path, data}) {
   return isAllowed(setDoc(doc(getFirestoreAs(userId), path), data));
 }
@@ -82,7 +113,7 @@ export async function listAllowedOperations({userId, path, data}) {
   const reference = doc(firestore, path);
   const results = {create: await canWrite({userId, path, data})};
   await seedDocument(path, data);
-  results.get = await isAllowed(getDoc(reference));
+  results.get = await canGet(userId, path);
   results.list = await isAllowed(
     getDocs(collection(firestore, reference.parent.path)),
   );

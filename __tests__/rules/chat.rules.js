@@ -5,7 +5,7 @@ import {
   query,
   serverTimestamp,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 
 import {GROUP_ID, seedGroup, testGroupAccess} from '../support/groupRules';
 import {

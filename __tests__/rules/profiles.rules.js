@@ -1,14 +1,8 @@
-import {
-  collection,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  where,
-} from 'firebase/firestore';
+import {collection, getDocs, query, where} from 'firebase/firestore/lite';
 
 import {
   addSyncFields,
+  canGet,
   canWrite,
   getFirestoreAs,
   isAllowed,
@@ -19,10 +13,6 @@ import {
 
 const USER_IDS = ['friend', OWNER_ID];
 const FRIENDSHIP_PATH = 'friendships/friend_owner';
-
-function canGet(userId, path) {
-  return isAllowed(getDoc(doc(getFirestoreAs(userId), path)));
-}
 
 function canListFriendships(userId, ...filters) {
   return isAllowed(

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 
-import {serverTimestamp} from 'firebase/firestore';
+import {serverTimestamp} from 'firebase/firestore/lite';
 
 import {createPostFields} from '../../dev/seed/feedRecords.mjs';
 import {GROUP_ID, GROUP_PATH, seedGroup} from '../support/groupRules';
