@@ -224,12 +224,29 @@ test.describe('library', () => {
     await goOffline(page);
 
     await page.getByRole('button', {name: ARTICLE.title}).tap();
-    const link = getFrame(page, ARTICLE.title).getByRole('link').first();
+    const frame = getFrame(page, ARTICLE.title);
+    await frame.getByText('Psalm 63').scrollIntoViewIfNeeded();
+    const link = frame.getByRole('link').first();
     await link.tap();
 
     await expect(page.getByTestId('versePreview')).toContainText(
       await link.textContent(),
     );
+  });
+
+  test('a reference in an article becomes a link when it is scrolled to', async ({
+    openDevice,
+  }) => {
+    const page = await openLibrary(openDevice, ['Articles', 'Fasting']);
+    await page.getByRole('button', {name: ARTICLE.title}).tap();
+    const frame = getFrame(page, ARTICLE.title);
+    const paragraph = frame.getByRole('listitem').last();
+    await expect(paragraph).not.toBeInViewport();
+    await expect(paragraph.getByRole('link')).toHaveCount(0);
+
+    await paragraph.scrollIntoViewIfNeeded();
+
+    await expect(paragraph.getByRole('link').first()).toBeVisible();
   });
 
   test('a video plays', async ({openDevice}) => {

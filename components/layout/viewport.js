@@ -11,6 +11,7 @@ export function useViewport() {
     return {
       frameRef: createRef(),
       subscribe,
+      emitChange: emit,
       scrollProps: {
         onScroll: emit,
         onLayout: emit,
@@ -23,30 +24,34 @@ export function useViewport() {
 }
 
 /**
- * Returns false while the view of `viewRef` has stayed below its viewport.
- * Without a viewport it returns true: a virtualized list mounts only the rows near the screen.
+ * Returns whether the view of `viewRef` has overlapped its viewport since it
+ * received `content`; a list recycles a view for other content. Null `content`
+ * is not measured. Without a viewport, as in a sheet, a view is always visible.
  */
-export function useHasEnteredViewport(viewRef) {
+export function useHasEnteredViewport(viewRef, content) {
   const viewport = useContext(ViewportContext);
-  const [hasEntered, setHasEntered] = useState(!viewport);
+  const [enteredContent, setEnteredContent] = useState(null);
+  const hasEntered = !viewport || enteredContent === content;
 
   useEffect(() => {
-    if (hasEntered) {
+    if (hasEntered || content === null) {
       return undefined;
     }
     function checkPosition() {
       viewport.frameRef.current?.measureInWindow(
         (frameX, frameY, frameWidth, frameHeight) =>
-          viewRef.current?.measureInWindow((viewX, viewY) => {
-            if (viewY < frameY + frameHeight) {
-              setHasEntered(true);
-            }
-          }),
+          viewRef.current?.measureInWindow(
+            (viewX, viewY, viewWidth, viewHeight) => {
+              if (viewY < frameY + frameHeight && viewY + viewHeight > frameY) {
+                setEnteredContent(content);
+              }
+            },
+          ),
       );
     }
     checkPosition();
     return viewport.subscribe(checkPosition);
-  }, [viewport, viewRef, hasEntered]);
+  }, [viewport, viewRef, content, hasEntered]);
 
   return hasEntered;
 }

@@ -4,6 +4,7 @@ import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
 import {LandscapeTile} from '../media/LandscapeTile';
 import {AppText} from '../text/AppText';
+import {LinkedText} from '../text/LinkedText';
 
 /** Renders a list item with a landscape tile, on which `badge` is centered. */
 export function ContentCard({
@@ -27,9 +28,9 @@ export function ContentCard({
             {overline}
           </AppText>
           <AppText variant="subheadline">{title}</AppText>
-          <AppText variant="caption" numberOfLines={2}>
+          <LinkedText variant="caption" numberOfLines={2} isInButton>
             {caption}
-          </AppText>
+          </LinkedText>
           {children}
         </View>
       </Row>

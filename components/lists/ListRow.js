@@ -4,6 +4,7 @@ import {AppPressable} from '../buttons/AppPressable';
 import {Row} from '../layout/Row';
 import {AppIcon} from '../media/AppIcon';
 import {AppText} from '../text/AppText';
+import {LinkedText} from '../text/LinkedText';
 
 /** Renders a list row whose `trailing` control is a sibling of its pressable area. */
 export function ListRow({
@@ -11,6 +12,7 @@ export function ListRow({
   leading,
   title,
   titleVariant = leading ? 'title' : 'bodyMedium',
+  hasLinkedTitle = false,
   subtitle,
   subtitleColor,
   value,
@@ -23,6 +25,10 @@ export function ListRow({
 }) {
   const isPressable = Boolean(contentProps.onPress);
   const Content = isPressable ? AppPressable : View;
+  const titleProps = {
+    variant: titleVariant,
+    color: isDestructive ? 'error' : 'onSurface',
+  };
 
   return (
     <Row gap={0}>
@@ -34,11 +40,13 @@ export function ListRow({
           <AppIcon name={icon} color={isDestructive ? 'error' : 'primary'} />
         )}
         <View style={styles.titles}>
-          <AppText
-            variant={titleVariant}
-            color={isDestructive ? 'error' : 'onSurface'}>
-            {title}
-          </AppText>
+          {hasLinkedTitle ? (
+            <LinkedText {...titleProps} isInButton={isPressable}>
+              {title}
+            </LinkedText>
+          ) : (
+            <AppText {...titleProps}>{title}</AppText>
+          )}
           {Boolean(subtitle) && (
             <AppText variant="caption" color={subtitleColor}>
               {subtitle}

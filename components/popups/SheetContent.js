@@ -5,27 +5,31 @@ import {IconButton} from '../buttons/IconButton';
 import {extendTestID} from '../extendTestID';
 import {Row} from '../layout/Row';
 import {AppText} from '../text/AppText';
+import {LinkedText} from '../text/LinkedText';
 
 /** Lays out the title, close button, body and footer of a `Sheet`. */
 export function SheetContent({
   title,
+  hasLinkedTitle = false,
   isScrollable,
   footer,
   onClose,
   testID,
   children,
 }) {
+  const Title = hasLinkedTitle ? LinkedText : AppText;
+
   return (
     <>
       <Row style={styles.header}>
-        <AppText
+        <Title
           variant="headline"
           role="heading"
           aria-level={2}
           numberOfLines={3}
           style={styles.fill}>
           {title}
-        </AppText>
+        </Title>
         <IconButton
           icon="close"
           label={translate('common.close')}

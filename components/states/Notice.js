@@ -36,6 +36,7 @@ export function Notice({
   onAction,
   style,
   testID,
+  children,
 }) {
   const {colors} = useTheme();
   const {background, content, defaultIcon, role} = TONES[tone];
@@ -54,6 +55,7 @@ export function Notice({
           )}
           {message}
         </AppText>
+        {children}
         {onAction && (
           <AppPressable
             aria-label={actionLabel}

@@ -1,53 +1,61 @@
-import {useContext, useDeferredValue, useMemo, useRef} from 'react';
+import {useContext, useRef} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import {findReferences} from '../../logic/scripture/references';
-import {splitAtSpans} from '../../logic/scripture/textSegments';
-import {useHasEnteredViewport} from '../layout/viewport';
+import {mergeSpans, splitAtSpans} from '../../logic/scripture/textSegments';
 import {IsInSheetContext} from '../popups/IsInSheetContext';
 import {AppText} from './AppText';
+import {useVisibleReferences} from './useVisibleReferences';
 import {OpenVersePreviewContext} from './VersePreviewContext';
 
-/** Returns no references in the first render of `text`; a deferred render parses it. */
-function useReferences(text) {
-  const parsedText = useDeferredValue(text, '');
-  const references = useMemo(() => findReferences(parsedText), [parsedText]);
-  return parsedText === text ? references : [];
-}
-
-/** Renders an `AppText` in whose string child each Bible reference opens the verse preview. */
-export function LinkedText({linkColor = 'primary', children, ...textProps}) {
+/**
+ * Renders an `AppText` in whose string child each Bible reference opens the verse
+ * preview. `findLinks(text)` returns other `{startIndex, endIndex, onPress}` links.
+ * With `isInButton`, a link takes presses but no focus, as a button can contain no control.
+ */
+export function LinkedText({
+  linkColor = 'primary',
+  isInButton = false,
+  findLinks,
+  children,
+  ...textProps
+}) {
   const {colors} = useTheme();
   const openVersePreview = useContext(OpenVersePreviewContext);
   const isInSheet = useContext(IsInSheetContext);
   const textRef = useRef(null);
-  const hasEnteredViewport = useHasEnteredViewport(textRef);
-  const references = useReferences(
-    hasEnteredViewport && typeof children === 'string' ? children : '',
+  const plainText = typeof children === 'string' ? children : '';
+  const references = useVisibleReferences({
+    textRef,
+    text: plainText,
+    numberOfLines: textProps.numberOfLines,
+  });
+  const links = mergeSpans(
+    findLinks?.(plainText) ?? [],
+    references.map(({osis, ...span}) => ({
+      ...span,
+      onPress: () => openVersePreview({osis, isInSheet}),
+    })),
   );
 
-  if (references.length === 0) {
-    return (
-      <AppText ref={textRef} {...textProps}>
-        {children}
-      </AppText>
+  function renderSegment({text, span}) {
+    return span ? (
+      <Text
+        key={span.startIndex}
+        role={isInButton ? undefined : 'link'}
+        onPress={span.onPress}
+        style={[styles.link, {color: colors[linkColor]}]}>
+        {text}
+      </Text>
+    ) : (
+      text
     );
   }
+
   return (
     <AppText ref={textRef} {...textProps}>
-      {splitAtSpans(children, references).map(({text, span}) =>
-        span ? (
-          <Text
-            key={span.startIndex}
-            role="link"
-            onPress={() => openVersePreview({osis: span.osis, isInSheet})}
-            style={[styles.link, {color: colors[linkColor]}]}>
-            {text}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
+      {links.length > 0
+        ? splitAtSpans(plainText, links).map(renderSegment)
+        : children}
     </AppText>
   );
 }

@@ -93,10 +93,15 @@ function findParagraphReferences(paragraph) {
   return references;
 }
 
+/** Returns false if `findReferences(text)` is certain to be empty. It does not load the parser. */
+export function mayContainReference(text) {
+  return VERSE_PATTERN.test(text);
+}
+
 /** Returns `{osis, startIndex, endIndex}` for each chapter-and-verse reference in prose. */
 export function findReferences(text) {
   return [...text.matchAll(/.+/g)]
-    .filter(([paragraph]) => VERSE_PATTERN.test(paragraph))
+    .filter(([paragraph]) => mayContainReference(paragraph))
     .flatMap((paragraphMatch) =>
       findParagraphReferences(paragraphMatch[0]).map((reference) => ({
         osis: reference.osis,

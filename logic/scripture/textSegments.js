@@ -15,3 +15,16 @@ export function splitAtSpans(text, spans) {
   segments.push({text: text.slice(index)});
   return segments.filter((segment) => segment.text);
 }
+
+/** Returns `spans` and those of `otherSpans` that overlap none of them, ordered. */
+export function mergeSpans(spans, otherSpans) {
+  const disjointSpans = otherSpans.filter((other) =>
+    spans.every(
+      ({startIndex, endIndex}) =>
+        other.endIndex <= startIndex || endIndex <= other.startIndex,
+    ),
+  );
+  return [...spans, ...disjointSpans].sort(
+    (first, second) => first.startIndex - second.startIndex,
+  );
+}

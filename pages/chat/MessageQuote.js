@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import {AppText} from '../../components/text/AppText';
+import {LinkedText} from '../../components/text/LinkedText';
 import {useHiddenUserIds} from '../../data/blocks';
 import {useMessage} from '../../data/chat/messages';
 import {describeMessage} from '../../logic/chat/messageText';
@@ -29,9 +30,14 @@ export function MessageQuote({conversationId, messageId, color, style}) {
           {authorName}
         </AppText>
       )}
-      <AppText variant="caption" color={color} numberOfLines={2}>
+      <LinkedText
+        variant="caption"
+        color={color}
+        numberOfLines={2}
+        linkColor={accentColor}
+        isInButton>
         {isVisible ? describeMessage(message) : translate(fallbackKey)}
-      </AppText>
+      </LinkedText>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {AppIcon} from '../../components/media/AppIcon';
 import {IconTile} from '../../components/media/IconTile';
 import {AppText} from '../../components/text/AppText';
+import {LinkedText} from '../../components/text/LinkedText';
 import {useTimeZone, useToday} from '../../data/localTime';
 import {useDisplayName} from '../../data/profiles';
 import {getLocalDate, getLocalTime} from '../../logic/calendar/timeZones';
@@ -44,9 +45,13 @@ export function InboxItemRow({item}) {
       onPress={() => linkTo(`/${path}`)}
       testID={isUnread ? 'inbox.unreadItem' : 'inbox.readItem'}>
       {Boolean(preview) && (
-        <AppText variant="note" color="onSurfaceVariant" numberOfLines={2}>
+        <LinkedText
+          variant="note"
+          color="onSurfaceVariant"
+          numberOfLines={2}
+          isInButton>
           {preview}
-        </AppText>
+        </LinkedText>
       )}
       <AppText variant="caption">{timeLabel}</AppText>
     </ListRow>

@@ -46,6 +46,7 @@ export const ReminderRow = memo(function ReminderRow({
         />
       }
       title={reminder.title}
+      hasLinkedTitle
       subtitle={caption}
       onPress={() => onOpen(reminder.id)}
       trailing={

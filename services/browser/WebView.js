@@ -6,18 +6,23 @@ const POST_STATEMENT = "parent.postMessage(message, '*')";
 const FRAME_STYLE = {flex: 1, width: '100%', minHeight: 0, border: 0};
 
 /** Renders `source` in a sandboxed iframe. A browser reports no load error for a `uri`. */
-export function WebView({source, title, onOpenLink, onError}) {
+export function WebView({source, title, findLinks, onOpenLink, onError}) {
   const frameRef = useRef(null);
 
   useEffect(() => {
     function handleMessage(event) {
       if (source.html && event.source === frameRef.current?.contentWindow) {
-        dispatchMessage(event.data, {onOpenLink, onError});
+        dispatchMessage(event.data, {
+          findLinks,
+          postReply: (reply) => event.source.postMessage(reply, '*'),
+          onOpenLink,
+          onError,
+        });
       }
     }
     window.addEventListener('message', handleMessage);
     return () => window.removeEventListener('message', handleMessage);
-  }, [source.html, onOpenLink, onError]);
+  }, [source.html, findLinks, onOpenLink, onError]);
 
   // With allow-same-origin a remote page keeps its own origin, but srcDoc would get the app's.
   const sourceProps = source.uri

@@ -1,4 +1,4 @@
-import {useReducer} from 'react';
+import {useReducer, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {WebView as NativeWebView} from 'react-native-webview';
 
@@ -15,8 +15,12 @@ function isAllowedRequest({url}) {
   return url === 'about:blank' || isHttpsUrl(url);
 }
 
-/** Renders `source`: `{html}`, whose links go to `onOpenLink`, or an `https` `{uri}`. */
-export function WebView({source, title, onOpenLink, onError}) {
+/**
+ * Renders `source`: an `https` `{uri}`, or `{html}`, whose links go to `onOpenLink`
+ * and whose visible text gets the links of `findLinks(text)`.
+ */
+export function WebView({source, title, findLinks, onOpenLink, onError}) {
+  const webViewRef = useRef(null);
   // A web view whose process the system ended stays blank until it is replaced.
   const [instanceKey, replaceInstance] = useReducer((key) => key + 1, 0);
   const sourceProps = source.uri
@@ -32,12 +36,18 @@ export function WebView({source, title, onOpenLink, onError}) {
         textZoom: 100,
         style: styles.document,
         onMessage: ({nativeEvent}) =>
-          dispatchMessage(nativeEvent.data, {onOpenLink, onError}),
+          dispatchMessage(nativeEvent.data, {
+            findLinks,
+            postReply: (reply) => webViewRef.current?.postMessage(reply),
+            onOpenLink,
+            onError,
+          }),
       };
 
   return (
     <NativeWebView
       key={instanceKey}
+      ref={webViewRef}
       {...sourceProps}
       accessibilityLabel={title}
       originWhitelist={ORIGIN_WHITELIST}

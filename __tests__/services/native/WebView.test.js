@@ -1,4 +1,5 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {View} from 'react-native';
 
 import {WebView} from '../../../services/native/WebView';
 
@@ -29,6 +30,19 @@ test('a link message calls onOpenLink', () => {
   fireEvent(renderWebView({onOpenLink}), 'message', {nativeEvent: {data}});
 
   expect(onOpenLink).toHaveBeenCalledWith('scripture:John.3.16');
+});
+
+test('a text message is answered with the links of findLinks', () => {
+  const links = [{href: 'scripture:John.3.16', startIndex: 4, endIndex: 13}];
+  const postMessage = jest.fn();
+  View.prototype.postMessage = postMessage;
+  const data = JSON.stringify({type: 'text', index: 2, text: 'See John 3:16'});
+
+  fireEvent(renderWebView({findLinks: () => links}), 'message', {
+    nativeEvent: {data},
+  });
+
+  expect(postMessage).toHaveBeenCalledWith(JSON.stringify({index: 2, links}));
 });
 
 test('a remote page gets no message channel', () => {

@@ -5,6 +5,7 @@ import {useTheme} from 'react-native-paper';
 import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
+import {LinkedParagraphs} from '../../../components/text/LinkedParagraphs';
 import {detectCrisisTopics} from '../../../logic/assistant/crisis';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
@@ -27,9 +28,9 @@ export const Exchange = memo(function ExchangeContent(exchange) {
             getBubbleShape(true),
             {backgroundColor: colors.primary},
           ]}>
-          <AppText color="onPrimary" selectable>
+          <LinkedParagraphs color="onPrimary" selectable linkColor="onPrimary">
             {text}
-          </AppText>
+          </LinkedParagraphs>
         </View>
         {entryId && (
           <AppText variant="caption">

@@ -2,7 +2,7 @@ import {Fragment} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Card} from '../../../components/layout/Card';
-import {AppText} from '../../../components/text/AppText';
+import {LinkedParagraphs} from '../../../components/text/LinkedParagraphs';
 import {splitReply} from '../../../logic/assistant/replySections';
 import {SPACING} from '../../../styles/metrics';
 import {CitationCard} from './CitationCard';
@@ -13,7 +13,7 @@ export function Reply({exchange}) {
     <Card style={styles.reply} testID="assistant.reply">
       {splitReply(exchange.replyText).map(({text, citations}, index) => (
         <Fragment key={index}>
-          <AppText selectable>{text}</AppText>
+          <LinkedParagraphs selectable>{text}</LinkedParagraphs>
           {citations.map((citation) => (
             <CitationCard key={citation.label} citation={citation} />
           ))}

@@ -29,6 +29,7 @@ export function TodayChallenge({enrollment, progress, onToggle}) {
         <ListRow
           leading={<IconTile discipline={discipline} />}
           title={tasks[dayIndex]}
+          hasLinkedTitle
           titleVariant="bodyStrong"
           subtitle={title}
           trailing={

@@ -5,6 +5,7 @@ import {AppPressable} from '../../../components/buttons/AppPressable';
 import {Row} from '../../../components/layout/Row';
 import {AppIcon} from '../../../components/media/AppIcon';
 import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {useDisplayName} from '../../../data/profiles';
 import {describeMessage} from '../../../logic/chat/messageText';
 import {translate} from '../../../logic/localization/translate';
@@ -48,13 +49,14 @@ export function ConversationRow({summary}) {
           )}
         </Row>
         <Row gap={SPACING.sm}>
-          <AppText
+          <LinkedText
             variant="bodySmall"
             color={unreadCount > 0 ? 'onSurface' : 'onSurfaceVariant'}
             numberOfLines={1}
-            style={styles.fill}>
+            style={styles.fill}
+            isInButton>
             {getPreview(summary)}
-          </AppText>
+          </LinkedText>
           {isMuted && (
             <View
               accessible

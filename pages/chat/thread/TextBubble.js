@@ -3,7 +3,7 @@ import {useTheme} from 'react-native-paper';
 
 import {AppPressable} from '../../../components/buttons/AppPressable';
 import {AppText} from '../../../components/text/AppText';
-import {LinkedText} from '../../../components/text/LinkedText';
+import {LinkedParagraphs} from '../../../components/text/LinkedParagraphs';
 import {describeMessage} from '../../../logic/chat/messageText';
 import {applyOpacity} from '../../../styles/colors';
 import {SPACING, TOUCH_TARGET} from '../../../styles/metrics';
@@ -47,9 +47,9 @@ export function TextBubble({conversationId, message, isOwn, onOpenActions}) {
           color={color}
         />
       )}
-      <LinkedText color={color} linkColor={color}>
+      <LinkedParagraphs color={color} linkColor={color} isInButton>
         {message.text}
-      </LinkedText>
+      </LinkedParagraphs>
     </AppPressable>
   );
 }

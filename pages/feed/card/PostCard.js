@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {AppPressable} from '../../../components/buttons/AppPressable';
 import {Card} from '../../../components/layout/Card';
 import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {getPostExcerpt} from '../../../logic/feed/excerpt';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING, TOUCH_TARGET} from '../../../styles/metrics';
@@ -34,9 +35,9 @@ export const PostCard = memo(function PostCard({
         onOpenActions={onOpenActions}
       />
       {kind === 'resource' && (
-        <AppText variant="subheadline" role="heading" aria-level={3}>
+        <LinkedText variant="subheadline" role="heading" aria-level={3}>
           {title}
-        </AppText>
+        </LinkedText>
       )}
       {text !== '' && <PostText text={text} />}
       {text !== body && (

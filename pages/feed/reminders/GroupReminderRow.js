@@ -11,6 +11,7 @@ export function GroupReminderRow({entry, ...rowProps}) {
     <ListRow
       leading={<IconTile icon="calendar-outline" color="accent" />}
       title={title}
+      hasLinkedTitle
       subtitle={translate(`feed.reminders.schedule.${repeat}`, {
         due: formatDue(entry),
       })}

@@ -21,6 +21,7 @@ export function DeletedEntryRow({entry, onRestore}) {
     <ListCard>
       <ListRow
         title={title}
+        hasLinkedTitle
         titleVariant="title"
         subtitle={translate('journal.deleted.caption', {
           date: formatDate(entry.date),

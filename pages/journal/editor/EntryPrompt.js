@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import {IconButton} from '../../../components/buttons/IconButton';
 import {Card} from '../../../components/layout/Card';
-import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {translate} from '../../../logic/localization/translate';
 import {FONT_FAMILIES} from '../../../styles/fonts';
 import {RADIUS, SPACING} from '../../../styles/metrics';
@@ -10,9 +10,9 @@ import {RADIUS, SPACING} from '../../../styles/metrics';
 export function EntryPrompt({text, onRemove}) {
   return (
     <Card tone="accent" style={styles.card} testID="journalEditor.prompt">
-      <AppText variant="writing" style={styles.text}>
+      <LinkedText variant="writing" style={styles.text} linkColor="accent">
         {text}
-      </AppText>
+      </LinkedText>
       <IconButton
         icon="close"
         size={18}

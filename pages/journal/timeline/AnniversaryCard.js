@@ -23,6 +23,7 @@ export function AnniversaryCard({entries, today}) {
           key={entry.id}
           leading={<IconTile icon="history" color="journaling" />}
           title={getEntryLabel(entry)}
+          hasLinkedTitle
           subtitle={translate('journal.timeline.anniversary', {
             count: getYear(today) - getYear(entry.date),
           })}

@@ -5,6 +5,7 @@ import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {AppIcon} from '../../../components/media/AppIcon';
 import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {getDailyPrompt} from '../../../logic/journal/prompts';
 import {translate} from '../../../logic/localization/translate';
 import {FONT_FAMILIES} from '../../../styles/fonts';
@@ -27,9 +28,13 @@ export function DailyPromptCard({entries, today}) {
       <AppText variant="overline" color="accent">
         {translate('journal.todaysPrompt')}
       </AppText>
-      <AppText variant="subheadline" style={styles.prompt}>
+      <LinkedText
+        variant="subheadline"
+        style={styles.prompt}
+        linkColor="accent"
+        isInButton>
         {prompt.text}
-      </AppText>
+      </LinkedText>
       <Row gap={SPACING.xs}>
         <AppText variant="noteStrong" color="accent">
           {translate(

@@ -6,7 +6,6 @@ import {AppPressable} from '../../../components/buttons/AppPressable';
 import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {AppIcon} from '../../../components/media/AppIcon';
-import {AppText} from '../../../components/text/AppText';
 import {LinkedText} from '../../../components/text/LinkedText';
 import {useIsAwaitingRetry} from '../../../data/sync/syncHooks';
 import {translate} from '../../../logic/localization/translate';
@@ -43,15 +42,19 @@ export function EntryCard({entry}) {
         <AttachmentCover attachments={attachments} height={COVER_HEIGHT} />
         <View style={styles.texts}>
           <Row gap={SPACING.sm} style={styles.headingRow}>
-            <AppText variant="title" numberOfLines={2} style={styles.heading}>
+            <LinkedText
+              variant="title"
+              numberOfLines={2}
+              style={styles.heading}
+              isInButton>
               {heading}
-            </AppText>
+            </LinkedText>
             {entry.bookmarked && (
               <AppIcon name="bookmark" size={20} color="accent" />
             )}
           </Row>
           {Boolean(entry.excerpt) && (
-            <LinkedText variant="writing" numberOfLines={3}>
+            <LinkedText variant="writing" numberOfLines={3} isInButton>
               {entry.excerpt}
             </LinkedText>
           )}

@@ -1,16 +1,17 @@
-import {useContext, useDeferredValue, useMemo} from 'react';
+import {useContext, useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import {TextSkeleton} from '../../../components/states/TextSkeleton';
 import {OpenVersePreviewContext} from '../../../components/text/VersePreviewContext';
-import {
-  createArticleHtml,
-  parseReferenceLink,
-} from '../../../logic/library/articleHtml';
+import {createArticleHtml} from '../../../logic/library/articleHtml';
 import {CONTENT_POLICY_TAG} from '../../../logic/library/contentPolicy';
 import {escapeHtml} from '../../../logic/html/escape';
 import {formatItemOverline} from '../../../logic/library/items';
+import {
+  findReferenceLinks,
+  parseReferenceLink,
+} from '../../../logic/library/referenceLinks';
 import {useServices} from '../../../services/ServicesContext';
 import {createArticleCss} from '../../../styles/articleCss';
 import {useFontCss} from './useFontCss';
@@ -25,12 +26,7 @@ export function Article({item}) {
   const openWebsite = useOpenWebsite();
   const openVersePreview = useContext(OpenVersePreviewContext);
   const {title, discipline, summary, body} = item;
-  // References are parsed in a deferred render, after the page's first paint.
-  const deferredBody = useDeferredValue(body ?? '', null);
-  const bodyHtml = useMemo(
-    () => deferredBody && createArticleHtml(deferredBody),
-    [deferredBody],
-  );
+  const bodyHtml = useMemo(() => createArticleHtml(body ?? ''), [body]);
 
   function openLink(href) {
     const osis = parseReferenceLink(href);
@@ -41,7 +37,7 @@ export function Article({item}) {
     }
   }
 
-  if (fontCss === undefined || bodyHtml === null) {
+  if (fontCss === undefined) {
     return <TextSkeleton />;
   }
   const html = `
@@ -54,5 +50,12 @@ export function Article({item}) {
     </header>
     <main>${bodyHtml}</main>`;
 
-  return <WebView source={{html}} title={title} onOpenLink={openLink} />;
+  return (
+    <WebView
+      source={{html}}
+      title={title}
+      findLinks={findReferenceLinks}
+      onOpenLink={openLink}
+    />
+  );
 }

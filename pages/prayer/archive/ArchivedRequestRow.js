@@ -15,6 +15,7 @@ export function ArchivedRequestRow({request}) {
       <ListRow
         leading={<IconTile icon="archive-outline" />}
         title={request.title}
+        hasLinkedTitle
         subtitle={caption}
         onPress={() =>
           navigation.navigate('PrayerDetail', {requestId: request.id})

@@ -19,6 +19,7 @@ export function DeletedRequestRow({request, onRestore}) {
     <ListCard>
       <ListRow
         title={request.title}
+        hasLinkedTitle
         titleVariant="title"
         subtitle={translate('prayer.archive.keptUntil', {
           date: formatDate(expiryDate, 'monthDay'),

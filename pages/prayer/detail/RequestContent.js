@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {Notice} from '../../../components/states/Notice';
-import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {LinkedParagraphs} from '../../../components/text/LinkedParagraphs';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
@@ -15,9 +15,9 @@ export function RequestContent({request}) {
   return (
     <>
       <View style={styles.heading}>
-        <AppText variant="display" role="heading">
+        <LinkedText variant="display" role="heading">
           {request.title}
-        </AppText>
+        </LinkedText>
         {Boolean(request.details) && (
           <LinkedParagraphs variant="writing">
             {request.details}

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {LinkedParagraphs} from '../../../components/text/LinkedParagraphs';
 import {translate} from '../../../logic/localization/translate';
 import {listUpdates} from '../../../logic/prayer/requestUpdates';
@@ -19,13 +20,13 @@ export function GuidedRequest({request}) {
   return (
     <View style={styles.request}>
       <ForNameOverline request={request} color="accent" align="center" />
-      <AppText
+      <LinkedText
         variant="display"
         align="center"
         role="heading"
         testID="guidedPrayer.title">
         {request.title}
-      </AppText>
+      </LinkedText>
       {Boolean(request.details) && (
         <LinkedParagraphs
           variant="scripture"

@@ -6,6 +6,7 @@ import {Row} from '../../../components/layout/Row';
 import {TimelineRow} from '../../../components/lists/TimelineRow';
 import {AppIcon} from '../../../components/media/AppIcon';
 import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {SectionHeader} from '../../../components/text/SectionHeader';
 import {useTimeZone} from '../../../data/localTime';
 import {countDaysBetween, getMonthStart} from '../../../logic/calendar/dates';
@@ -43,14 +44,14 @@ export const AnsweredRow = memo(({request, previousAnsweredAt, testID}) => {
       <TimelineRow date={date}>
         <Card onPress={openRequest} style={styles.card} testID={testID}>
           <ForNameOverline request={request} numberOfLines={1} />
-          <AppText variant="subheadline" numberOfLines={3}>
+          <LinkedText variant="subheadline" numberOfLines={3} isInButton>
             {request.title}
-          </AppText>
+          </LinkedText>
           {!isOwn && <AddedByText request={request} variant="caption" />}
           {Boolean(request.answerNote) && (
-            <AppText variant="writing" numberOfLines={4}>
+            <LinkedText variant="writing" numberOfLines={4} isInButton>
               {request.answerNote}
-            </AppText>
+            </LinkedText>
           )}
           <Row gap={SPACING.sm} style={styles.duration}>
             <AppIcon name="white-balance-sunny" size={18} color="accent" />

@@ -8,6 +8,7 @@ import {extendTestID} from '../../../components/extendTestID';
 import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {SPACING} from '../../../styles/metrics';
 import {ForNameOverline} from '../ForNameOverline';
 import {PrayedButton} from '../PrayedButton';
@@ -29,16 +30,17 @@ export const RequestRow = memo(({request, testID}) => {
         style={styles.summary}
         testID={testID}>
         <ForNameOverline request={request} color="primary" numberOfLines={1} />
-        <AppText variant="subheadline" numberOfLines={3}>
+        <LinkedText variant="subheadline" numberOfLines={3} isInButton>
           {request.title}
-        </AppText>
+        </LinkedText>
         {Boolean(request.details) && (
-          <AppText
+          <LinkedText
             variant="bodySmall"
             color="onSurfaceVariant"
-            numberOfLines={2}>
+            numberOfLines={2}
+            isInButton>
             {request.details}
-          </AppText>
+          </LinkedText>
         )}
         {hasAudience(request) && <AudienceCaption request={request} />}
         <RequestPendingMarker request={request} />

@@ -7,6 +7,7 @@ import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {Notice} from '../../../components/states/Notice';
 import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {ProfileAvatar} from '../../profiles/ProfileAvatar';
@@ -53,23 +54,33 @@ export const SharedRequestCard = memo(({request, groupId, testID}) => {
             </AppText>
           </View>
         </Row>
-        <AppText variant="subheadline" numberOfLines={3}>
+        <LinkedText variant="subheadline" numberOfLines={3} isInButton>
           {request.title}
-        </AppText>
+        </LinkedText>
         {isOpen && Boolean(request.details) && (
-          <AppText
+          <LinkedText
             variant="bodySmall"
             color="onSurfaceVariant"
-            numberOfLines={2}>
+            numberOfLines={2}
+            isInButton>
             {request.details}
-          </AppText>
+          </LinkedText>
         )}
         {!isOpen && (
           <Notice
             icon="white-balance-sunny"
-            title={translate('sharedPrayer.answered')}
-            message={request.answerNote}
-          />
+            title={translate('sharedPrayer.answered')}>
+            {Boolean(request.answerNote) && (
+              <LinkedText
+                variant="note"
+                color="accent"
+                linkColor="accent"
+                numberOfLines={4}
+                isInButton>
+                {request.answerNote}
+              </LinkedText>
+            )}
+          </Notice>
         )}
         <RequestPendingMarker request={request} />
       </AppPressable>

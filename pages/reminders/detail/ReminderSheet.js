@@ -38,6 +38,7 @@ export function ReminderSheet({entry, onClose}) {
   return (
     <Sheet
       title={reminder.title}
+      hasLinkedTitle
       onClose={onClose}
       footer={
         <Button

@@ -5,6 +5,7 @@ import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {AppIcon} from '../../../components/media/AppIcon';
 import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {useAgeText} from '../../feed/useAgeText';
@@ -45,12 +46,14 @@ export function ReportCard({report, onDecide}) {
       </Row>
       <ReportedContent report={report} />
       {note !== '' && (
-        <AppText variant="note" color="onSurfaceVariant">
+        <View>
           <AppText variant="noteStrong">
             {translate('reports.queue.note')}
-          </AppText>{' '}
-          {note}
-        </AppText>
+          </AppText>
+          <LinkedText variant="note" color="onSurfaceVariant">
+            {note}
+          </LinkedText>
+        </View>
       )}
       <Row gap={SPACING.sm} isWrapping>
         <Button variant="tonal" {...getButtonProps('dismiss')} />

@@ -2,7 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import {Row} from '../../../components/layout/Row';
-import {AppText} from '../../../components/text/AppText';
+import {LinkedParagraphs} from '../../../components/text/LinkedParagraphs';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {RADIUS, SPACING} from '../../../styles/metrics';
 import {AttachmentList} from '../../media/AttachmentList';
 import {MemberAvatar} from '../../media/MemberAvatar';
@@ -18,8 +19,8 @@ export function ReportedContent({report}) {
         <MemberAvatar name={title} storagePath={avatarUrl} size={72} />
       )}
       <View style={styles.body}>
-        {title !== '' && <AppText variant="bodyStrong">{title}</AppText>}
-        {text !== '' && <AppText selectable>{text}</AppText>}
+        {title !== '' && <LinkedText variant="bodyStrong">{title}</LinkedText>}
+        {text !== '' && <LinkedParagraphs selectable>{text}</LinkedParagraphs>}
         <AttachmentList key={report.id} attachments={attachments} />
       </View>
     </Row>
