@@ -1,8 +1,3 @@
-const {getDefaultConfig} = require('expo/metro-config');
+const {createMetroConfig} = require('./scripts/support/metroConfig.cjs');
 
-const config = getDefaultConfig(__dirname);
-
-// The books in assets/bible/ are assets, outside the JavaScript bundle.
-config.resolver.assetExts.push('bible');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

@@ -1,10 +1,6 @@
-const path = require('node:path');
-const {getDefaultConfig} = require('expo/metro-config');
+const {createMetroConfig} = require('../scripts/support/metroConfig.cjs');
 
-const config = getDefaultConfig(__dirname);
-
-// The app's source and node_modules are outside this entry's directory.
-config.watchFolders = [path.resolve(__dirname, '..')];
+const config = createMetroConfig(__dirname);
 
 // These variables are inlined, so a cached module can hold an earlier value.
 config.cacheVersion = JSON.stringify(
@@ -12,8 +8,5 @@ config.cacheVersion = JSON.stringify(
     .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
     .sort(),
 );
-
-// The books in assets/bible/ are assets, outside the JavaScript bundle.
-config.resolver.assetExts.push('bible');
 
 module.exports = config;

@@ -1,12 +1,3 @@
-const path = require('node:path');
-const {getDefaultConfig} = require('expo/metro-config');
+const {createMetroConfig} = require('../../scripts/support/metroConfig.cjs');
 
-const config = getDefaultConfig(__dirname);
-
-// The app's source and node_modules are outside this entry's directory.
-config.watchFolders = [path.resolve(__dirname, '../..')];
-
-// The books in assets/bible/ are assets, outside the JavaScript bundle.
-config.resolver.assetExts.push('bible');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);
