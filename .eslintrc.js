@@ -120,7 +120,7 @@ module.exports = {
   ],
   reportUnusedDisableDirectives: true,
   overrides: [
-    {files: ['*.mjs'], parser: '@babel/eslint-parser'},
+    {files: ['*.cjs', '*.mjs'], parser: '@babel/eslint-parser'},
     {
       files: [
         '*.mjs',
