@@ -1,3 +1,4 @@
+import {processQueries} from '../documents/processDocuments.js';
 import {hasOpenReport} from '../reports/reportedMedia.js';
 import {UPLOAD_TIMEOUT_MS} from './mediaRecords.js';
 
@@ -19,21 +20,11 @@ export async function deleteUnusedMedia({firestore, mediaBucket, now}) {
   if (!mediaBucket) {
     return;
   }
-  const unused = await firestore
+  const query = firestore
     .collection('media')
     .where('status', 'in', ['pending', 'removed'])
-    .where('signedAt', '<=', now - UPLOAD_TIMEOUT_MS)
-    .get();
-  const errors = [];
-  for (const snapshot of unused.docs) {
-    await deleteMedia(mediaBucket, snapshot).catch((error) =>
-      errors.push(error),
-    );
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(
-      errors,
-      `${errors.length} of ${unused.size} deletions failed`,
-    );
-  }
+    .where('signedAt', '<=', now - UPLOAD_TIMEOUT_MS);
+  await processQueries([query], (snapshot) =>
+    deleteMedia(mediaBucket, snapshot),
+  );
 }

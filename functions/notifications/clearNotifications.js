@@ -1,7 +1,10 @@
+import {readPages} from '../documents/readPages.js';
 import {createTombstone} from '../documents/syncedFields.js';
 import {DAY_MS} from '../domain/durations.js';
 
 export const NOTIFICATION_RETENTION_MS = 60 * DAY_MS;
+
+const EXPIRY_PAGE_SIZE = 500;
 
 async function writeTombstones({firestore, snapshots, now, ...fields}) {
   const writer = firestore.bulkWriter();
@@ -51,10 +54,11 @@ export async function clearAllNotificationsOfActor({firestore, actorId, now}) {
 }
 
 export async function clearExpiredNotifications({firestore, now}) {
-  const {docs} = await firestore
+  const query = firestore
     .collectionGroup('notifications')
     .where('createdAt', '<=', now - NOTIFICATION_RETENTION_MS)
-    .select()
-    .get();
-  await writeTombstones({firestore, snapshots: docs, now, isExpired: true});
+    .select('createdAt');
+  for await (const snapshots of readPages(query, EXPIRY_PAGE_SIZE)) {
+    await writeTombstones({firestore, snapshots, now, isExpired: true});
+  }
 }

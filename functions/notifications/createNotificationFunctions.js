@@ -5,7 +5,7 @@ import {clearExpiredNotifications} from './clearNotifications.js';
 export function createNotificationFunctions({firestore}) {
   return {
     clearExpiredNotifications: onSchedule(
-      {schedule: 'every day 02:00', timeoutSeconds: 1800},
+      {schedule: 'every 60 minutes', timeoutSeconds: 1800},
       () => clearExpiredNotifications({firestore, now: Date.now()}),
     ),
   };

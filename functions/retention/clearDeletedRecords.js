@@ -1,6 +1,6 @@
-import {processDocuments} from '../documents/processDocuments.js';
+import {processQueries} from '../documents/processDocuments.js';
 import {createTombstone} from '../documents/syncedFields.js';
-import {listOwnedSchemas} from '../domain/collections.js';
+import {getSchema, listOwnedSchemas} from '../domain/collections.js';
 import {DAY_MS} from '../domain/durations.js';
 import {DELETED_RETENTION_DAYS} from '../domain/records.js';
 import {markAttachmentsRemoved} from '../media/markAttachmentsRemoved.js';
@@ -29,24 +29,16 @@ function clearDocument(firestore, snapshot) {
   });
 }
 
-async function clearDependents(
-  firestore,
-  parentSnapshot,
-  {collection, parentField},
-) {
-  const dependents = await parentSnapshot.ref.parent.parent
-    .collection(collection)
-    .where(parentField, '==', parentSnapshot.id)
-    .get();
-  for (const snapshot of dependents.docs) {
-    await clearDocument(firestore, snapshot);
-  }
-}
-
 async function clearRecord(firestore, snapshot) {
   const dependents = DEPENDENTS[snapshot.ref.parent.id];
   if (dependents) {
-    await clearDependents(firestore, snapshot, dependents);
+    const query = snapshot.ref.parent.parent
+      .collection(dependents.collection)
+      .where(dependents.parentField, '==', snapshot.id)
+      .select();
+    await processQueries([query], (dependent) =>
+      clearDocument(firestore, dependent),
+    );
   }
   await clearDocument(firestore, snapshot);
 }
@@ -55,30 +47,23 @@ async function clearRecord(firestore, snapshot) {
  * For a record with a `text`, a later write restarts the retention period, so that
  * text which an offline device added can still be recovered.
  */
-async function listExpiredRecords({
-  firestore,
-  schema: {name, text},
-  cutoffTime,
-}) {
-  const {docs} = await firestore
-    .collectionGroup(name)
-    .where('deletedAt', '<=', cutoffTime)
-    .select('updatedAt')
-    .get();
-  const isRecentlyWritten = (snapshot) =>
-    snapshot.get('updatedAt')?.toMillis() > cutoffTime;
-  return text ? docs.filter((snapshot) => !isRecentlyWritten(snapshot)) : docs;
+function hasRecentText(snapshot, cutoffTime) {
+  const {text} = getSchema(snapshot.ref.parent.id);
+  return Boolean(text) && snapshot.get('updatedAt')?.toMillis() > cutoffTime;
 }
 
 /** Clears the content of every record deleted longer ago than the retention period. */
 export async function clearDeletedRecords({firestore, now}) {
   const cutoffTime = now - RETENTION_MS;
-  const snapshotLists = await Promise.all(
-    listOwnedSchemas().map((schema) =>
-      listExpiredRecords({firestore, schema, cutoffTime}),
-    ),
+  const queries = listOwnedSchemas().map(({name}) =>
+    firestore
+      .collectionGroup(name)
+      .where('deletedAt', '<=', cutoffTime)
+      .select('deletedAt', 'updatedAt'),
   );
-  await processDocuments(snapshotLists.flat(), (snapshot) =>
-    clearRecord(firestore, snapshot),
-  );
+  await processQueries(queries, async (snapshot) => {
+    if (!hasRecentText(snapshot, cutoffTime)) {
+      await clearRecord(firestore, snapshot);
+    }
+  });
 }
