@@ -15,18 +15,28 @@ export const INITIAL_CURSOR = {
   isSettled: true,
 };
 
+/** Returns whether the snapshot at `position` follows the overlap, by the device's clock or the server's. */
+function isOverlapOver(cursor, position, now) {
+  return (
+    position.isComplete &&
+    (now - cursor.advancedAt >= CURSOR_OVERLAP_MS ||
+      position.minReadTime - cursor.time >= CURSOR_OVERLAP_MS)
+  );
+}
+
 /** Returns the cursor after a server snapshot at `position`, or `cursor` itself if unchanged. */
 export function advanceCursor(cursor, position, now) {
+  const movedCursor =
+    position.time > cursor.time
+      ? {...cursor, time: position.time, advancedAt: now, isSettled: false}
+      : cursor;
   const isComplete = cursor.isComplete || position.isComplete;
-  if (position.time > cursor.time) {
-    return {time: position.time, advancedAt: now, isComplete, isSettled: false};
-  }
   const isSettled =
-    cursor.isSettled ||
-    (position.isComplete && now - cursor.advancedAt >= CURSOR_OVERLAP_MS);
-  return isComplete === cursor.isComplete && isSettled === cursor.isSettled
-    ? cursor
-    : {...cursor, isComplete, isSettled};
+    movedCursor.isSettled || isOverlapOver(movedCursor, position, now);
+  return isComplete === movedCursor.isComplete &&
+    isSettled === movedCursor.isSettled
+    ? movedCursor
+    : {...movedCursor, isComplete, isSettled};
 }
 
 /** Returns the `updatedAt` after which a listener must read. */

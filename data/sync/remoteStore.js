@@ -40,6 +40,9 @@ function convertGroupSnapshot(snapshot, groupId) {
 
 /** Returns the Firestore side of sync for the account `userId`. */
 export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
+  // Snapshots arrive in order, so every later one was read after this time.
+  let userUpdateTime = 0;
+
   function getCollectionReference(collection, groupId) {
     const {scope, remoteName} = getSchema(collection);
     if (scope === 'group') {
@@ -85,6 +88,7 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
     function handleSnapshot(snapshot) {
       const isFromServer = !snapshot.metadata.fromCache;
       const records = snapshot.exists() ? [convertSnapshot(snapshot)] : [];
+      userUpdateTime = records[0]?.updatedAt ?? 0;
       const position = {time: 0, isComplete: true};
       onRecords(records, isFromServer ? position : null);
     }
@@ -129,6 +133,7 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
       onRecords(records, {
         time: lastDocument?.get('updatedAt').toMillis() ?? 0,
         isComplete: !isPageFull,
+        minReadTime: userUpdateTime,
       });
       if (isPageFull) {
         unsubscribe();
@@ -142,8 +147,9 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
 
   /**
    * Calls `onRecords(records, position)` with the records updated after
-   * `startTime`. `position` is `{time, isComplete}` for a snapshot from the
-   * server and null for a cached one. Returns the function that stops watching.
+   * `startTime`. `position` is `{time, isComplete, minReadTime}` for a snapshot
+   * from the server, which read it no earlier than `minReadTime`, and null for a
+   * cached one. Returns the function that stops watching.
    */
   function watchRecords(options) {
     return getSchema(options.collection).scope === 'user'

@@ -50,3 +50,22 @@ test('restores the overlap when a later record arrives', () => {
 
   expect(getStartTime(nextCursor)).toBe(now - CURSOR_OVERLAP_MS);
 });
+
+test.each([
+  ['drops the overlap of a snapshot read after it', 0, position.time],
+  [
+    'keeps the overlap of a snapshot that may have been read inside it',
+    -1,
+    position.time - CURSOR_OVERLAP_MS,
+  ],
+])('%s', (_description, offsetMs, expectedTime) => {
+  const minReadTime = position.time + CURSOR_OVERLAP_MS + offsetMs;
+
+  const nextCursor = advanceCursor(
+    INITIAL_CURSOR,
+    {...position, minReadTime},
+    now,
+  );
+
+  expect(getStartTime(nextCursor)).toBe(expectedTime);
+});

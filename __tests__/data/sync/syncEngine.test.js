@@ -174,13 +174,13 @@ describe('pull', () => {
 
   test('finds a record that committed late, inside the overlap', async () => {
     const member = await createMember({
-      records: {habits: [createHabit('first', {updatedAt})]},
+      records: {habits: [createHabit('first')]},
     });
     const phone = await createSyncDevice(member);
     await phone.waitForFirstPull('habits');
     await phone.stopApp();
     await writeRecords(member.uid, {
-      habits: [createHabit('late', {updatedAt: updatedAt - 4 * MINUTE_MS})],
+      habits: [createHabit('late', {updatedAt: Date.now() - 4 * MINUTE_MS})],
     });
 
     await phone.startApp();
@@ -188,6 +188,20 @@ describe('pull', () => {
     expect(await phone.waitForRecord('habits', 'late')).toMatchObject(
       HABIT_FIELDS,
     );
+  });
+
+  test('settles the cursor in a first pull of records older than the user document', async () => {
+    const member = await createMember({
+      records: {habits: [createHabit('old', {updatedAt})]},
+    });
+    const phone = await createSyncDevice(member);
+
+    await phone.waitForFirstPull('habits');
+
+    expect(await phone.store.getCursor('habits')).toMatchObject({
+      time: updatedAt,
+      isSettled: true,
+    });
   });
 
   test('fetches records again after they could not be saved', async () => {
