@@ -1,3 +1,5 @@
+import {PLAN_LIMITS} from '@streamside/functions/domain/plans';
+
 import {Page} from '../../components/layout/Page';
 import {LinkRow} from '../../components/lists/LinkRow';
 import {ListCard} from '../../components/lists/ListCard';
@@ -5,16 +7,22 @@ import {IconTile} from '../../components/media/IconTile';
 import {usePlanUsage} from '../../data/plans';
 import {translate} from '../../logic/localization/translate';
 import {CurrentPlanCard} from './current/CurrentPlanCard';
-import {HostPlanCard} from './host/HostPlanCard';
+import {HostCheckout} from './host/HostCheckout';
+import {PlanBenefits} from './PlanBenefits';
 
 export function PlanPage() {
-  const {plan} = usePlanUsage();
+  const {plan, limits} = usePlanUsage();
   const isOrganization = plan === 'organization';
 
   return (
     <Page title={translate('billing.title')} testID="plan.page">
       <CurrentPlanCard />
-      {!isOrganization && <HostPlanCard isSubscribed={plan === 'host'} />}
+      {plan === 'personal' ? (
+        <PlanBenefits plan="host" limits={PLAN_LIMITS.host} />
+      ) : (
+        <PlanBenefits plan={plan} limits={limits} isCurrent />
+      )}
+      {!isOrganization && <HostCheckout isSubscribed={plan === 'host'} />}
       <ListCard>
         <LinkRow
           routeName="OrganizationInquiry"

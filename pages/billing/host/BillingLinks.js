@@ -38,6 +38,6 @@ export function BillingLinks({checkout}) {
 }
 
 const styles = StyleSheet.create({
-  links: {marginTop: -SPACING.sm},
+  links: {marginVertical: -SPACING.sm},
   link: {paddingHorizontal: SPACING.sm},
 });

@@ -20,7 +20,10 @@ export function OfferOption({offer, isSelected, ...pressableProps}) {
       style={[
         styles.option,
         isSelected && styles.selected,
-        {borderColor: isSelected ? colors.primary : colors.outline},
+        {
+          backgroundColor: colors.surface,
+          borderColor: isSelected ? colors.primary : colors.outline,
+        },
       ]}
       {...pressableProps}>
       <Row gap={SPACING.xs} justify="space-between" isWrapping>
