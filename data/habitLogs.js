@@ -1,7 +1,7 @@
 import {isLiveRecord} from '@streamside/functions/domain/records';
 import {keepPreviousData} from '@tanstack/react-query';
 
-import {getYear} from '../logic/calendar/dates';
+import {addDays, getYear, listDates} from '../logic/calendar/dates';
 import {
   getHabitDay,
   getTargetOnDate,
@@ -70,6 +70,22 @@ export function useHabitCounts(habitId) {
     idPrefix: getLogId(habitId),
     key: ['counts'],
     readData: (store) => readCounts(store, habitId),
+  });
+}
+
+/** Queries the result of `getHabitDay` for the last `dayCount` days, ending today. */
+export function useRecentHabitDays(habit, dayCount) {
+  const today = useToday();
+  return useStoreQuery({
+    collection: 'habitLogs',
+    idPrefix: getLogId(habit.id),
+    key: ['recentDays', habit, today, dayCount],
+    readData: (store) =>
+      Promise.all(
+        listDates(addDays(today, 1 - dayCount), today).map((date) =>
+          readHabitDay(store, {habit, today, date}),
+        ),
+      ),
   });
 }
 

@@ -7,7 +7,13 @@ import {PendingMarker} from '../../components/states/PendingMarker';
 import {useIsAwaitingRetry} from '../../data/sync/syncHooks';
 
 /** Renders a `ListRow` that opens `habit` and marks a change that is held up. */
-export function HabitRow({habit, hasPendingLog = false, testID, ...rowProps}) {
+export function HabitRow({
+  habit,
+  hasPendingLog = false,
+  testID,
+  children,
+  ...rowProps
+}) {
   const navigation = useNavigation();
   const isHabitPending = useIsAwaitingRetry('habits', habit.id);
 
@@ -18,6 +24,7 @@ export function HabitRow({habit, hasPendingLog = false, testID, ...rowProps}) {
       onPress={() => navigation.navigate('HabitDetail', {habitId: habit.id})}
       testID={testID}
       {...rowProps}>
+      {children}
       {(isHabitPending || hasPendingLog) && (
         <PendingMarker testID={extendTestID(testID, 'pendingMarker')} />
       )}

@@ -4,12 +4,12 @@ import {translate} from '../../logic/localization/translate';
 import {useServices} from '../../services/ServicesContext';
 import {useFormatters} from '../../services/useFormatters';
 
-/** Returns the schedule and target of `habit` in words, such as "Wed, Fri · 3 times a day". */
+/** Returns the schedule, target and reminder time of `habit` in words, such as "Wed, Fri · 3 times a day · 7:00 AM". */
 export function useScheduleText(habit) {
   const {locale} = useServices();
-  const {formatWeekday} = useFormatters();
-  const {schedule, days, targetPerDay} = getHabitValues(habit);
-  const text =
+  const {formatTime, formatWeekday} = useFormatters();
+  const {schedule, days, targetPerDay, reminderTime} = getHabitValues(habit);
+  const daysText =
     schedule === 'custom'
       ? listWeekdays(locale.getFirstWeekday())
           .filter((weekday) => days.includes(weekday))
@@ -19,10 +19,11 @@ export function useScheduleText(habit) {
           .join(', ')
       : translate(`habits.schedules.${schedule}`);
 
-  return targetPerDay === 1
-    ? text
-    : translate('habits.row.scheduleWithTarget', {
-        schedule: text,
-        count: targetPerDay,
-      });
+  return [
+    daysText,
+    targetPerDay > 1 && translate('habits.row.target', {count: targetPerDay}),
+    reminderTime && formatTime(reminderTime),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

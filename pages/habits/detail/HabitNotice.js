@@ -1,4 +1,5 @@
 import {Notice} from '../../../components/states/Notice';
+import {useUserField} from '../../../data/users';
 import {countDaysBetween} from '../../../logic/calendar/dates';
 import {getHabitState} from '../../../logic/habits/habitState';
 import {translate} from '../../../logic/localization/translate';
@@ -10,6 +11,7 @@ const MAX_WEEKDAY_AGE_DAYS = 6;
 /** Renders the one message that applies to `habit`, if any. `streak` is absent until all logs are pulled. */
 export function HabitNotice({habit, streak, today}) {
   const {formatDate} = useFormatters();
+  const hidesStreaks = useUserField('hidesStreaks');
   const state = getHabitState(habit);
 
   if (state !== 'active') {
@@ -38,7 +40,12 @@ export function HabitNotice({habit, streak, today}) {
     );
     return (
       <Notice
-        message={translate('habits.notices.grace', {day})}
+        message={translate(
+          hidesStreaks
+            ? 'habits.notices.graceWithoutStreak'
+            : 'habits.notices.grace',
+          {day},
+        )}
         testID="habitDetail.graceNotice"
       />
     );

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/text/AppText';
 import {translate} from '../../../logic/localization/translate';
+import {FIXED_SHAPE_FONT_SCALE} from '../../../styles/metrics';
 
 export function Statistic({label, value, testID}) {
   return (
@@ -19,7 +20,10 @@ export function Statistic({label, value, testID}) {
         testID={testID}>
         {value}
       </AppText>
-      <AppText variant="caption" align="center">
+      <AppText
+        variant="caption"
+        align="center"
+        maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
         {label}
       </AppText>
     </View>
