@@ -33,7 +33,7 @@ export function AssistantMenu({status, canClear, onCleared}) {
   return (
     <>
       <IconButton
-        icon="dots-horizontal"
+        icon="dots-vertical"
         label={translate('assistant.menu.title')}
         onPress={() => menu.open()}
       />

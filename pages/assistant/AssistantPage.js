@@ -19,6 +19,8 @@ export function AssistantPage({route}) {
   const assistant = useAssistant(route.params ?? {});
   const consentSheet = usePopup();
   const {status} = assistant;
+  const hasConversation =
+    status?.isAvailable !== false || assistant.exchanges.length > 0;
   const guardKey = `assistant.guard.${assistant.isWaiting ? 'waiting' : 'unsent'}`;
 
   function sendWithConsent() {
@@ -45,23 +47,27 @@ export function AssistantPage({route}) {
       }
       isScrollable={false}
       footer={
-        <QuestionComposer assistant={assistant} onSend={sendWithConsent} />
+        hasConversation && (
+          <QuestionComposer assistant={assistant} onSend={sendWithConsent} />
+        )
       }
       testID="assistant.page">
-      <View style={styles.heading}>
-        <ChipGroup
-          isScrollable
-          aria-label={translate('assistant.modeLabel')}
-          options={ASSISTANT_MODES.map((value) => ({
-            value,
-            label: translate(`assistant.modes.${value}.name`),
-          }))}
-          value={assistant.mode}
-          onChange={assistant.setMode}
-          testID="assistant.mode"
-        />
-        <Caution />
-      </View>
+      {hasConversation && (
+        <View style={styles.heading}>
+          <ChipGroup
+            isScrollable
+            aria-label={translate('assistant.modeLabel')}
+            options={ASSISTANT_MODES.map((value) => ({
+              value,
+              label: translate(`assistant.modes.${value}.name`),
+            }))}
+            value={assistant.mode}
+            onChange={assistant.setMode}
+            testID="assistant.mode"
+          />
+          <Caution />
+        </View>
+      )}
       <AssistantThread assistant={assistant} />
       {consentSheet.isOpen && (
         <ConsentSheet

@@ -1,17 +1,19 @@
 import {MAX_ENTRY_LENGTH} from '@streamside/functions/domain/assistant';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {Chip} from '../../../components/buttons/Chip';
 import {IconButton} from '../../../components/buttons/IconButton';
+import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
-import {ListCard} from '../../../components/lists/ListCard';
-import {ListRow} from '../../../components/lists/ListRow';
+import {AppIcon} from '../../../components/media/AppIcon';
 import {usePopup} from '../../../components/popups/usePopup';
+import {AppText} from '../../../components/text/AppText';
 import {getEntryLabel} from '../../../logic/journal/entries';
 import {translate} from '../../../logic/localization/translate';
+import {FIXED_SHAPE_FONT_SCALE, SPACING} from '../../../styles/metrics';
 import {EntrySheet} from './EntrySheet';
 
-/** Shows or chooses the journal entry that is sent with the next question. */
+/** Shows or chooses the journal entry that is sent with the next question. It stays small, to leave room for the thread. */
 export function EntryAttachment({entry, entryText, onChange}) {
   const sheet = usePopup();
 
@@ -27,26 +29,32 @@ export function EntryAttachment({entry, entryText, onChange}) {
 
   if (entry) {
     return (
-      <ListCard>
-        <ListRow
-          icon="feather"
-          title={getEntryLabel(entry)}
-          subtitle={translate(
-            entryText.length > MAX_ENTRY_LENGTH
-              ? 'assistant.entry.partial'
-              : 'assistant.entry.whole',
-          )}
-          trailing={
-            <IconButton
-              icon="close"
-              size={20}
-              label={translate('assistant.entry.remove')}
-              onPress={() => onChange(null)}
-            />
-          }
-          testID="assistant.entry"
+      <Card style={styles.card} testID="assistant.entry">
+        <AppIcon name="feather" color="primary" />
+        <View style={styles.texts}>
+          <AppText
+            variant="bodyMedium"
+            numberOfLines={1}
+            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+            {getEntryLabel(entry)}
+          </AppText>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+            {translate(
+              entryText.length > MAX_ENTRY_LENGTH
+                ? 'assistant.entry.partial'
+                : 'assistant.entry.whole',
+            )}
+          </AppText>
+        </View>
+        <IconButton
+          icon="close"
+          size={20}
+          label={translate('assistant.entry.remove')}
+          onPress={() => onChange(null)}
         />
-      </ListCard>
+      </Card>
     );
   }
   return (
@@ -63,3 +71,14 @@ export function EntryAttachment({entry, entryText, onChange}) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    paddingRight: SPACING.sm,
+  },
+  texts: {flex: 1},
+});

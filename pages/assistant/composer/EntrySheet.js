@@ -1,8 +1,10 @@
 import {CardSegment} from '../../../components/lists/CardSegment';
 import {ListRow} from '../../../components/lists/ListRow';
 import {VirtualList} from '../../../components/lists/VirtualList';
+import {IconTile} from '../../../components/media/IconTile';
 import {Sheet} from '../../../components/popups/Sheet';
 import {EmptyState} from '../../../components/states/EmptyState';
+import {AppText} from '../../../components/text/AppText';
 import {useEntries} from '../../../data/journalEntries';
 import {getEntryLabel} from '../../../logic/journal/entries';
 import {translate} from '../../../logic/localization/translate';
@@ -28,11 +30,18 @@ export function EntrySheet({onSelect, onClose}) {
               isFirst={index === 0}
               isLast={index === entries.length - 1}>
               <ListRow
+                leading={<IconTile discipline="journaling" />}
                 title={getEntryLabel(entry)}
                 subtitle={formatDate(entry.date)}
                 hasChevron={false}
-                onPress={() => onSelect(entry.id)}
-              />
+                onPress={() => onSelect(entry.id)}>
+                <AppText
+                  variant="writing"
+                  color="onSurfaceVariant"
+                  numberOfLines={2}>
+                  {entry.excerpt}
+                </AppText>
+              </ListRow>
             </CardSegment>
           )}
           ItemSeparatorComponent={null}
