@@ -31,7 +31,10 @@ export function DiamondChart({scores, previousScores}) {
   const {fontScale} = useWindowDimensions();
   const columnStyle = [
     styles.labelColumn,
-    {width: LABEL_COLUMN_WIDTH * Math.min(fontScale, FIXED_SHAPE_FONT_SCALE)},
+    {
+      minWidth:
+        LABEL_COLUMN_WIDTH * Math.min(fontScale, FIXED_SHAPE_FONT_SCALE),
+    },
   ];
   const [top, upperRight, lowerRight, bottom, lowerLeft, upperLeft] =
     DISCIPLINES.map((discipline) => (

@@ -54,20 +54,10 @@ export function SnapshotResultPage({navigation, route}) {
         />
       }
       footer={
-        <>
-          <ThemeHabitButton
-            discipline={result.themeId}
-            habitName={theme?.habitName}
-          />
-          <Button
-            label={translate(`challenges.seeDiscipline.${result.themeId}`)}
-            variant="tonal"
-            onPress={() =>
-              navigation.navigate('Challenges', {discipline: result.themeId})
-            }
-            testID="snapshotResult.challengesButton"
-          />
-        </>
+        <ThemeHabitButton
+          discipline={result.themeId}
+          habitName={theme?.habitName}
+        />
       }>
       <DiamondCard result={result} previousResult={previousResult} />
       {isLatest && <ThemeChoice result={result} />}
@@ -78,6 +68,14 @@ export function SnapshotResultPage({navigation, route}) {
         isLatest={isLatest}
       />
       {!theme && <MissingThemeNotice />}
+      <Button
+        label={translate(`challenges.seeDiscipline.${result.themeId}`)}
+        variant="tonal"
+        onPress={() =>
+          navigation.navigate('Challenges', {discipline: result.themeId})
+        }
+        testID="snapshotResult.challengesButton"
+      />
     </Page>
   );
 }
