@@ -6,6 +6,12 @@ export function getDayPeriod(time) {
   return time < '12:00' ? 'morning' : 'afternoon';
 }
 
+const HONORIFIC_PATTERN =
+  /^(mrs?|ms|miss|dr|rev(erend)?|pastor|fr|father|sr|sister|br|brother|deacon|elder|bishop)\.?$/i;
+
+/** Returns the first word of `displayName`, with the honorifics before it. */
 export function getFirstName(displayName) {
-  return displayName.trim().split(/\s+/)[0];
+  const words = displayName.trim().split(/\s+/);
+  const nameIndex = words.findIndex((word) => !HONORIFIC_PATTERN.test(word));
+  return (nameIndex < 0 ? words : words.slice(0, nameIndex + 1)).join(' ');
 }

@@ -13,3 +13,11 @@ test.each([
 test('getFirstName returns the first word of a name', () => {
   expect(getFirstName(' Ana  María Ruiz')).toBe('Ana');
 });
+
+test.each([
+  ['Pastor Mike Okafor', 'Pastor Mike'],
+  ['Rev. Dr. Ana Ruiz', 'Rev. Dr. Ana'],
+  ['Bishop', 'Bishop'],
+])('getFirstName keeps the honorific of "%s"', (displayName, expectedName) => {
+  expect(getFirstName(displayName)).toBe(expectedName);
+});

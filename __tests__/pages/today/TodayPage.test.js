@@ -77,3 +77,11 @@ test('a habit done on January 11 in London is still done that evening in Los Ang
   expect(await findCheckbox()).toBeChecked();
   expect(await screen.findByText('4-day streak')).toBeOnTheScreen();
 });
+
+test('the greeting omits a name that would be cut off', async () => {
+  await renderHabits([], {user: {displayName: 'Oluwatimilehinayo'}});
+
+  expect(
+    await screen.findByRole('heading', {name: /^(Welcome|Good morning)$/}),
+  ).toBeOnTheScreen();
+});
