@@ -6,11 +6,15 @@ const EMBED_RULES = [
   {
     pattern:
       /^https:\/\/(?:youtu\.be\/|(?:www\.|m\.)?youtube\.com\/(?:shorts\/|live\/|watch\?(?:.*&)?v=))([\w-]+)/i,
-    playerUrl: 'https://www.youtube-nocookie.com/embed/',
+    getPlayerUrl: ([, videoId]) =>
+      `https://www.youtube-nocookie.com/embed/${videoId}`,
   },
   {
-    pattern: /^https:\/\/(?:www\.)?vimeo\.com\/(\d+)\/?(?:[?#]|$)/i,
-    playerUrl: 'https://player.vimeo.com/video/',
+    pattern:
+      /^https:\/\/(?:www\.)?vimeo\.com\/(\d+)(?:\/([\da-f]+))?\/?(?:[?#]|$)/i,
+    // The link of an unlisted video ends in its privacy hash.
+    getPlayerUrl: ([, videoId, hash]) =>
+      `https://player.vimeo.com/video/${videoId}${hash ? `?h=${hash}` : ''}`,
   },
 ];
 
@@ -25,5 +29,5 @@ export function isVideoFileUrl(url) {
 /** Returns the player URL of a video site's page, or any other `url` unchanged. */
 export function getEmbedUrl(url) {
   const rule = EMBED_RULES.find(({pattern}) => pattern.test(url));
-  return rule ? rule.playerUrl + url.match(rule.pattern)[1] : url;
+  return rule ? rule.getPlayerUrl(url.match(rule.pattern)) : url;
 }

@@ -17,6 +17,10 @@ test.each([
     'https://youtu.be/video_ID?si=share',
     'https://www.youtube-nocookie.com/embed/video_ID',
   ],
+  [
+    'https://vimeo.com/123/9f2c?share=copy',
+    'https://player.vimeo.com/video/123?h=9f2c',
+  ],
   ['https://vimeo.com/123', 'https://player.vimeo.com/video/123'],
   [
     'https://example.com/player?file=a.mp4',
