@@ -9,6 +9,7 @@ import {
   refuseNextQuestion,
   sendQuestion,
 } from '../support/assistant';
+import {UNBROKEN_NAME} from '../support/habits';
 import {getVerse} from '../support/scripture';
 
 const captureWhenVisible = createFeatureCapture('assistant');
@@ -57,6 +58,17 @@ test('journal guidance', async ({page}) => {
   await captureWhenVisible(page, 'Reflect with the assistant', 'inserted');
   await page.goto('/prayer/edit');
   await captureWhenVisible(page, 'Help me find the words', 'prayer-editor');
+});
+
+test('an entry with a long title', async ({page}) => {
+  const entry = createEntryRecord({title: UNBROKEN_NAME.repeat(2)});
+  await openAssistant(page, {
+    path: `/assistant?entryId=${entry.id}`,
+    records: {journalEntries: [entry]},
+  });
+  await captureWhenVisible(page, 'this question only', 'long-name-entry');
+  await tapButton(page, 'Assistant options');
+  await captureWhenVisible(page, 'Talk to a person now', 'menu');
 });
 
 test('unavailable and offline', async ({page}) => {

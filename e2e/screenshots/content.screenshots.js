@@ -1,4 +1,5 @@
 import {writeContentItem} from '../../dev/seed/contentDocuments.mjs';
+import {createEnrollmentRecord} from '../../dev/seed/enrollmentRecords.mjs';
 import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
 import {SAMPLE_VIDEO} from '../../dev/seed/sampleVideo.mjs';
 import {createSampleRecords} from '../../dev/seed/snapshot.sample.mjs';
@@ -19,7 +20,13 @@ import {
   getFrame,
 } from '../support/content';
 import {failPull} from '../support/failPull';
-import {NOW, openToday, TODAY} from '../support/habits';
+import {
+  LONGEST_NAME,
+  NOW,
+  openToday,
+  TODAY,
+  UNBROKEN_NAME,
+} from '../support/habits';
 
 const captureWhenVisible = createFeatureCapture('content');
 
@@ -72,6 +79,24 @@ test('challenges', async ({openDevice}) => {
     .first()
     .tap();
   await captureWhenVisible(page, 'Join challenge', 'challenge');
+});
+
+test('a challenge with a long title and task', async ({openDevice}) => {
+  const challenge = {
+    ...CHALLENGE,
+    title: LONGEST_NAME + UNBROKEN_NAME,
+    tasks: CHALLENGE.tasks.map(() => `${LONGEST_NAME}. `.repeat(8)),
+  };
+  const {page} = await openToday(openDevice, {
+    records: {
+      challengeEnrollments: [createEnrollmentRecord(challenge, [TODAY])],
+    },
+  });
+  const todayRow = page.getByTestId(`today.challenge.${CHALLENGE.id}`);
+  await todayRow.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'content/long-name-today');
+  await todayRow.tap();
+  await captureWhenVisible(page, '1 of 7 days done', 'long-name-challenge');
 });
 
 test('library', async ({openDevice}) => {

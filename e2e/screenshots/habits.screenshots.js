@@ -2,7 +2,13 @@ import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
 import {createSampleRecords} from '../../dev/seed/habits.sample.mjs';
 import {captureScreen, createMember, signIn, test} from '../support';
 import {tapButton} from '../support/account';
-import {LONGEST_NAME, NOW, openToday, TODAY} from '../support/habits';
+import {
+  LONGEST_NAME,
+  NOW,
+  openToday,
+  TODAY,
+  UNBROKEN_NAME,
+} from '../support/habits';
 import {failCursorWrites} from '../support/storage';
 
 async function openSampleAccount(openDevice) {
@@ -93,6 +99,11 @@ test('habits with a long name', async ({openDevice}) => {
         targetPerDay: 10,
         pattern: 'D'.repeat(140),
       },
+      {
+        name: UNBROKEN_NAME,
+        lifeArea: UNBROKEN_NAME.slice(0, 40),
+        reminderTime: '07:00',
+      },
     ]),
   });
   await captureLink(page, {
@@ -104,6 +115,9 @@ test('habits with a long name', async ({openDevice}) => {
   await tapButton(page, 'Edit habit');
   await page.getByTestId('habitEditor.target').scrollIntoViewIfNeeded();
   await captureScreen(page, 'habits/long-name-editor');
+  await captureDetail(page, 'habit2', 'unbroken-name-detail');
+  await tapButton(page, 'More options');
+  await captureScreen(page, 'habits/unbroken-name-menu');
 });
 
 test('habit detail before the first pull of logs', async ({openDevice}) => {

@@ -1,7 +1,8 @@
+import {createPlanRecord} from '../../dev/seed/readingPlanRecords.mjs';
 import {createSampleRecords} from '../../dev/seed/readingPlans.sample.mjs';
 import {createFeatureCapture, goOffline, test} from '../support';
 import {tapButton} from '../support/account';
-import {LONGEST_NAME, openToday, TODAY} from '../support/habits';
+import {LONGEST_NAME, openToday, TODAY, UNBROKEN_NAME} from '../support/habits';
 
 const captureWhenVisible = createFeatureCapture('readingPlans');
 
@@ -60,4 +61,15 @@ test('plans in progress', async ({openDevice}) => {
   await tapButton(page, 'More options');
   await tapButton(page, 'Delete');
   await captureWhenVisible(page, 'Delete this plan?', 'delete');
+});
+
+test('plans with long names', async ({openDevice}) => {
+  const readingPlans = [LONGEST_NAME, UNBROKEN_NAME].map((name, index) =>
+    createPlanRecord(TODAY, {id: `plan${index}`, name}),
+  );
+  const {page} = await openToday(openDevice, {records: {readingPlans}});
+  await page.getByTestId('today.plan.plan1').scrollIntoViewIfNeeded();
+  await captureWhenVisible(page, 'Mark 1', 'long-name-today');
+  await page.getByTestId('today.readingHeader.action').tap();
+  await captureWhenVisible(page, 'Your plans', 'long-name-list');
 });

@@ -2,7 +2,13 @@ import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
 import {createSampleRecords} from '../../dev/seed/habits.sample.mjs';
 import {createSampleRecords as createSnapshotRecords} from '../../dev/seed/snapshot.sample.mjs';
 import {captureScreen, createMember, goOffline, signIn, test} from '../support';
-import {LONGEST_NAME, NOW, openToday, TODAY} from '../support/habits';
+import {
+  LONGEST_NAME,
+  NOW,
+  openToday,
+  TODAY,
+  UNBROKEN_NAME,
+} from '../support/habits';
 import {failCursorWrites} from '../support/storage';
 
 const SAMPLE_RECORDS = {
@@ -56,7 +62,7 @@ test('Today with long names', async ({openDevice}) => {
     user: {displayName: 'Maximiliana Oyelaran'},
     records: createHabitRecords(TODAY, [
       {name: LONGEST_NAME, targetPerDay: 10, pattern: 'DDxD7'},
-      {name: LONGEST_NAME},
+      {name: UNBROKEN_NAME},
     ]),
   });
   await page.getByText('4-day streak').waitFor();

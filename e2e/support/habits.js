@@ -6,6 +6,7 @@ export const TODAY = '2027-01-22';
 export const NOW = Date.parse('2027-01-22T13:12:00Z');
 export const LONGEST_NAME =
   'Pray for every neighbor on our street by name before sunrise';
+export const UNBROKEN_NAME = LONGEST_NAME.replaceAll(' ', '_');
 
 /** Creates a member with `records` and opens Today on a new device, by default at `NOW`. */
 export async function openToday(openDevice, {user, records, ...device} = {}) {

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {truncateText} from '@streamside/functions/domain/truncateText';
 import {StyleSheet} from 'react-native';
 
 import {CheckButton} from '../../../components/buttons/CheckButton';
@@ -11,6 +12,9 @@ import {useIsEnrollmentAwaitingRetry} from '../../../data/challenges';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {ChallengeProgressBar} from '../ChallengeProgressBar';
+
+/** The challenge's page has the whole task. */
+const MAX_TASK_EXCERPT_LENGTH = 140;
 
 export function TodayChallenge({enrollment, progress, onToggle}) {
   const navigation = useNavigation();
@@ -28,7 +32,7 @@ export function TodayChallenge({enrollment, progress, onToggle}) {
       <Card style={styles.card}>
         <ListRow
           leading={<IconTile discipline={discipline} />}
-          title={tasks[dayIndex]}
+          title={truncateText(tasks[dayIndex], MAX_TASK_EXCERPT_LENGTH)}
           hasLinkedTitle
           titleVariant="bodyStrong"
           subtitle={title}

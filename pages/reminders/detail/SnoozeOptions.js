@@ -52,5 +52,5 @@ export function SnoozeOptions({entry, onSnooze}) {
 }
 
 const styles = StyleSheet.create({
-  option: {flexGrow: 1, flexBasis: '40%'},
+  option: {flexGrow: 1, flexBasis: '40%', alignSelf: 'stretch'},
 });
