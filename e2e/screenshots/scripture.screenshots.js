@@ -49,6 +49,8 @@ test('search', async ({page}) => {
   await captureWhenVisible(page, 'verses ·', 'search-words');
   await searchBible(page, '1 Cor 13:4-7; John 22:1');
   await captureWhenVisible(page, 'Love is patient', 'search-references');
+  await searchBible(page, 'all things through him who gives me strength');
+  await captureWhenVisible(page, 'come closest', 'search-closest');
   await searchBible(page, 'telephone');
   await captureWhenVisible(page, 'No verses found', 'search-empty');
 });

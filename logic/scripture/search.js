@@ -53,6 +53,14 @@ function parseQuery(query) {
   return (words ?? []).map(createTerm);
 }
 
+/** Returns the distinct substrings that every match of `query` contains, longest first. */
+export function listStems(query) {
+  const stems = new Set(parseQuery(query).map(({stem}) => stem));
+  return [...stems]
+    .filter(Boolean)
+    .sort((first, second) => second.length - first.length);
+}
+
 /** A short word matches only as a whole word. */
 function getPrefixSource({source}) {
   return source.length < MIN_PREFIX_LENGTH
@@ -73,6 +81,12 @@ function filterByStems(verses, stems) {
   );
 }
 
+export function filterByTestament(books, testament) {
+  return books.filter(
+    (book) => testament === 'all' || book.testament === testament,
+  );
+}
+
 /**
  * Returns the best `limit` matching `verses` of the prepared `books`, and
  * `hasMore`. The exact phrase ranks first, then all the words, then words that
@@ -86,10 +100,7 @@ export function searchVerses(books, {query, testament = 'all', limit}) {
   const phrasePattern = new RegExp(getPhraseSource(terms));
   const wordPatterns = terms.map((term) => new RegExp(getPhraseSource([term])));
   const prefixPatterns = terms.map((term) => new RegExp(getPrefixSource(term)));
-  const stems = terms
-    .map(({stem}) => stem)
-    .filter(Boolean)
-    .sort((first, second) => second.length - first.length);
+  const stems = listStems(query);
   const phraseMatches = [];
   const wordMatches = [];
   const prefixMatches = [];
@@ -108,9 +119,8 @@ export function searchVerses(books, {query, testament = 'all', limit}) {
     }
   }
 
-  for (const book of books) {
-    const isInScope = testament === 'all' || book.testament === testament;
-    if (isInScope && phraseMatches.length <= limit) {
+  for (const book of filterByTestament(books, testament)) {
+    if (phraseMatches.length <= limit) {
       filterByStems(book.verses, stems).forEach(rankVerse);
     }
   }

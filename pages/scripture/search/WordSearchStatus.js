@@ -1,9 +1,16 @@
-import {EmptyState} from '../../../components/states/EmptyState';
 import {Skeleton} from '../../../components/states/Skeleton';
 import {AppText} from '../../../components/text/AppText';
 import {useBibleTranslation} from '../../../data/bible';
 import {translate} from '../../../logic/localization/translate';
 import {BibleErrorState} from '../BibleErrorState';
+import {NoMatchState} from './NoMatchState';
+
+function getCountKey({verses, hasMore, isApproximate}) {
+  if (isApproximate && verses.length > 0) {
+    return 'closest';
+  }
+  return hasMore ? 'partialCount' : 'count';
+}
 
 /** Renders the match count of a result of `useBibleSearch`, or the reason that there is none. */
 export function WordSearchStatus({
@@ -23,18 +30,11 @@ export function WordSearchStatus({
     return <Skeleton height={112} />;
   }
   if (matches.verses.length === 0 && references.length === 0) {
-    return (
-      <EmptyState
-        icon="magnify"
-        title={translate('scripture.search.noMatchTitle')}
-        message={translate('scripture.search.noMatchMessage')}
-      />
-    );
+    return <NoMatchState />;
   }
-  const countKey = matches.hasMore ? 'partialCount' : 'count';
   return (
     <AppText variant="caption" aria-live="polite">
-      {translate(`scripture.search.${countKey}`, {
+      {translate(`scripture.search.${getCountKey(matches)}`, {
         count: matches.verses.length,
         translation: translate(
           `scripture.bibleTranslation.${translation}.name`,

@@ -1,8 +1,21 @@
 import {useMemo, useState} from 'react';
 
 import {useSearchableBooks} from '../../../data/bible';
+import {findClosestVerses} from '../../../logic/scripture/closestVerses';
 import {parseUnvalidatedReferences} from '../../../logic/scripture/references';
 import {searchVerses, SEARCH_PAGE_SIZE} from '../../../logic/scripture/search';
+
+/** Returns the result of `searchVerses`, or if it is empty the closest verses with `isApproximate`. */
+function findMatches(books, options) {
+  const matches = searchVerses(books, options);
+  return matches.verses.length > 0
+    ? matches
+    : {
+        verses: findClosestVerses(books, options),
+        hasMore: false,
+        isApproximate: true,
+      };
+}
 
 /** Returns the `references` and the `matches` of `query`. A book's name, such as "Job", has both. */
 export function useBibleSearch({query, testament}) {
@@ -21,7 +34,7 @@ export function useBibleSearch({query, testament}) {
   const matches = useMemo(
     () =>
       isWordSearch && books
-        ? searchVerses(books, {query, testament, limit})
+        ? findMatches(books, {query, testament, limit})
         : null,
     [isWordSearch, books, query, testament, limit],
   );
