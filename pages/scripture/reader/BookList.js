@@ -46,7 +46,7 @@ export function BookList({currentBookId, onSelect}) {
                 key={id}
                 title={name}
                 aria-label={name}
-                value={translate('scripture.picker.chapterCount', {
+                subtitle={translate('scripture.picker.chapterCount', {
                   count: getChapterCount(id),
                 })}
                 onPress={() => onSelect(id)}

@@ -10,7 +10,12 @@ import {AppText} from '../../../components/text/AppText';
 import {translate} from '../../../logic/localization/translate';
 import {mergeVerses} from '../../../logic/scripture/highlights';
 import {formatReference, serializeRanges} from '../../../logic/scripture/osis';
-import {FIXED_SHAPE_FONT_SCALE, RADIUS, SPACING} from '../../../styles/metrics';
+import {
+  FIXED_SHAPE_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../../styles/metrics';
 import {HighlightSwatches} from './HighlightSwatches';
 import {useLabelLayout} from './useLabelLayout';
 import {useVerseActions} from './useVerseActions';
@@ -84,5 +89,11 @@ const styles = StyleSheet.create({
   },
   label: {flex: 1, paddingLeft: SPACING.md},
   actions: {flexDirection: 'row'},
-  action: {flex: 1, alignItems: 'center', gap: SPACING.xs},
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
 });
