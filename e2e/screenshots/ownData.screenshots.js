@@ -88,6 +88,7 @@ test('credentials and About', async ({page}) => {
   await tapButton(page, /@babel\/runtime/);
   await captureWhenVisible(page, 'Permission is hereby', 'license');
   await page.goto('/delete-account');
+  await page.getByText('What happens').waitFor();
   await goOffline(page);
   await captureWhenVisible(page, 'This needs a connection', 'deletion-offline');
 });

@@ -28,9 +28,9 @@ export function TodayPage() {
       <DevotionalSection />
       <HabitsSection />
       <ChallengesSection />
-      <ThemeSection />
       <DueRemindersSection />
       <ReadingSection />
+      <ThemeSection />
     </Page>
   );
 }

@@ -23,6 +23,7 @@ function countCollapsibleDays(days) {
 /** Renders `children` above the days, which start near the next unread one. */
 export function PlanDayList({plan, days, children}) {
   const {hidesCompleted = false} = plan;
+  const hasReadDay = days.some(({readDate}) => readDate);
   const {mutate: updatePlan} = useUpdateReadingPlan(plan.id);
   const toggleDay = useToggleDay({plan, days, offersUndo: hidesCompleted});
   const [collapsedCount, setCollapsedCount] = useState(() =>
@@ -46,7 +47,11 @@ export function PlanDayList({plan, days, children}) {
                 ? 'readingPlans.detail.showCompleted'
                 : 'readingPlans.detail.hideCompleted',
             )}
-            onAction={() => updatePlan({hidesCompleted: !hidesCompleted})}
+            onAction={
+              hasReadDay
+                ? () => updatePlan({hidesCompleted: !hidesCompleted})
+                : undefined
+            }
             testID="planDetail.daysHeader"
           />
           {!hidesCompleted && collapsedCount > 0 && (

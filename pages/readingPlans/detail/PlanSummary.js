@@ -1,27 +1,20 @@
 import {Card} from '../../../components/layout/Card';
 import {Notice} from '../../../components/states/Notice';
 import {translate} from '../../../logic/localization/translate';
-import {getBook} from '../../../logic/scripture/books';
 import {useFormatters} from '../../../services/useFormatters';
 import {PlanHeading} from '../PlanHeading';
 import {PlanProgress} from '../PlanProgress';
 
-const MAX_LISTED_BOOK_COUNT = 3;
-
 export function PlanSummary({plan, progress, isBehind, onCatchUp}) {
   const {formatDate} = useFormatters();
-  const booksText =
-    plan.bookIds.length <= MAX_LISTED_BOOK_COUNT
-      ? plan.bookIds.map((bookId) => getBook(bookId).name).join(', ')
-      : translate('readingPlans.detail.bookCount', {
-          count: plan.bookIds.length,
-        });
   const caption =
     progress.nextDay && !isBehind
       ? translate('readingPlans.detail.ends', {
           date: formatDate(progress.endDate),
         })
-      : booksText;
+      : translate('readingPlans.detail.started', {
+          date: formatDate(plan.days[0].date),
+        });
 
   return (
     <>
