@@ -95,7 +95,7 @@ describe('role:grant', () => {
 
   test('rejects an unknown role', async () => {
     await expect(setRole({role: 'admin'})).rejects.toThrow(
-      'role must be editor or moderator',
+      'role must be one of editor, moderator, tester',
     );
   });
 

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
+import {adminAuth} from '../../dev/seed/admin.mjs';
 import {
   handleStoreNotification,
   verifyPurchase,
@@ -26,6 +27,12 @@ export async function createBuyer(fields) {
   return buyer;
 }
 
+/** Creates the Auth user of `buyer`, with the custom `claims`. */
+export async function createAuthUser({userId}, claims) {
+  await adminAuth.createUser({uid: userId});
+  await adminAuth.setCustomUserClaims(userId, claims);
+}
+
 export function readUser({userId}) {
   return readDocument(`users/${userId}`);
 }
@@ -36,7 +43,7 @@ export async function readPlan(buyer, now = NOW) {
 
 /** Returns the handlers for `store`. `submitReceipt` resolves the refusal reason, or null. */
 export function bindHandlers({store, receiptVerifier}) {
-  const dependencies = {firestore, receiptVerifier};
+  const dependencies = {firestore, auth: adminAuth, receiptVerifier};
   return {
     submitReceipt: ({userId}, receipt) =>
       getRefusalReason(

@@ -6,7 +6,11 @@ const RESTORE_OUTCOMES = [
   'unverified',
   'pending',
   'other-account',
+  'test-purchase',
 ];
+
+/** The refusals of `verifyPurchase` that are outcomes under their own name. */
+const REFUSAL_OUTCOMES = ['other-account', 'test-purchase'];
 
 /** The outcomes after which the store keeps the purchase for another verification. */
 const RETRIED_OUTCOMES = ['unverified', 'pending'];
@@ -22,11 +26,13 @@ async function requestVerification({backend, billing}, {receipt}) {
     if (details?.reason === 'inactive-subscription') {
       return details.status === 'pending' ? 'pending' : 'inactive';
     }
-    return details?.reason === 'other-account' ? 'other-account' : 'unverified';
+    return REFUSAL_OUTCOMES.includes(details?.reason)
+      ? details.reason
+      : 'unverified';
   }
 }
 
-/** Resolves `subscribed`, `pending`, `inactive`, `other-account` or `unverified`. */
+/** Resolves `subscribed`, `pending`, `inactive`, `other-account`, `test-purchase` or `unverified`. */
 async function completePurchase(services, purchase) {
   const outcome = await requestVerification(services, purchase);
   if (!RETRIED_OUTCOMES.includes(outcome)) {

@@ -1,9 +1,8 @@
+import {STAFF_ROLES} from '@streamside/functions/domain/roles';
 import {useQuery} from '@tanstack/react-query';
 
 import {useServices} from '../../services/ServicesContext';
 import {useSession} from '../session/SessionContext';
-
-const STAFF_ROLES = ['editor', 'moderator'];
 
 /** Refreshes the token, so that a role granted since sign-in counts. */
 async function fetchStaffRoles(auth) {

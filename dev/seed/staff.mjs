@@ -1,4 +1,4 @@
-import {ROLES} from '../../scripts/accounts/setRole.mjs';
+import {STAFF_ROLES} from '@streamside/functions/domain/roles';
 import {adminAuth} from './admin.mjs';
 import {createMember} from './members.mjs';
 
@@ -14,7 +14,7 @@ export async function createStaffMember(role, options) {
 }
 
 export async function seedStaffLogins() {
-  for (const role of ROLES) {
+  for (const role of STAFF_ROLES) {
     const email = getLoginEmail(role);
     const {users} = await adminAuth.getUsers([{email}]);
     if (users.length === 0) {
@@ -24,7 +24,7 @@ export async function seedStaffLogins() {
 }
 
 export function printStaffLogins() {
-  for (const role of ROLES) {
+  for (const role of STAFF_ROLES) {
     console.log(`  ${getLoginEmail(role)}  the ${role} role, at /editor`);
   }
 }

@@ -40,6 +40,7 @@ function convertSubscription({statusCode, transaction, renewal}) {
       : (STATUSES[statusCode] ?? 'expired'),
     expiresAt: transaction.revocationDate ?? periodEndsAt,
     willRenew: renewal.autoRenewStatus === AutoRenewStatus.ON,
+    isTestPurchase: transaction.environment !== Environment.PRODUCTION,
   };
 }
 

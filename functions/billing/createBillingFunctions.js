@@ -22,10 +22,11 @@ const inquirySchema = organizationInquirySchema.extend({
 
 export function createBillingFunctions({
   firestore,
+  auth,
   receiptVerifier,
   billingSecrets: secrets = [],
 }) {
-  const dependencies = {firestore, receiptVerifier};
+  const dependencies = {firestore, auth, receiptVerifier};
 
   function handleNotification(store, payload) {
     return handleStoreNotification({

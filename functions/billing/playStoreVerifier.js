@@ -36,6 +36,7 @@ function convertSubscription(purchaseToken, purchase) {
     status: STATUSES[purchase.subscriptionState] ?? 'expired',
     expiresAt: expiryTime ? Date.parse(expiryTime) : 0,
     willRenew: Boolean(autoRenewingPlan?.autoRenewEnabled),
+    isTestPurchase: Boolean(purchase.testPurchase),
     replacedStoreId: purchase.linkedPurchaseToken,
     needsAcknowledgement:
       purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',

@@ -4,6 +4,7 @@ import {
   getSubscriptionStatus,
   isEntitledStatus,
 } from '../domain/billing.js';
+import {TESTER_ROLE} from '../domain/roles.js';
 import {enforceRateLimit} from '../safety/enforceRateLimit.js';
 import {recordPurchase} from './recordPurchase.js';
 import {
@@ -31,6 +32,7 @@ async function applySubscription({storeVerifier, subscription, ...context}) {
 /** Records the store's state of `input.receipt`, and refuses unless it entitles `userId` to Host. */
 export async function verifyPurchase({
   firestore,
+  auth,
   receiptVerifier,
   userId,
   input: {store, receipt},
@@ -46,12 +48,20 @@ export async function verifyPurchase({
   });
   const purchase = await applySubscription({
     firestore,
+    auth,
     store,
     storeVerifier,
     subscription: await storeVerifier.verifyReceipt(receipt),
     claimantId: userId,
     now,
   });
+  if (!purchase) {
+    throw createRefusal({
+      code: 'permission-denied',
+      reason: 'test-purchase',
+      message: `the owner of a test purchase must have the claim ${TESTER_ROLE}`,
+    });
+  }
   if (purchase.userId !== userId) {
     throw createRefusal({
       code: 'permission-denied',
@@ -77,6 +87,7 @@ export async function verifyPurchase({
  */
 export async function handleStoreNotification({
   firestore,
+  auth,
   receiptVerifier,
   store,
   payload,
@@ -88,6 +99,7 @@ export async function handleStoreNotification({
     if (subscription) {
       await applySubscription({
         firestore,
+        auth,
         store,
         storeVerifier,
         subscription,

@@ -1,4 +1,5 @@
 import {createHashId} from '../documents/createHashId.js';
+import {TESTER_ROLE} from '../domain/roles.js';
 import {createPlanFields, selectSubscription} from './planFields.js';
 
 const UNPAID_STATUSES = ['pending', 'abandoned'];
@@ -19,6 +20,11 @@ async function findTokenOwnerId(transaction, {firestore, accountToken}) {
       .where('billingAccountToken', '==', accountToken),
   );
   return docs[0]?.id;
+}
+
+async function isTester(auth, userId) {
+  const {users} = await auth.getUsers([{uid: userId}]);
+  return users[0]?.customClaims?.[TESTER_ROLE] === true;
 }
 
 /** Resolves the plan of `userId` with `changedPurchases`, a map by document ID, applied. Null for a deleted account. */
@@ -64,16 +70,17 @@ async function writePurchases(transaction, {userIds, ...context}) {
  * Stores `subscription`, requested from the store at `now`, and recomputes each
  * affected plan. The owner is the account with its account token, else its
  * recorded owner, else `claimantId`. Resolves the purchase document, or null
- * when it has no owner.
+ * when it has no owner, or is a test purchase whose owner is not a tester.
  */
 export function recordPurchase({
   firestore,
+  auth,
   store,
   subscription,
   claimantId,
   now,
 }) {
-  const {storeId, replacedStoreId, accountToken} = subscription;
+  const {storeId, replacedStoreId, accountToken, isTestPurchase} = subscription;
   const {productId, status, expiresAt, willRenew} = subscription;
 
   return firestore.runTransaction(async (transaction) => {
@@ -94,7 +101,7 @@ export function recordPurchase({
       (await findTokenOwnerId(transaction, {firestore, accountToken})) ??
       previousOwnerIds[0] ??
       claimantId;
-    if (!userId) {
+    if (!userId || (isTestPurchase && !(await isTester(auth, userId)))) {
       return null;
     }
 

@@ -1,10 +1,12 @@
-export const ROLES = ['editor', 'moderator'];
+import {STAFF_ROLES, TESTER_ROLE} from '@streamside/functions/domain/roles';
+
+export const ROLES = [...STAFF_ROLES, TESTER_ROLE];
 
 /** Sets or removes the custom claim `role` of the Auth record `account`, and keeps its other claims. */
 export async function setRole({auth, account, role, isGranted}) {
   if (!ROLES.includes(role)) {
     throw new RangeError(
-      `role must be ${ROLES.join(' or ')}, received ${role}`,
+      `role must be one of ${ROLES.join(', ')}, received ${role}`,
     );
   }
   const claims = {...account.customClaims, [role]: true};

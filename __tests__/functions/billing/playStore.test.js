@@ -10,6 +10,7 @@ import {
 } from '../../../functions/domain/billing';
 import {
   bindHandlers,
+  createAuthUser,
   createBuyer,
   EXPIRES_AT,
   readPlan,
@@ -100,6 +101,21 @@ describe('verifyPurchase', () => {
 
     expect(await readPlan(buyer)).toBe(expectedPlan);
   });
+
+  test.each([
+    [{tester: true}, 'host'],
+    [{}, 'personal'],
+  ])(
+    'maps a test purchase with claims %j to plan %s',
+    async (claims, expectedPlan) => {
+      await createAuthUser(buyer, claims);
+      setStoreState({testPurchase: {}});
+
+      await submitReceipt(buyer, purchaseToken);
+
+      expect(await readPlan(buyer)).toBe(expectedPlan);
+    },
+  );
 
   test('acknowledges a paid purchase', async () => {
     await submitReceipt(buyer, purchaseToken);

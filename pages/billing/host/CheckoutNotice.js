@@ -6,6 +6,7 @@ const OUTCOME_STYLES = {
   pending: {icon: 'clock-outline'},
   unverified: {icon: 'cloud-sync-outline'},
   'other-account': {icon: 'account-switch-outline'},
+  'test-purchase': {tone: 'info'},
   cancelled: {tone: 'info'},
   inactive: {tone: 'info'},
   failed: {tone: 'error'},
