@@ -2,6 +2,9 @@ rules_version = '2';
 
 // A client writes only documents that it owns. Every collection is named: a
 // wildcard under users/{userId} would override the server-only ones.
+//
+// An expression that raises an error denies the request. That is the effect of
+// request.auth.uid when signed out, an absent field, or a method of another type.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedIn() {
@@ -9,7 +12,7 @@ service cloud.firestore {
     }
 
     function isUser(userId) {
-      return isSignedIn() && request.auth.uid == userId;
+      return request.auth.uid == userId;
     }
 
     // A suspended account reads its own records, and nothing about other members.
@@ -31,11 +34,11 @@ service cloud.firestore {
     }
 
     function isDate(value) {
-      return value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
+      return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
     }
 
     function isTimeOfDay(value) {
-      return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+      return value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
     }
 
     function isOptionalInstant(data, field) {
@@ -47,7 +50,7 @@ service cloud.firestore {
     }
 
     function isWeekdayList(value) {
-      return value is list && value.size() <= 7 && value.hasOnly([0, 1, 2, 3, 4, 5, 6]);
+      return value.size() <= 7 && value.hasOnly([0, 1, 2, 3, 4, 5, 6]);
     }
 
     function isOwnStoragePath(value) {
@@ -92,7 +95,7 @@ service cloud.firestore {
     }
 
     function isGroupMember(groupId) {
-      return isSignedIn() && exists(getOwnMembershipPath(groupId)) && !isSuspended();
+      return exists(getOwnMembershipPath(groupId)) && !isSuspended();
     }
 
     function isGroupModerator(groupId) {
@@ -296,7 +299,6 @@ service cloud.firestore {
             && isText(enrollment.title, 1, 120)
             && enrollment.discipline in getDisciplines()
             && isText(enrollment.caution, 0, 2000)
-            && enrollment.tasks is list
             && isIntegerBetween(enrollment.tasks.size(), 1, 100)
             && isText(enrollment.tasks.join(''), 1, 50000)
             && isDate(enrollment.startDate)
@@ -442,7 +444,6 @@ service cloud.firestore {
 
         function isValidSnapshotResult(result) {
           return isSyncedRecord(result, ['answers', 'scores', 'themeId', 'takenAt'])
-            && result.answers is list
             && result.answers.size() == 24
             && result.answers.hasOnly([1, 2, 3, 4, 5])
             && isValidScores(result.scores)
@@ -561,24 +562,22 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/users/$(userId)).data.get('hiddenUserIds', []);
       }
 
-      allow get: if isSignedIn() && !isSuspended() && (resource == null || !(request.auth.uid in getHiddenUserIds()));
+      allow get: if !isSuspended() && (resource == null || !(request.auth.uid in getHiddenUserIds()));
     }
 
     match /friendships/{pairId} {
-      allow read: if isSignedIn()
-        && !isSuspended()
+      allow read: if !isSuspended()
         && request.auth.uid in resource.data.userIds
         && resource.data.status in ['pending', 'accepted'];
     }
 
     // The server empties participantIds of a direct conversation on a block or an unfriending.
     match /conversations/{conversationId} {
-      allow read: if isSignedIn() && !isSuspended() && request.auth.uid in resource.data.participantIds;
+      allow read: if !isSuspended() && request.auth.uid in resource.data.participantIds;
 
       match /messages/{messageId} {
         function isParticipant() {
-          return isSignedIn()
-            && !isSuspended()
+          return !isSuspended()
             && request.auth.uid in get(/databases/$(database)/documents/conversations/$(conversationId)).data.participantIds;
         }
 
@@ -603,7 +602,7 @@ service cloud.firestore {
     }
 
     match /contentEdits/{editId} {
-      allow read: if isSignedIn() && request.auth.token.get('editor', false) == true && !isSuspended();
+      allow read: if request.auth.token.get('editor', false) == true && !isSuspended();
     }
 
     // Content collections hold published items and tombstones only.

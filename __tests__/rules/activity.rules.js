@@ -1,4 +1,5 @@
 import {MAX_ACTIVITY_TEXT_LENGTH} from '@streamside/functions/domain/activities';
+import {MAX_AUDIENCE_SIZE} from '@streamside/functions/domain/sharing';
 
 import {
   buildAnswerActivity,
@@ -43,7 +44,10 @@ describe('activities', () => {
   test.each([
     ['post', {ownerId: 'other'}],
     ['post', {id: 'a.b'}],
-    ['post', {kind: 'poll'}],
+    ['answer', {kind: 'poll'}],
+    ['post', {discipline: 'prayer'}],
+    ['post', {dayCount: 1}],
+    ['post', {habitId: 'habit1'}],
     ['post', {text: ''}],
     ['answer', {title: ''}],
     ['milestone', {dayCount: 0}],
@@ -52,6 +56,12 @@ describe('activities', () => {
     ['habit', {audienceIds: 'mentor'}],
   ])('rejects kind %s with %j', async (kind, changes) => {
     expect(await canShare({...ACTIVITIES[kind], ...changes})).toBe(false);
+  });
+
+  test('rejects audienceIds above the limit', async () => {
+    const audienceIds = Array(MAX_AUDIENCE_SIZE + 1).fill('friend');
+
+    expect(await canShare({...ACTIVITIES.habit, audienceIds})).toBe(false);
   });
 
   test('rejects a text above the limit', async () => {

@@ -77,12 +77,19 @@ describe('a group conversation', () => {
   );
 });
 
+test('a conversation cannot be created by a participant', async () => {
+  const path = 'conversations/ana_joy';
+  const data = {kind: 'dm', participantIds: ['ana', 'joy']};
+
+  expect(await canWrite({userId: 'ana', path, data})).toBe(false);
+});
+
 describe('a group message', () => {
-  async function canCreateMessage(changes) {
+  async function canCreateMessage(changes, path = MESSAGE_PATH) {
     await seedGroup();
     return canWrite({
       userId: 'member',
-      path: MESSAGE_PATH,
+      path,
       data: createMessage('member', changes),
     });
   }
@@ -118,6 +125,25 @@ describe('a group message', () => {
       'the poster of another user',
       {attachment: {...VIDEO, posterPath: 'host/file1.jpg'}},
     ],
+    [
+      'the video of another user',
+      {attachment: {...VIDEO, storagePath: 'host/file1.mp4'}},
+    ],
+    [
+      'an unknown attachment field',
+      {attachment: {...PHOTO, url: 'https://example.com'}},
+    ],
+    ['an empty attachment id', {attachment: {...PHOTO, id: ''}}],
+    ['text as attachment bytes', {attachment: {...PHOTO, bytes: 'text'}}],
+    [
+      'text as attachment createdAt',
+      {attachment: {...PHOTO, createdAt: 'text'}},
+    ],
+    [
+      'a durationSec over the limit',
+      {attachment: {...VIDEO, durationSec: 301}},
+    ],
+    ['a photo without a width', {attachment: {...PHOTO, width: 0}}],
     ['an unknown attachment kind', {attachment: {...PHOTO, kind: 'file'}}],
     ['a photo without a height', {attachment: {...PHOTO, height: 0}}],
     [
@@ -126,6 +152,10 @@ describe('a group message', () => {
     ],
   ])('rejects %s', async (_description, changes) => {
     expect(await canCreateMessage(changes)).toBe(false);
+  });
+
+  test('rejects an ID that removeMessage does not accept', async () => {
+    expect(await canCreateMessage({}, `${MESSAGE_PATH}-a`)).toBe(false);
   });
 });
 

@@ -34,11 +34,14 @@ describe('challengeEnrollments', () => {
       {discipline: 'running'},
       {caution: 'x'.repeat(2001)},
       {tasks: []},
+      {tasks: 'Pray'},
       {tasks: Array(101).fill('Pray')},
       {tasks: ['x'.repeat(50_001)]},
       {startDate: 'today'},
       {status: 'paused'},
       {completionDates: []},
+      {completionDates: {...Array(101).fill(null)}},
     ],
+    invalidChangesById: {_1: {challengeId: ''}, service_0: {attemptNumber: 0}},
   });
 });

@@ -20,6 +20,7 @@ import {
   canWrite,
   getFirestoreAs,
   isAllowed,
+  listAllowedOperations,
   OWNER_ID,
   seedDocument,
   SIGNED_OUT,
@@ -100,6 +101,12 @@ describe.each([
     expect(await canEdit({userId: 'member', path, data, changes})).toBe(false);
   });
 
+  test('is not created with isEdited', async () => {
+    const data = {...createData('member'), isEdited: true};
+
+    expect(await canMemberWrite(path, data)).toBe(false);
+  });
+
   test('is not edited without isEdited', async () => {
     const changes = {body: 'Edited', isEdited: false};
 
@@ -140,6 +147,9 @@ test.each([
     false,
     {attachments: Array(MAX_POST_ATTACHMENT_COUNT + 1).fill({})},
   ],
+  ['an overlong url', false, {...RESOURCE, url: `https://${'a'.repeat(2041)}`}],
+  ['an overlong osis', false, {...RESOURCE, osis: 'a'.repeat(2001)}],
+  ['text as attachments', false, {attachments: 'photo'}],
   ['an unknown kind', false, {...RESOURCE, kind: 'poll'}],
   ['another groupId', false, {groupId: 'group2'}],
   ['reactorIds', false, {reactorIds: ['host']}],
@@ -197,6 +207,18 @@ describe('a reaction', () => {
       ).toBe(false);
     },
   );
+
+  test('is not deleted by its author after removal from the group', async () => {
+    await seedGroup();
+
+    const operations = await listAllowedOperations({
+      userId: 'removed',
+      path: `${POST_PATH}/reactions/removed`,
+      data: {userId: 'removed'},
+    });
+
+    expect(operations).toEqual([]);
+  });
 });
 
 describe('a group reminder', () => {

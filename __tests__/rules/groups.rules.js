@@ -30,6 +30,14 @@ describe('a group', () => {
     members: ['get'],
   });
 
+  test('cannot be created by a client', async () => {
+    const data = {hostId: 'host', parentId: null};
+
+    expect(await canWrite({userId: 'host', path: GROUP_PATH, data})).toBe(
+      false,
+    );
+  });
+
   test('cannot be queried by invite code', async () => {
     expect(await canQueryGroups('stranger', 'inviteCode', 'ABCD2345')).toBe(
       false,

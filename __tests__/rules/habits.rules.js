@@ -8,15 +8,19 @@ describe('habits', () => {
     invalidChanges: [
       {name: ''},
       {name: 'a'.repeat(61)},
+      {name: ['Prayer']},
       {discipline: 'running'},
       {lifeArea: 'a'.repeat(41)},
       {schedule: 'monthly'},
       {days: [7]},
+      {days: Array(8).fill(1)},
+      {days: 'Monday'},
       {targetPerDay: 0},
       {targetPerDay: 11},
       {archived: 'no'},
       {createdAt: 'text'},
       {startDate: '1/1/2027'},
+      {startDate: 20270101},
       {scheduleHistory: []},
       {targetHistory: []},
       {pauseHistory: []},
@@ -35,5 +39,9 @@ describe('habitLogs', () => {
       {count: 11},
       {count: 1.5},
     ],
+    invalidChangesById: {
+      '_2027-01-22': {habitId: ''},
+      habit1_today: {date: 'today'},
+    },
   });
 });

@@ -1,4 +1,5 @@
 import {MAX_NOTE_LENGTH} from '@streamside/functions/domain/prayerRequests';
+import {MAX_AUDIENCE_SIZE} from '@streamside/functions/domain/sharing';
 
 import {
   buildNewRequest,
@@ -38,6 +39,7 @@ describe('prayerRequests', () => {
       {osis: 23},
       {visibility: 'everyone'},
       {audienceIds: 'group1'},
+      {audienceIds: Array(MAX_AUDIENCE_SIZE + 1).fill('friend')},
       {status: 'closed'},
       {answerNote: 'a'.repeat(MAX_NOTE_LENGTH + 1)},
       {answeredAt: 'text'},
@@ -86,6 +88,10 @@ describe('prayerCommits', () => {
       {lastPrayedAt: 'text'},
       {steppedBack: 'no'},
     ],
+    invalidChangesById: {
+      _request1: {requestOwnerId: ''},
+      friend_: {requestId: ''},
+    },
   });
 });
 

@@ -8,6 +8,7 @@ import {
   isAllowed,
   OWNER_ID,
   seedDocument,
+  SIGNED_OUT,
   testAccess,
 } from '../support/rules';
 
@@ -44,6 +45,10 @@ describe('profiles', () => {
 
   test('the profile of a deleted account reads as absent', async () => {
     expect(await canGet(OWNER_ID, 'profiles/deleted')).toBe(true);
+  });
+
+  test('a signed-out client cannot get an absent profile', async () => {
+    expect(await canGet(SIGNED_OUT, 'profiles/deleted')).toBe(false);
   });
 });
 

@@ -23,6 +23,7 @@ testSyncedDocument({
     {weekdays: []},
     {weekdays: [7]},
     {days: []},
+    {days: 'Ruth'},
     {days: Array(2201).fill(DAY)},
     {readDates: []},
     {hidesCompleted: 'yes'},

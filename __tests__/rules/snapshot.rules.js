@@ -13,6 +13,7 @@ describe('snapshotResults', () => {
     invalidChanges: [
       {answers: Array(23).fill(3)},
       {answers: Array(24).fill(6)},
+      {answers: '3'.repeat(24)},
       {scores: {running: 1, ...scores}},
       ...DISCIPLINES.map((discipline) => ({
         scores: {...scores, [discipline]: 101},

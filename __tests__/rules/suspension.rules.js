@@ -35,6 +35,7 @@ test.each([
   ['member', `${USER_PATH}/notifications/item1`],
   ['member', `${USER_PATH}/sharedPrayers/copy1`],
   ['member', `${USER_PATH}/prayerSummaries/request1`],
+  ['host', `${GROUP_PATH}/bans/removed`],
   ['editor', 'contentEdits/devotionals_item1'],
 ])('suspension of %s ends their access to %s', async (userId, path) => {
   await seedDocuments({

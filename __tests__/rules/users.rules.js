@@ -36,9 +36,13 @@ describe('users', () => {
       {timeZone: 5},
       {isTimeZoneAutomatic: 'yes'},
       {morningReminderTime: '24:00'},
+      {morningReminderTime: 7},
       {appearance: 'sepia'},
       {hidesCompleted: 'yes'},
       {hidesStreaks: 'yes'},
+      {consent: {unknownField: true, ...consent}},
+      {consent: {...consent, termsVersion: '1'}},
+      {consent: {...consent, acceptedAt: 'text'}},
       {consent: {...consent, isAge13OrOver: false}},
       {consent: {...consent, allowsFaithData: false}},
     ],
@@ -59,6 +63,12 @@ describe('users', () => {
       expect(await canWriteUser(fields)).toBe(false);
     },
   );
+
+  test('the owner cannot update it with an invalid value', async () => {
+    await seedDocument(path, addSyncFields({displayName: 'Ana'}));
+
+    expect(await canWriteUser({displayName: 5})).toBe(false);
+  });
 
   test('the owner cannot remove planExpiresAt', async () => {
     await seedDocument(path, addSyncFields({plan: 'host', planExpiresAt: 1}));

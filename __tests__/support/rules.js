@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
+import {posix} from 'node:path';
 
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
 import {initializeApp} from 'firebase/app';
@@ -137,12 +138,14 @@ export function testAccess({path, data, owner = [], otherUser = []}) {
 
 /**
  * Declares the tests of an owner-written synced document. `fields` are valid,
- * and each of `invalidChanges` makes them invalid.
+ * and each of `invalidChanges` makes them invalid. For an ID that is derived
+ * from fields, `invalidChangesById` has the changes that need another ID.
  */
 export function testSyncedDocument({
   path,
   fields,
   invalidChanges,
+  invalidChangesById = {},
   owner = ['create', 'get', 'list', 'update'],
 }) {
   testAccess({path, data: addSyncFields(fields), owner});
@@ -153,11 +156,23 @@ export function testSyncedDocument({
     {versions: 'text'},
     {deletedAt: 'text'},
     ...invalidChanges,
-  ].map((changes) => [JSON.stringify(changes).slice(0, 80), changes]);
+  ].map((changes) => [JSON.stringify(changes).slice(0, 80), path, changes]);
+  const casesWithId = Object.entries(invalidChangesById).map(
+    ([id, changes]) => [
+      `ID ${id} with ${JSON.stringify(changes)}`,
+      `${posix.dirname(path)}/${id}`,
+      changes,
+    ],
+  );
 
-  test.each(cases)('rejects %s', async (_description, changes) => {
-    const data = addSyncFields({...fields, ...changes});
+  test.each([...cases, ...casesWithId])(
+    'rejects %s',
+    async (_description, casePath, changes) => {
+      const data = addSyncFields({...fields, ...changes});
 
-    expect(await canWrite({userId: OWNER_ID, path, data})).toBe(false);
-  });
+      expect(await canWrite({userId: OWNER_ID, path: casePath, data})).toBe(
+        false,
+      );
+    },
+  );
 }
