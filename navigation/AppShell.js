@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 
+import {ModalLayer} from '../components/popups/ModalLayer';
 import {SnackbarProvider} from '../components/popups/SnackbarProvider';
 import {ErrorBoundary} from '../components/states/ErrorBoundary';
 import {useSession, useSessionStatus} from '../data/session/SessionContext';
@@ -50,7 +51,9 @@ export function AppShell({Navigation = CenteredNavigation}) {
       <ErrorBoundary onError={crashReporter.recordError}>
         <NotificationScheduler />
         <SnackbarProvider>
-          <Navigation />
+          <ModalLayer>
+            <Navigation />
+          </ModalLayer>
         </SnackbarProvider>
       </ErrorBoundary>
     </PaperProvider>

@@ -3,6 +3,7 @@ import {useTheme} from 'react-native-paper';
 
 import {AppPressable} from '../components/buttons/AppPressable';
 import {AppIcon} from '../components/media/AppIcon';
+import {useSnackbarOffset} from '../components/popups/useSnackbarOffset';
 import {AppText} from '../components/text/AppText';
 import {translate} from '../logic/localization/translate';
 import {
@@ -53,6 +54,7 @@ function TabButton({tab, isSelected, onPress}) {
 
 export function TabBar({state, navigation, insets}) {
   const {colors} = useTheme();
+  useSnackbarOffset(TAB_BAR_HEIGHT);
   const barStyle = {
     backgroundColor: colors.surface,
     borderTopColor: colors.outlineVariant,

@@ -47,10 +47,22 @@ export const TYPOGRAPHY = {
   },
 };
 
-/** Large variants scale less than body text so that a word fits a line. */
+const DEFAULT_MAX_FONT_SCALE = 2;
+const UNLIMITED_FONT_SCALE = 0;
+
+/** Large variants scale less than body text so that a word fits a line. Long-form text has no limit. */
 export const MAX_FONT_SCALES = {
   brand: 1.2,
   display: 1.4,
   statement: 1.5,
   headline: 1.6,
+  subheadline: 1.8,
+  scripture: UNLIMITED_FONT_SCALE,
+  reading: UNLIMITED_FONT_SCALE,
+  writing: UNLIMITED_FONT_SCALE,
 };
+
+/** Returns the `maxFontSizeMultiplier` of `variant`. iOS offers text sizes above 350%. */
+export function getMaxFontScale(variant) {
+  return MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE;
+}

@@ -1,17 +1,13 @@
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import {
-  FLOATING_BUTTON_CLEARANCE,
-  SPACING,
-  TAB_BAR_HEIGHT,
-} from '../../styles/metrics';
+import {FLOATING_BUTTON_CLEARANCE, SPACING} from '../../styles/metrics';
 import {useSnackbarOffset} from '../popups/useSnackbarOffset';
 import {Button} from './Button';
 
 /** Renders a primary button over the bottom right corner of a page. */
 export function FloatingButton(buttonProps) {
   const {shadows} = useTheme();
-  useSnackbarOffset(TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE);
+  useSnackbarOffset(FLOATING_BUTTON_CLEARANCE);
 
   return <Button {...buttonProps} style={[styles.button, shadows.floating]} />;
 }

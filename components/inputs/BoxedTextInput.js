@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {SPACING} from '../../styles/metrics';
-import {TYPOGRAPHY} from '../../styles/typography';
+import {getMaxFontScale, TYPOGRAPHY} from '../../styles/typography';
 import {FieldBox} from './FieldBox';
 
 /** Renders a themed `TextInput` in a `FieldBox` that follows its focus. */
@@ -40,6 +40,7 @@ export function BoxedTextInput({
         aria-invalid={isInvalid}
         cursorColor={colors.primary}
         keyboardAppearance={dark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={getMaxFontScale(variant)}
         placeholderTextColor={colors.onSurfaceVariant}
         onFocus={handleFocus}
         onBlur={handleBlur}

@@ -1,6 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import {RADIUS, SPACING, TOUCH_TARGET} from '../../styles/metrics';
+import {
+  BAR_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../styles/metrics';
 import {AppPressable} from '../buttons/AppPressable';
 import {extendTestID} from '../extendTestID';
 import {AppText} from '../text/AppText';
@@ -41,7 +46,8 @@ export function SegmentedControl({
                 <AppText
                   variant="label"
                   color={isSelected ? 'primary' : 'onPrimaryContainer'}
-                  align="center">
+                  align="center"
+                  maxFontSizeMultiplier={BAR_FONT_SCALE}>
                   {option.label}
                 </AppText>
               </View>
@@ -58,6 +64,7 @@ const styles = StyleSheet.create({
   touchTarget: {
     flexGrow: 1,
     maxWidth: '100%',
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     padding: SPACING.xs,
   },

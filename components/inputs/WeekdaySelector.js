@@ -5,6 +5,7 @@ import {useServices} from '../../services/ServicesContext';
 import {useFormatters} from '../../services/useFormatters';
 import {
   FIXED_SHAPE_FONT_SCALE,
+  MIN_WEEK_WIDTH,
   RADIUS,
   TOUCH_TARGET,
 } from '../../styles/metrics';
@@ -36,7 +37,11 @@ export function WeekdaySelector({value, onChange, ...shellProps}) {
 
   return (
     <FieldShell {...shellProps}>
-      <Row gap={0} role="group" aria-label={shellProps.label}>
+      <Row
+        gap={0}
+        role="group"
+        aria-label={shellProps.label}
+        style={styles.week}>
         {listWeekdays(locale.getFirstWeekday()).map((weekday) => {
           const isSelected = value.includes(weekday);
           return (
@@ -69,6 +74,7 @@ export function WeekdaySelector({value, onChange, ...shellProps}) {
 }
 
 const styles = StyleSheet.create({
+  week: {width: '100%', minWidth: MIN_WEEK_WIDTH, alignSelf: 'center'},
   touchTarget: {
     flex: 1,
     height: TOUCH_TARGET,

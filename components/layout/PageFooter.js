@@ -10,7 +10,7 @@ export function PageFooter({height, hasTabBar, onHeightChange, children}) {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = hasTabBar ? TAB_BAR_HEIGHT : 0;
-  useSnackbarOffset(tabBarHeight + height);
+  useSnackbarOffset(height);
 
   return (
     <KeyboardStickyView offset={{opened: insets.bottom + tabBarHeight}}>

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {SPACING} from '../../styles/metrics';
+import {BAR_FONT_SCALE, SPACING} from '../../styles/metrics';
 import {extendTestID} from '../extendTestID';
 import {AppText} from '../text/AppText';
 import {BackButton} from './BackButton';
@@ -41,6 +41,7 @@ export function PageHeader({
                 role="heading"
                 style={styles.title}
                 numberOfLines={2}
+                maxFontSizeMultiplier={BAR_FONT_SCALE}
                 testID={extendTestID(testID, 'title')}>
                 {title}
               </AppText>
@@ -50,6 +51,7 @@ export function PageHeader({
                 variant={isTabRoot ? 'bodySmall' : 'caption'}
                 color="onSurfaceVariant"
                 numberOfLines={2}
+                maxFontSizeMultiplier={BAR_FONT_SCALE}
                 testID={extendTestID(testID, 'subtitle')}>
                 {subtitle}
               </AppText>

@@ -22,7 +22,8 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       trailing={
         <Switch
-          aria-label={title}
+          // Switch does not convert aria-label on a phone.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {RADIUS, SPACING} from '../../styles/metrics';
+import {FIXED_SHAPE_FONT_SCALE, RADIUS, SPACING} from '../../styles/metrics';
 import {Card} from '../layout/Card';
 import {AppText} from '../text/AppText';
 import {Landscape} from './Landscape';
@@ -22,6 +22,7 @@ export function CoverCard({
           <AppText
             variant="overline"
             color="onHeroVariant"
+            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
             style={styles.overline}>
             {overline}
           </AppText>

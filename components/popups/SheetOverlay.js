@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useTheme} from 'react-native-paper';
 import Animated, {
@@ -13,7 +13,7 @@ import {RADIUS, SPACING} from '../../styles/metrics';
 import {extendTestID} from '../extendTestID';
 import {Column} from '../layout/Column';
 import {IsInSheetContext} from './IsInSheetContext';
-import {useAndroidBack} from './useAndroidBack';
+import {ModalView} from './ModalView';
 
 const SLIDE_DISTANCE = 240;
 const SLIDE_TIMING = {duration: 220, easing: Easing.out(Easing.cubic)};
@@ -35,17 +35,14 @@ export function SheetOverlay({label, isFullHeight, onClose, testID, children}) {
     paddingBottom: insets.bottom,
   };
 
-  useAndroidBack(onClose);
   useEffect(() => {
     progress.set(withTiming(1, SLIDE_TIMING));
   }, [progress]);
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={label}
-      onAccessibilityEscape={onClose}
+    <ModalView
+      label={label}
+      onClose={onClose}
       style={styles.overlay}
       testID={testID}>
       <Animated.View
@@ -78,12 +75,12 @@ export function SheetOverlay({label, isFullHeight, onClose, testID, children}) {
           </Animated.View>
         </Column>
       </KeyboardAvoidingView>
-    </View>
+    </ModalView>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {flex: 1, overflow: 'hidden'},
+  overlay: {overflow: 'hidden'},
   bottomAligned: {flex: 1, justifyContent: 'flex-end'},
   panel: {
     flexShrink: 1,

@@ -1,8 +1,7 @@
 import {useCallback, useMemo, useState} from 'react';
-import {AccessibilityInfo, Platform} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Portal} from 'react-native-paper';
-import {TAB_BAR_HEIGHT} from '../../styles/metrics';
+import {announceOnIos} from '../announceOnIos';
 import {Column} from '../layout/Column';
 import {Snackbar} from './Snackbar';
 import {SnackbarContext} from './SnackbarContext';
@@ -14,18 +13,16 @@ export function SnackbarProvider({children}) {
   const keyboardHeight = useKeyboardState((state) =>
     state.isVisible ? state.height : 0,
   );
-  const bottom =
-    keyboardHeight +
-    Math.max(TAB_BAR_HEIGHT, ...offsets.map((offset) => offset.height));
+  const bottom = offsets.reduce(
+    (sum, {height}) => sum + height,
+    keyboardHeight,
+  );
 
   const contextValue = useMemo(
     () => ({
       showSnackbar(options) {
         setSnackbar((previous) => ({...options, id: (previous?.id ?? 0) + 1}));
-        // iOS has no live regions.
-        if (Platform.OS === 'ios') {
-          AccessibilityInfo.announceForAccessibility(options.message);
-        }
+        announceOnIos(options.message);
       },
       registerOffset(height) {
         const offset = {height};

@@ -2,7 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useSnackbar} from './useSnackbar';
 
-/** Keeps snackbars `height` points above the bottom inset while the page is focused. */
+/** Raises snackbars by `height` points while the calling screen is focused. */
 export function useSnackbarOffset(height) {
   const {registerOffset} = useSnackbar();
 

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from '../../components/buttons/IconButton';
 import {Row} from '../../components/layout/Row';
-import {useAndroidBack} from '../../components/popups/useAndroidBack';
+import {ModalView} from '../../components/popups/ModalView';
 import {translate} from '../../logic/localization/translate';
 import {SPACING, TOUCH_TARGET} from '../../styles/metrics';
 import {darkTheme} from '../../styles/theme';
@@ -12,17 +12,14 @@ import {darkTheme} from '../../styles/theme';
 /** Covers the screen, in the dark theme, with a close button and `header` above its children. */
 export function MediaOverlay({label, header, onClose, testID, children}) {
   const insets = useSafeAreaInsets();
-  useAndroidBack(onClose);
 
   return (
     <Portal>
       <ThemeProvider theme={darkTheme}>
         <StatusBar barStyle="light-content" />
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={label}
-          onAccessibilityEscape={onClose}
+        <ModalView
+          label={label}
+          onClose={onClose}
           style={[
             styles.overlay,
             {paddingTop: insets.top, paddingBottom: insets.bottom},
@@ -37,14 +34,14 @@ export function MediaOverlay({label, header, onClose, testID, children}) {
             <View style={styles.header}>{header}</View>
           </Row>
           {children}
-        </View>
+        </ModalView>
       </ThemeProvider>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {flex: 1, backgroundColor: darkTheme.colors.scrim},
+  overlay: {backgroundColor: darkTheme.colors.scrim},
   bar: {padding: SPACING.sm},
   header: {flex: 1, alignItems: 'center', marginRight: TOUCH_TARGET},
 });

@@ -6,7 +6,7 @@ import {IconTile} from '../../components/media/IconTile';
 import {Notice} from '../../components/states/Notice';
 import {AppText} from '../../components/text/AppText';
 import {translate} from '../../logic/localization/translate';
-import {SPACING} from '../../styles/metrics';
+import {FIXED_SHAPE_FONT_SCALE, SPACING} from '../../styles/metrics';
 import {FormHeading} from '../account/FormHeading';
 
 export function SnapshotStep() {
@@ -20,7 +20,10 @@ export function SnapshotStep() {
         {DISCIPLINES.map((discipline) => (
           <View key={discipline} style={styles.cell}>
             <IconTile discipline={discipline} size={56} />
-            <AppText variant="label" align="center">
+            <AppText
+              variant="label"
+              align="center"
+              maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
               {translate(`disciplines.${discipline}.shortName`)}
             </AppText>
           </View>

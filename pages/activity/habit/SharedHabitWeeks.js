@@ -9,7 +9,7 @@ import {summarizeSharedHabit} from '../../../logic/activity/sharedHabit';
 import {translate} from '../../../logic/localization/translate';
 import {useServices} from '../../../services/ServicesContext';
 import {useFormatters} from '../../../services/useFormatters';
-import {SPACING} from '../../../styles/metrics';
+import {MIN_WEEK_WIDTH, SPACING} from '../../../styles/metrics';
 import {CalendarDay} from '../../habits/detail/CalendarDay';
 import {WeekGrid} from '../../habits/detail/WeekGrid';
 import {MemberName} from '../../profiles/MemberName';
@@ -65,6 +65,12 @@ export function SharedHabitWeeks({ownerId, sharedHabit}) {
 
 const styles = StyleSheet.create({
   titles: {flex: 1},
-  calendar: {gap: 0, padding: SPACING.sm},
+  calendar: {
+    width: '100%',
+    minWidth: MIN_WEEK_WIDTH,
+    alignSelf: 'center',
+    gap: 0,
+    padding: SPACING.sm,
+  },
   summary: {padding: SPACING.sm, paddingBottom: SPACING.md},
 });

@@ -1,11 +1,15 @@
 import {setStringAsync} from 'expo-clipboard';
 import {isModerator} from '@streamside/functions/domain/groups';
+import {useContext} from 'react';
 
 import {ActionSheet} from '../../../components/popups/ActionSheet';
 import {usePopup} from '../../../components/popups/usePopup';
 import {useSnackbar} from '../../../components/popups/useSnackbar';
+import {OpenVersePreviewContext} from '../../../components/text/VersePreviewContext';
 import {useSession} from '../../../data/session/SessionContext';
 import {translate} from '../../../logic/localization/translate';
+import {formatReference} from '../../../logic/scripture/osis';
+import {findReferences} from '../../../logic/scripture/references';
 import {SafetySheets} from '../../reports/SafetySheets';
 import {useSafetyActions} from '../../reports/useSafetyActions';
 import {RemoveMessageSheet} from './RemoveMessageSheet';
@@ -14,12 +18,25 @@ import {RemoveMessageSheet} from './RemoveMessageSheet';
 export function MessageActions({conversationId, groupRole, menu, onReply}) {
   const {userId} = useSession();
   const {showSnackbar} = useSnackbar();
+  const openVersePreview = useContext(OpenVersePreviewContext);
   const removal = usePopup();
   const safety = useSafetyActions();
 
   async function copyText(text) {
     await setStringAsync(text);
     showSnackbar({message: translate('chat.actions.copied')});
+  }
+
+  /** A screen reader cannot focus the links inside a bubble, which is one button. */
+  function listPassageActions(text) {
+    const passages = new Set(findReferences(text).map(({osis}) => osis));
+    return [...passages].map((osis) => ({
+      icon: 'book-open-page-variant-outline',
+      label: translate('chat.actions.readPassage', {
+        reference: formatReference(osis),
+      }),
+      onPress: () => openVersePreview({osis, isInSheet: false}),
+    }));
   }
 
   function listActions(message) {
@@ -47,6 +64,7 @@ export function MessageActions({conversationId, groupRole, menu, onReply}) {
         conversationId,
         messageId: message.id,
       }),
+      ...listPassageActions(message.text),
     ].filter(Boolean);
   }
 

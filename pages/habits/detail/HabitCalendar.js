@@ -10,7 +10,7 @@ import {buildMonthGrid} from '../../../logic/calendar/monthGrid';
 import {translate} from '../../../logic/localization/translate';
 import {useServices} from '../../../services/ServicesContext';
 import {useFormatters} from '../../../services/useFormatters';
-import {SPACING} from '../../../styles/metrics';
+import {MIN_WEEK_WIDTH, SPACING} from '../../../styles/metrics';
 import {CalendarDay} from './CalendarDay';
 import {WeekGrid} from './WeekGrid';
 
@@ -65,7 +65,13 @@ export function HabitCalendar({today, graceDates = [], getDay, onDayPress}) {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 0, padding: SPACING.sm},
+  card: {
+    width: '100%',
+    minWidth: MIN_WEEK_WIDTH,
+    alignSelf: 'center',
+    gap: 0,
+    padding: SPACING.sm,
+  },
   month: {flex: 1, paddingLeft: SPACING.sm},
   hint: {padding: SPACING.sm},
 });

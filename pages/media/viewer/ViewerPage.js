@@ -37,7 +37,8 @@ export function ViewerPage({attachment, size, isActive, ...zoomProps}) {
     if (!url) {
       return (
         <ActivityIndicator
-          aria-label={translate('common.loading')}
+          accessible
+          accessibilityLabel={translate('common.loading')}
           color={colors.onSurface}
         />
       );
