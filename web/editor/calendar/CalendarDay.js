@@ -34,7 +34,12 @@ const APPEARANCES = {
 };
 
 /** Opens the devotional of `date`, or starts one for a day that has not passed. */
-export function CalendarDay({date, today, entry: {kind, title, itemId}}) {
+export function CalendarDay({
+  date,
+  today,
+  entry: {kind, title, itemId},
+  isRow = false,
+}) {
   const {colors} = useTheme();
   const {formatDate} = useFormatters();
   const openItem = useOpenItem('devotionals');
@@ -42,13 +47,18 @@ export function CalendarDay({date, today, entry: {kind, title, itemId}}) {
   const kindLabel = translate(`editor.calendar.kinds.${kind}`);
   const dayNumber = (
     <AppText variant="label" color={content} style={styles.number}>
-      {Number(date.slice(-2))}
+      {isRow ? formatDate(date, 'full') : Number(date.slice(-2))}
     </AppText>
   );
 
   if (date < today && !itemId) {
     return (
-      <View style={[styles.day, {borderColor: colors.surfaceVariant}]}>
+      <View
+        style={[
+          styles.day,
+          !isRow && styles.cell,
+          {borderColor: colors.surfaceVariant},
+        ]}>
         {dayNumber}
       </View>
     );
@@ -64,12 +74,13 @@ export function CalendarDay({date, today, entry: {kind, title, itemId}}) {
       onPress={() => openItem(itemId ? {itemId} : {date})}
       style={[
         styles.day,
+        !isRow && styles.cell,
         {
           backgroundColor: colors[background],
           borderColor: colors[date === today ? 'primary' : background],
         },
       ]}>
-      <Row gap={2}>
+      <Row isWrapping gap={2}>
         {dayNumber}
         <AppIcon name={icon} size={14} color={content} />
         {kind !== 'rotation' && (
@@ -91,11 +102,11 @@ export function CalendarDay({date, today, entry: {kind, title, itemId}}) {
 const styles = StyleSheet.create({
   day: {
     flexGrow: 1,
-    minHeight: 94,
     justifyContent: 'space-between',
     padding: SPACING.sm,
     borderRadius: RADIUS.tile,
     borderWidth: 2,
   },
+  cell: {minHeight: 94},
   number: {flexGrow: 1},
 });

@@ -6,15 +6,37 @@ import {buildMonthGrid, listWeekdays} from '../../../logic/calendar/monthGrid';
 import {useServices} from '../../../services/ServicesContext';
 import {useFormatters} from '../../../services/useFormatters';
 import {SPACING} from '../../../styles/metrics';
+import {useIsNarrow} from '../layout/useIsNarrow';
 import {CalendarDay} from './CalendarDay';
 import {createEntryLookup} from './calendarEntries';
 
+/** Renders the month as a grid or, in a narrow window, as a list. */
 export function CalendarMonth({items, monthStart, today}) {
   const {locale} = useServices();
   const {formatWeekday} = useFormatters();
   const firstWeekday = locale.getFirstWeekday();
   const getEntry = createEntryLookup(items);
+  const weeks = buildMonthGrid(monthStart, firstWeekday);
+  const isNarrow = useIsNarrow();
 
+  if (isNarrow) {
+    return (
+      <Card style={styles.list}>
+        {weeks
+          .flat()
+          .filter(Boolean)
+          .map((date) => (
+            <CalendarDay
+              key={date}
+              date={date}
+              today={today}
+              entry={getEntry(date)}
+              isRow
+            />
+          ))}
+      </Card>
+    );
+  }
   return (
     <Card style={styles.month}>
       <View aria-hidden style={styles.week}>
@@ -28,7 +50,7 @@ export function CalendarMonth({items, monthStart, today}) {
           </AppText>
         ))}
       </View>
-      {buildMonthGrid(monthStart, firstWeekday).map((dates, rowIndex) => (
+      {weeks.map((dates, rowIndex) => (
         <View key={rowIndex} style={styles.week}>
           {dates.map((date, columnIndex) => (
             <View key={columnIndex} style={styles.cell}>
@@ -45,6 +67,7 @@ export function CalendarMonth({items, monthStart, today}) {
 
 const styles = StyleSheet.create({
   month: {gap: SPACING.sm},
+  list: {padding: SPACING.sm},
   week: {flexDirection: 'row', gap: SPACING.sm},
   cell: {flex: 1},
 });

@@ -32,7 +32,11 @@ export function Dialog({
           </AppText>
           <AppText color="onSurfaceVariant">{message}</AppText>
           {children}
-          <Row gap={SPACING.sm} justify="flex-end" style={styles.actions}>
+          <Row
+            isWrapping
+            gap={SPACING.sm}
+            justify="flex-end"
+            style={styles.actions}>
             <Button
               label={translate('common.cancel')}
               variant="text"
@@ -52,7 +56,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.xxxl,
+    padding: SPACING.lg,
   },
   panel: {
     maxWidth: '100%',

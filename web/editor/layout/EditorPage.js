@@ -7,8 +7,9 @@ import {AppText} from '../../../components/text/AppText';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {Sidebar} from './Sidebar';
+import {useIsNarrow} from './useIsNarrow';
 
-/** Lays out a desktop screen. `section` is the route name that the sidebar marks. */
+/** Lays out a screen of the editor. `section` is the route name that the sidebar marks. */
 export function EditorPage({
   section,
   title,
@@ -18,18 +19,22 @@ export function EditorPage({
   children,
 }) {
   const {colors} = useTheme();
+  const isNarrow = useIsNarrow();
+  const paddingStyle = isNarrow ? styles.narrowPadding : styles.widePadding;
 
   return (
-    <ScrollView
-      horizontal
-      style={{backgroundColor: colors.background}}
-      contentContainerStyle={styles.page}>
+    <View
+      style={[
+        styles.fill,
+        !isNarrow && styles.columns,
+        {backgroundColor: colors.background},
+      ]}>
       <Sidebar section={section} />
       <View role="main" style={styles.fill}>
-        <Row gap={SPACING.sm} style={styles.header}>
-          <View style={styles.fill}>
+        <Row isWrapping gap={SPACING.sm} style={[paddingStyle, styles.header]}>
+          <View style={styles.titles}>
             <AppText
-              variant="display"
+              variant={isNarrow ? 'headline' : 'display'}
               role="heading"
               numberOfLines={1}
               style={styles.title}>
@@ -45,31 +50,28 @@ export function EditorPage({
           {actions}
         </Row>
         {isScrollable ? (
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView contentContainerStyle={[paddingStyle, styles.content]}>
             <OfflineBanner message={translate('editor.offline')} />
             {children}
           </ScrollView>
         ) : (
-          children
+          <View style={[styles.fill, paddingStyle, styles.content]}>
+            {children}
+          </View>
         )}
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: {flex: 1, minWidth: 1080},
   fill: {flex: 1},
-  header: {
-    paddingHorizontal: SPACING.xxxl,
-    paddingTop: SPACING.xxl,
-    paddingBottom: SPACING.lg,
-  },
+  columns: {flexDirection: 'row'},
+  widePadding: {paddingHorizontal: SPACING.xxxl, paddingVertical: SPACING.xxl},
+  narrowPadding: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  header: {paddingBottom: SPACING.lg},
+  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 280},
   // numberOfLines clips to the line box, which Literata's descenders exceed.
   title: {paddingBottom: SPACING.xs},
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.xxxl,
-    paddingBottom: SPACING.xxl,
-  },
+  content: {gap: SPACING.md, paddingTop: 0},
 });

@@ -9,17 +9,22 @@ import {AppText} from '../../../components/text/AppText';
 import {translate} from '../../../logic/localization/translate';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../../../styles/metrics';
 
-export function SidebarLink({routeName, icon, isCurrent}) {
+export function SidebarLink({routeName, icon, isCurrent, onNavigate}) {
   const {colors} = useTheme();
   const navigation = useNavigation();
   const color = isCurrent ? 'onPrimaryContainer' : 'onSurfaceVariant';
   const label = translate(`editor.sections.${routeName}.title`);
 
+  function openSection() {
+    onNavigate();
+    navigation.navigate(routeName, undefined, {pop: true});
+  }
+
   return (
     <AppPressable
       aria-label={label}
       aria-current={isCurrent ? 'page' : undefined}
-      onPress={() => navigation.navigate(routeName, undefined, {pop: true})}>
+      onPress={openSection}>
       <Row
         style={[
           styles.link,

@@ -5,8 +5,9 @@ import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
 import {useAgeText} from '../../../pages/feed/useAgeText';
 import {SPACING} from '../../../styles/metrics';
+import {useIsNarrow} from '../layout/useIsNarrow';
 
-/** Renders one entry of a queue: a heading and `children` at the left, its age and `actions` at the right. */
+/** Renders one entry of a queue: a heading and `children` with `actions` beside them or, in a narrow window, below. */
 export function QueueCard({
   leading,
   title,
@@ -17,11 +18,12 @@ export function QueueCard({
   children,
 }) {
   const age = useAgeText(createdAt);
+  const isNarrow = useIsNarrow();
 
   return (
-    <Card role="article" style={styles.card}>
+    <Card role="article" style={[styles.card, !isNarrow && styles.columns]}>
       <View style={styles.body}>
-        <Row>
+        <Row isWrapping>
           {leading}
           <View style={styles.titles}>
             <AppText variant="title" role="heading" aria-level={2}>
@@ -35,14 +37,18 @@ export function QueueCard({
         </Row>
         {children}
       </View>
-      <View style={styles.actions}>{actions}</View>
+      <View style={[styles.actions, !isNarrow && styles.actionColumn]}>
+        {actions}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', gap: SPACING.xxl, padding: SPACING.xl},
-  body: {flex: 1, gap: SPACING.md},
-  titles: {flex: 1},
-  actions: {width: 190, gap: SPACING.sm},
+  card: {gap: SPACING.lg, padding: SPACING.xl},
+  columns: {flexDirection: 'row', gap: SPACING.xxl},
+  body: {flexGrow: 1, flexShrink: 1, gap: SPACING.md},
+  titles: {flex: 1, flexBasis: 180},
+  actions: {gap: SPACING.sm},
+  actionColumn: {width: 190},
 });

@@ -54,5 +54,10 @@ export function QueuePage({
 }
 
 const styles = StyleSheet.create({
-  empty: {width: 420, alignSelf: 'center', marginTop: SPACING.xxxl},
+  empty: {
+    width: 420,
+    maxWidth: '100%',
+    alignSelf: 'center',
+    marginTop: SPACING.xxxl,
+  },
 });

@@ -2,9 +2,11 @@ import {
   getContentTitle,
   UNIQUE_FIELDS,
 } from '@streamside/functions/domain/content';
+import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Button} from '../../../../components/buttons/Button';
+import {SegmentedControl} from '../../../../components/inputs/SegmentedControl';
 import {Card} from '../../../../components/layout/Card';
 import {Notice} from '../../../../components/states/Notice';
 import {OfflineBanner} from '../../../../components/states/OfflineBanner';
@@ -12,6 +14,7 @@ import {translate} from '../../../../logic/localization/translate';
 import {SPACING} from '../../../../styles/metrics';
 import {EditorPage} from '../../layout/EditorPage';
 import {RefusalNotice} from '../../layout/RefusalNotice';
+import {useIsNarrow} from '../../layout/useIsNarrow';
 import {findCollidingDocument} from '../contentItems';
 import {CONTENT_KINDS} from '../contentKinds';
 import {ContentField} from '../fields/ContentField';
@@ -21,6 +24,9 @@ import {ItemActions} from './ItemActions';
 import {useContentForm} from './useContentForm';
 import {useSaveActions} from './useSaveActions';
 
+const VIEWS = ['form', 'preview'];
+
+/** Renders the form beside its preview or, in a narrow window, one of the two. */
 export function ContentEditor({item, items}) {
   const {collection} = item;
   const editor = useContentForm(item);
@@ -29,6 +35,16 @@ export function ContentEditor({item, items}) {
   const hasConflict = editor.hasConflict && !actions.isPending;
   const collidingDocument = findCollidingDocument({items, item, fields});
   const isBlocked = hasConflict || actions.isPending;
+  const isNarrow = useIsNarrow();
+  const [view, setView] = useState('form');
+  const showsForm = !isNarrow || view === 'form';
+  const showsPreview = !isNarrow || view === 'preview';
+
+  /** The form shows the errors and refusals of a save. */
+  function runInForm(saveAction) {
+    setView('form');
+    saveAction();
+  }
 
   return (
     <EditorPage
@@ -54,7 +70,7 @@ export function ContentEditor({item, items}) {
             isCompact
             isLoading={actions.isSavingDraft}
             isDisabled={isBlocked || !isDirty}
-            onPress={actions.saveDraft}
+            onPress={() => runInForm(actions.saveDraft)}
           />
           <Button
             label={translate('editor.form.publish')}
@@ -65,12 +81,23 @@ export function ContentEditor({item, items}) {
               Boolean(collidingDocument) ||
               (item.status === 'published' && !isDirty)
             }
-            onPress={actions.publishItem}
+            onPress={() => runInForm(actions.publishItem)}
           />
         </>
       }>
+      {isNarrow && (
+        <SegmentedControl
+          aria-label={translate('editor.form.views.label')}
+          options={VIEWS.map((value) => ({
+            value,
+            label: translate(`editor.form.views.${value}`),
+          }))}
+          value={view}
+          onChange={setView}
+        />
+      )}
       <View style={styles.columns}>
-        <View style={styles.formColumn}>
+        <View style={[styles.formColumn, !showsForm && styles.hidden]}>
           <OfflineBanner message={translate('editor.offline')} />
           {hasConflict ? (
             <ConflictNotice item={item} editor={editor} />
@@ -87,7 +114,11 @@ export function ContentEditor({item, items}) {
             />
           )}
           <Card style={styles.formCard}>
-            <ScrollView contentContainerStyle={styles.fields}>
+            <ScrollView
+              contentContainerStyle={[
+                styles.fields,
+                isNarrow && styles.narrowFields,
+              ]}>
               {Object.keys(CONTENT_KINDS[collection].emptyFields).map(
                 (name) => (
                   <ContentField
@@ -101,7 +132,7 @@ export function ContentEditor({item, items}) {
             </ScrollView>
           </Card>
         </View>
-        <ContentPreview item={item} fields={fields} />
+        {showsPreview && <ContentPreview item={item} fields={fields} />}
       </View>
     </EditorPage>
   );
@@ -112,10 +143,11 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     gap: SPACING.xxl,
-    paddingHorizontal: SPACING.xxxl,
-    paddingBottom: SPACING.xxl,
+    justifyContent: 'center',
   },
   formColumn: {flex: 1, gap: SPACING.md},
   formCard: {flex: 1, padding: 0, overflow: 'hidden'},
   fields: {gap: SPACING.lg, padding: SPACING.xxl},
+  narrowFields: {padding: SPACING.md},
+  hidden: {display: 'none'},
 });

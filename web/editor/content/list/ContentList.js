@@ -37,7 +37,7 @@ export function ContentList({collection, items, onOpen}) {
 
   return (
     <>
-      <Row gap={SPACING.lg}>
+      <Row isWrapping gap={SPACING.sm}>
         <View style={styles.search}>
           <SearchField
             label={translate('editor.list.search')}
@@ -55,6 +55,7 @@ export function ContentList({collection, items, onOpen}) {
           }))}
           value={filterName}
           onChange={setFilterName}
+          style={styles.filters}
         />
       </Row>
       {visibleItems.length > 0 ? (
@@ -84,6 +85,12 @@ export function ContentList({collection, items, onOpen}) {
 }
 
 const styles = StyleSheet.create({
-  search: {flex: 1},
-  empty: {width: 420, alignSelf: 'center', marginTop: SPACING.xxxl},
+  search: {flexGrow: 1, flexBasis: 260},
+  filters: {maxWidth: '100%'},
+  empty: {
+    width: 420,
+    maxWidth: '100%',
+    alignSelf: 'center',
+    marginTop: SPACING.xxxl,
+  },
 });

@@ -3,6 +3,7 @@ import {ListRow} from '../../../../components/lists/ListRow';
 import {IconTile} from '../../../../components/media/IconTile';
 import {translate} from '../../../../logic/localization/translate';
 import {useFormatters} from '../../../../services/useFormatters';
+import {useIsNarrow} from '../../layout/useIsNarrow';
 import {formatContentTitle, getNewestFields} from '../contentItems';
 
 const STATUS_CHIPS = {
@@ -36,7 +37,10 @@ export function ContentRow({item, onPress}) {
   const {formatDate} = useFormatters();
   const fields = getNewestFields(item);
   const status = item.unsavedWork ? 'unsaved' : item.status;
+  const statusLabel = translate(`editor.statuses.${status}.label`);
+  const isNarrow = useIsNarrow();
   const details = [
+    isNarrow && statusLabel,
     translate(`disciplines.${fields.discipline}.shortName`),
     ...listDetails({collection: item.collection, fields, formatDate}),
   ];
@@ -47,12 +51,10 @@ export function ContentRow({item, onPress}) {
       title={formatContentTitle(fields)}
       subtitle={details.filter(Boolean).join(' · ')}
       indicator={
-        <Chip
-          label={translate(`editor.statuses.${status}.label`)}
-          {...STATUS_CHIPS[status]}
-        />
+        !isNarrow && <Chip label={statusLabel} {...STATUS_CHIPS[status]} />
       }
       onPress={onPress}
+      testID="editor.row"
     />
   );
 }

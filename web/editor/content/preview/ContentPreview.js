@@ -66,6 +66,7 @@ export function ContentPreview({item: {collection, id}, fields}) {
 const styles = StyleSheet.create({
   frame: {
     width: PHONE_WIDTH + 2 * FRAME_WIDTH,
+    maxWidth: '100%',
     borderWidth: FRAME_WIDTH,
     borderRadius: RADIUS.sheet,
     overflow: 'hidden',
