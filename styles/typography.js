@@ -56,7 +56,7 @@ export const MAX_FONT_SCALES = {
   display: 1.4,
   statement: 1.5,
   headline: 1.6,
-  subheadline: 1.8,
+  subheadline: 1.6,
   scripture: UNLIMITED_FONT_SCALE,
   reading: UNLIMITED_FONT_SCALE,
   writing: UNLIMITED_FONT_SCALE,

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../../styles/metrics';
+import {getMaxFontScale} from '../../styles/typography';
 import {Row} from '../layout/Row';
 import {AppIcon} from '../media/AppIcon';
 import {AppText} from '../text/AppText';
@@ -25,6 +26,7 @@ export function Chip({
   color,
   tone = 'surface',
   isSelected = false,
+  maxFontSizeMultiplier = getMaxFontScale('label'),
   onPress,
   ...containerProps
 }) {
@@ -43,7 +45,11 @@ export function Chip({
         {backgroundColor: colors[background], borderColor: colors[border]},
       ]}>
       {icon && <AppIcon name={icon} size={16} color={contentColor} />}
-      <AppText variant="label" color={contentColor} style={styles.label}>
+      <AppText
+        variant="label"
+        color={contentColor}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && (

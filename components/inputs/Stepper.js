@@ -21,40 +21,42 @@ export function Stepper({
 }) {
   return (
     <FieldShell testID={testID} {...shellProps}>
-      <Row gap={SPACING.sm} testID={testID}>
+      <Row isWrapping gap={SPACING.sm} testID={testID}>
         <AppText variant="bodyMedium" style={styles.label}>
           {label}
         </AppText>
-        <IconButton
-          icon="minus"
-          variant="tonal"
-          label={translate('common.decrease', {label})}
-          isDisabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
-          testID={extendTestID(testID, 'decreaseButton')}
-        />
-        <AppText
-          variant="title"
-          align="center"
-          aria-live="polite"
-          style={styles.value}
-          testID={extendTestID(testID, 'value')}>
-          {valueLabel}
-        </AppText>
-        <IconButton
-          icon="plus"
-          variant="tonal"
-          label={translate('common.increase', {label})}
-          isDisabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
-          testID={extendTestID(testID, 'increaseButton')}
-        />
+        <Row gap={SPACING.sm}>
+          <IconButton
+            icon="minus"
+            variant="tonal"
+            label={translate('common.decrease', {label})}
+            isDisabled={value <= min}
+            onPress={() => onChange(Math.max(min, value - step))}
+            testID={extendTestID(testID, 'decreaseButton')}
+          />
+          <AppText
+            variant="title"
+            align="center"
+            aria-live="polite"
+            style={styles.value}
+            testID={extendTestID(testID, 'value')}>
+            {valueLabel}
+          </AppText>
+          <IconButton
+            icon="plus"
+            variant="tonal"
+            label={translate('common.increase', {label})}
+            isDisabled={value >= max}
+            onPress={() => onChange(Math.min(max, value + step))}
+            testID={extendTestID(testID, 'increaseButton')}
+          />
+        </Row>
       </Row>
     </FieldShell>
   );
 }
 
 const styles = StyleSheet.create({
-  label: {flex: 1},
+  label: {flexGrow: 1, flexBasis: '35%'},
   value: {minWidth: 32},
 });

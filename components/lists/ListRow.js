@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {CONTROL_HEIGHT, SPACING} from '../../styles/metrics';
+import {BAR_FONT_SCALE, CONTROL_HEIGHT, SPACING} from '../../styles/metrics';
 import {AppPressable} from '../buttons/AppPressable';
 import {Row} from '../layout/Row';
 import {AppIcon} from '../media/AppIcon';
@@ -31,7 +31,7 @@ export function ListRow({
   };
 
   return (
-    <Row gap={0}>
+    <Row gap={0} isWrapping>
       <Content
         {...contentProps}
         style={[styles.content, trailing && styles.beforeTrailing]}>
@@ -55,7 +55,11 @@ export function ListRow({
           {children}
         </View>
         {value !== undefined && (
-          <AppText variant="caption" align="right" style={styles.value}>
+          <AppText
+            variant="caption"
+            align="right"
+            maxFontSizeMultiplier={BAR_FONT_SCALE}
+            style={styles.value}>
             {value}
           </AppText>
         )}
@@ -70,8 +74,10 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  // A trailing control that would take more than the rest moves below.
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '58%',
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -82,5 +88,5 @@ const styles = StyleSheet.create({
   beforeTrailing: {paddingRight: SPACING.sm},
   titles: {flex: 1},
   value: {maxWidth: '45%'},
-  trailing: {paddingRight: SPACING.sm},
+  trailing: {marginLeft: 'auto', paddingRight: SPACING.sm},
 });

@@ -45,7 +45,7 @@ export function Notice({
     <Row
       style={[styles.notice, {backgroundColor: colors[background]}, style]}
       testID={testID}>
-      <AppIcon name={icon ?? defaultIcon} size={22} color={content} />
+      <AppIcon name={icon ?? defaultIcon} size={20} color={content} />
       <View style={styles.content}>
         <AppText variant="note" color={content} role={role} aria-live="polite">
           {Boolean(title) && (
@@ -78,6 +78,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: {
+    alignItems: 'flex-start',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
@@ -87,6 +88,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     marginTop: -SPACING.xs,
     marginBottom: -SPACING.md,
+    paddingVertical: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

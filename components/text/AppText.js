@@ -1,4 +1,4 @@
-import {Text} from 'react-native';
+import {StyleSheet, Text} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {getMaxFontScale, TYPOGRAPHY} from '../../styles/typography';
 import {LiveText} from './LiveText';
@@ -15,6 +15,7 @@ export function AppText({variant = 'body', color, align, style, ...textProps}) {
     <TextComponent
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
+        styles.text,
         TYPOGRAPHY[variant],
         {color: colors[color ?? defaultColor], textAlign: align},
         style,
@@ -23,3 +24,8 @@ export function AppText({variant = 'body', color, align, style, ...textProps}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A browser would not shrink a text below its longest word.
+  text: {minWidth: 0},
+});

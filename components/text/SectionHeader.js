@@ -20,7 +20,7 @@ export function SectionHeader({title, actionLabel, onAction, style, testID}) {
           onPress={onAction}
           style={styles.action}
           testID={extendTestID(testID, 'action')}>
-          <AppText variant="label" color="primary">
+          <AppText variant="label" color="primary" align="right">
             {actionLabel}
           </AppText>
         </AppPressable>
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    maxWidth: '50%',
     marginVertical: -SPACING.md,
     alignItems: 'flex-end',
     justifyContent: 'center',
