@@ -20,6 +20,7 @@ import {
   createCredentials,
   fillCredentials,
   giveConsent,
+  REFUSED_COMMIT_PATTERN,
   refuseWrites,
   tapButton,
 } from './support/account';
@@ -97,7 +98,7 @@ test('a refused change is listed until the server accepts it', async ({
   page,
   consoleMonitor,
 }) => {
-  consoleMonitor.allowMessage(/permission-denied/);
+  consoleMonitor.allowMessage(REFUSED_COMMIT_PATTERN);
   await signIn(page, await createMember());
   await openSettings(page);
   const acceptWrites = await refuseWrites(page);

@@ -13,7 +13,11 @@ import {
   test,
   waitForStoredText,
 } from './support';
-import {refuseWrites, tapButton} from './support/account';
+import {
+  REFUSED_COMMIT_PATTERN,
+  refuseWrites,
+  tapButton,
+} from './support/account';
 import {
   getBubble,
   getMessageInput,
@@ -130,7 +134,7 @@ test('a failed message survives a restart and is sent once on retry', async ({
   page,
   consoleMonitor,
 }) => {
-  consoleMonitor.allowMessage(/permission-denied/);
+  consoleMonitor.allowMessage(REFUSED_COMMIT_PATTERN);
   const {ana, conversationId} = await createGroupChat();
   await openChat(page, ana, conversationId);
   const allowWrites = await refuseWrites(page);

@@ -10,7 +10,11 @@ import {
 } from '../../dev/seed/sampleMessages.mjs';
 import {getPairId} from '../../functions/domain/friends.js';
 import {createFeatureCapture, goOffline, signIn, test} from '../support';
-import {refuseWrites, tapButton} from '../support/account';
+import {
+  REFUSED_COMMIT_PATTERN,
+  refuseWrites,
+  tapButton,
+} from '../support/account';
 import {
   getBubble,
   getMessageInput,
@@ -72,7 +76,7 @@ test('group chat', async ({page}) => {
 });
 
 test('direct messages', async ({page, consoleMonitor}) => {
-  consoleMonitor.allowMessage(/permission-denied/);
+  consoleMonitor.allowMessage(REFUSED_COMMIT_PATTERN);
   const [ana, joy, daniel] = await createChatMembers([
     'Ana',
     'Joy Adeyemi',

@@ -5,7 +5,12 @@ import {
   signIn,
   test,
 } from '../support';
-import {createCredentials, refuseWrites, tapButton} from '../support/account';
+import {
+  createCredentials,
+  REFUSED_COMMIT_PATTERN,
+  refuseWrites,
+  tapButton,
+} from '../support/account';
 
 const SNAPSHOT_RESULT = {
   id: 'result1',
@@ -75,7 +80,7 @@ test('offline changes', async ({page}) => {
 });
 
 test('a refused change and a long name', async ({page, consoleMonitor}) => {
-  consoleMonitor.allowMessage(/permission-denied/);
+  consoleMonitor.allowMessage(REFUSED_COMMIT_PATTERN);
   await openMore(
     page,
     'María de los Ángeles Fernández-Villanueva y Castellanos',

@@ -1,15 +1,27 @@
-import {AxeBuilder} from '@axe-core/playwright';
+/* eslint-env browser */
+import axe from 'axe-core';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 const MAX_HTML_LENGTH = 200;
 
-/** Returns one line for each element of `page` with a serious or critical axe violation. */
+async function injectAxe(frame) {
+  if (await frame.evaluate(() => 'axe' in window)) {
+    return;
+  }
+  await frame.evaluate(axe.source);
+  // A sandboxed frame has an opaque origin, which no other value matches.
+  await frame.evaluate(() =>
+    window.axe.configure({allowedOrigins: ['<unsafe_all_origins>']}),
+  );
+}
+
+/** Returns one line for each element of `page` or its frames with a serious or critical axe violation. */
 export async function listSeriousViolations(page) {
-  const {violations} = await new AxeBuilder({page})
-    // Legacy mode needs no second page to merge the results of frames.
-    .setLegacyMode()
-    .options({resultTypes: ['violations']})
-    .analyze();
+  await Promise.all(page.frames().map(injectAxe));
+  const violations = await page.evaluate(
+    async () =>
+      (await window.axe.run({resultTypes: ['violations']})).violations,
+  );
   return violations
     .filter(({impact}) => SERIOUS_IMPACTS.includes(impact))
     .flatMap(({id, nodes}) =>

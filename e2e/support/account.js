@@ -31,6 +31,10 @@ export async function giveConsent(page) {
   }
 }
 
+/** Matches the Firestore SDK's log of a commit that `refuseWrites` answered. */
+export const REFUSED_COMMIT_PATTERN =
+  /@firebase\/firestore: .*RPC 'Commit' .*permission-denied/s;
+
 /** Answers every Firestore commit with PERMISSION_DENIED until the returned function is called. */
 export async function refuseWrites(page) {
   const urlPattern = /documents:commit/;

@@ -50,7 +50,10 @@ function scaleTextElements(fontScale) {
   };
 }
 
-/** Awaits `task` while the text on `page` is `fontScale` times its size. */
+/**
+ * Awaits `task` while the text on `page` is `fontScale` times its size. It does not
+ * scale frames or the rich-text input, and `useWindowDimensions().fontScale` stays 1.
+ */
 export async function runWithFontScale(page, fontScale, task) {
   const restoreHandle = await page.evaluateHandle(scaleTextElements, fontScale);
   await task();
