@@ -2,6 +2,8 @@ import {bcv_parser as Parser} from 'bible-passage-reference-parser/esm/bcv_parse
 import * as english from 'bible-passage-reference-parser/esm/lang/en.js';
 import formatOsisAsText from 'bible-reference-formatter';
 
+import {normalizeReferenceText} from './referenceText.js';
+
 const parser = new Parser(english);
 parser.set_options({
   osis_compaction_strategy: 'bc',
@@ -18,7 +20,7 @@ function isExistingPosition(osis) {
 
 /** Returns `{osis, label}` if `text` is exactly one existing passage, otherwise null. */
 export function parsePassage(text) {
-  const input = text.normalize('NFKC').replace(/^[\s(]+|[\s).,;]+$/g, '');
+  const input = normalizeReferenceText(text);
   const [match] = parser.parse(input).osis_and_indices();
   if (!match || input.slice(...match.indices) !== input) {
     return null;

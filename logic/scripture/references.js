@@ -1,3 +1,5 @@
+import {normalizeReferenceText} from '@streamside/functions/domain/referenceText';
+
 import {TRANSLATIONS} from './books';
 import {parseOsis, serializeRanges} from './osis';
 import {resolvePassage} from './passages';
@@ -52,7 +54,7 @@ function validateOsis(osis) {
 
 /** Like `parseReferences`, but includes chapters and verses that do not exist. */
 export function parseUnvalidatedReferences(text) {
-  const input = text.normalize('NFKC');
+  const input = normalizeReferenceText(text);
   const matches = listMatches(input);
   const unmatchedText = matches.reduceRight(
     (remainder, {startIndex, endIndex}) =>

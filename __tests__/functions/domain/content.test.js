@@ -30,6 +30,7 @@ test.each([
   ['Psalm 1:1–3', 'Ps.1.1-Ps.1.3', 'Psalm 1:1–3'],
   [' jn 3:16-18. ', 'John.3.16-John.3.18', 'John 3:16–18'],
   ['(ps\u00a023)', 'Ps.23', 'Psalm 23'],
+  ['“John 3:16 (KJV)”', 'John.3.16', 'John 3:16'],
   ['Jude 3', 'Jude.1.3', 'Jude 3'],
 ])('parsePassage accepts %j', (text, osis, label) => {
   expect(parsePassage(text)).toEqual({osis, label});

@@ -10,6 +10,8 @@ test.each([
   ['John 3:16-18', ['John.3.16-John.3.18']],
   ['1 Cor 13:4-7', ['1Cor.13.4-1Cor.13.7']],
   ['I John 1.9', ['1John.1.9']],
+  ['John 3:16 (WEB)', ['John.3.16']],
+  ['\u202d\u202dJohn\u202c \u202d3:16\u202c \u202dNIV\u202c', ['John.3.16']],
   ['Ps 23', ['Ps.23']],
   ['Song of Songs 2:1', ['Song.2.1']],
   ['John 3:16–4:2', ['John.3.16-John.4.2']],
