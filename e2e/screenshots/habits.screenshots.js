@@ -9,7 +9,7 @@ import {
   TODAY,
   UNBROKEN_NAME,
 } from '../support/habits';
-import {failCursorWrites} from '../support/storage';
+import {failPull} from '../support/failPull';
 
 async function openSampleAccount(openDevice) {
   const records = createSampleRecords({now: NOW, today: TODAY});
@@ -123,7 +123,7 @@ test('habits with a long name', async ({openDevice}) => {
 test('habit detail before the first pull of logs', async ({openDevice}) => {
   const records = createHabitRecords(TODAY, [{pattern: 'DDxxxx?'}]);
   const page = await openDevice({now: NOW});
-  await failCursorWrites(page, 'habitLogs');
+  await failPull(page, 'habitLogs');
   await signIn(page, await createMember({records}));
   await page.getByTestId('today.habit.habit1').tap();
   await page.getByText('Your earlier days').waitFor();

@@ -9,7 +9,7 @@ import {
   TODAY,
   UNBROKEN_NAME,
 } from '../support/habits';
-import {failCursorWrites} from '../support/storage';
+import {failPull} from '../support/failPull';
 
 const SAMPLE_RECORDS = {
   ...createSampleRecords({now: NOW, today: TODAY}),
@@ -71,7 +71,7 @@ test('Today with long names', async ({openDevice}) => {
 
 test('Today before the first pull of habits', async ({openDevice}) => {
   const page = await openDevice({now: NOW});
-  await failCursorWrites(page, 'habits');
+  await failPull(page, 'habits');
   await signIn(page, await createMember());
   await page.getByText('We could not load your habits').waitFor();
   await captureScreen(page, 'today/first-pull-failed');

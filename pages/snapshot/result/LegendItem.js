@@ -3,7 +3,7 @@ import Svg, {Line} from 'react-native-svg';
 
 import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
-import {SPACING} from '../../../styles/metrics';
+import {FIXED_SHAPE_FONT_SCALE, SPACING} from '../../../styles/metrics';
 import {getOutlineProps} from './diamondStyle';
 
 const LINE_LENGTH = 18;
@@ -23,7 +23,9 @@ export function LegendItem({label, isPrevious}) {
           {...getOutlineProps(colors, {isPrevious})}
         />
       </Svg>
-      <AppText variant="caption">{label}</AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+        {label}
+      </AppText>
     </Row>
   );
 }
