@@ -6,12 +6,13 @@ import {ListRow} from '../../../components/lists/ListRow';
 import {ListSection} from '../../../components/lists/ListSection';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {translate} from '../../../logic/localization/translate';
-import {filterBooks, getBook} from '../../../logic/scripture/books';
+import {getBook} from '../../../logic/scripture/books';
 import {getChapterCount} from '../../../logic/scripture/chapters';
+import {findBooks} from '../../../logic/scripture/findBooks';
 import {SPACING} from '../../../styles/metrics';
 
 function listSections({query, currentBookId}) {
-  const books = filterBooks(query);
+  const books = findBooks(query);
   return [
     {
       title: translate('scripture.picker.current'),
