@@ -7,7 +7,7 @@ import {Row} from '../../../components/layout/Row';
 import {usePopup} from '../../../components/popups/usePopup';
 import {translate} from '../../../logic/localization/translate';
 import {formatChapter} from '../../../logic/scripture/osis';
-import {SPACING} from '../../../styles/metrics';
+import {FIXED_SHAPE_FONT_SCALE, SPACING} from '../../../styles/metrics';
 import {BibleSettingSheet} from '../BibleSettingSheet';
 import {ChapterPicker} from './ChapterPicker';
 import {TextSizeSheet} from './TextSizeSheet';
@@ -31,6 +31,7 @@ export function ReaderHeader({reader}) {
                 chapter: formatChapter(position),
               })}
               tone="tonal"
+              maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
               trailingIcon={isNarrow ? undefined : 'chevron-down'}
               onPress={() => openSheet('chapter')}
               testID="reader.chapterButton"
@@ -42,6 +43,7 @@ export function ReaderHeader({reader}) {
                 value: translate(`${translationKey}.name`),
               })}
               tone="inset"
+              maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
               onPress={() => {
                 // A selected verse may not exist in the other translation.
                 reader.clearSelection();
