@@ -9,6 +9,7 @@ import {Mutex} from 'async-mutex';
 
 import {createEmitter} from '../../logic/events/emitter';
 import {singleTabCoordinator} from '../../services/singleTabCoordinator';
+import {createBatchedReads} from './batchedReads';
 import {getGroupIdPrefix} from './recordId';
 import {createRecordStorage} from './recordStorage';
 import {upgradeStorage} from './storageUpgrades';
@@ -80,7 +81,15 @@ export async function openLocalStore({
     }
   }
 
+  // The rows of a list each read a record, and a lock costs a storage read in a browser.
+  const batchedReads = createBatchedReads({
+    runExclusive,
+    readRecords: (collection, ids) =>
+      recordStorage.readRecords(collection, ids),
+  });
+
   function runExclusive(operation) {
+    batchedReads.closeBatch();
     return mutex.runExclusive(() => {
       assertOpen();
       return tabCoordinator.runExclusive(STORE_LOCK, async () => {
@@ -232,11 +241,8 @@ export async function openLocalStore({
 
   return {
     subscribe: emitter.subscribe,
-    getRecord: (collection, id) =>
-      runExclusive(async () => {
-        const [record] = await recordStorage.readRecords(collection, [id]);
-        return record ?? null;
-      }),
+    /** Resolves with the whole record, or null. */
+    getRecord: batchedReads.readRecord,
     /** Resolves with the whole record, or undefined, for each of `ids`. */
     getRecords: (collection, ids) =>
       runExclusive(() => recordStorage.readRecords(collection, ids)),

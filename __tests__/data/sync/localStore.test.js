@@ -49,6 +49,30 @@ test('simultaneous updates each see the previous result', async () => {
   });
 });
 
+test('simultaneous reads of a collection share one storage read', async () => {
+  await store.saveRecord('habits', 'a', {name: 'Pray'});
+  await store.saveRecord('habits', 'b', {name: 'Read'});
+  const reopenedStore = await openLocalStore({storage, clock});
+  const getMany = jest.spyOn(storage, 'getMany');
+
+  const records = await Promise.all(
+    ['b', 'absent', 'a'].map((id) => reopenedStore.getRecord('habits', id)),
+  );
+
+  expect(records).toMatchObject([{name: 'Read'}, null, {name: 'Pray'}]);
+  expect(getMany).toHaveBeenCalledTimes(1);
+});
+
+test('a read that is queued after a write sees it', async () => {
+  const [earlierRecord, , laterRecord] = await Promise.all([
+    store.getRecord('habits', 'a'),
+    store.saveRecord('habits', 'a', {name: 'Pray'}),
+    store.getRecord('habits', 'a'),
+  ]);
+
+  expect([earlierRecord, laterRecord]).toMatchObject([null, {name: 'Pray'}]);
+});
+
 test('listing by ID prefix reads only the matching partition', async () => {
   for (const id of ['a_2026-12-31', 'a_2027-01-01', 'b_2027-01-01']) {
     await store.saveRecord('habitLogs', id, {count: 1});

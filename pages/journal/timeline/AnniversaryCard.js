@@ -1,12 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {ListCard} from '../../../components/lists/ListCard';
 import {ListRow} from '../../../components/lists/ListRow';
+import {PagedListCard} from '../../../components/lists/PagedListCard';
 import {IconTile} from '../../../components/media/IconTile';
 import {getYear} from '../../../logic/calendar/dates';
 import {getEntryLabel} from '../../../logic/journal/entries';
 import {listAnniversaryEntries} from '../../../logic/journal/timeline';
 import {translate} from '../../../logic/localization/translate';
+
+/** A journal of many years would otherwise push the timeline off the screen. */
+const INITIAL_ROW_COUNT = 2;
 
 /** Lists the entries of this day in earlier years, if there are any. */
 export function AnniversaryCard({entries, today}) {
@@ -17,8 +20,10 @@ export function AnniversaryCard({entries, today}) {
   }
 
   return (
-    <ListCard>
-      {anniversaryEntries.map((entry) => (
+    <PagedListCard
+      items={anniversaryEntries}
+      initialCount={INITIAL_ROW_COUNT}
+      renderItem={(entry) => (
         <ListRow
           key={entry.id}
           leading={<IconTile icon="history" color="journaling" />}
@@ -32,7 +37,7 @@ export function AnniversaryCard({entries, today}) {
           }
           testID={`journal.anniversary.${entry.id}`}
         />
-      ))}
-    </ListCard>
+      )}
+    />
   );
 }

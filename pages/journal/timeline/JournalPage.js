@@ -51,6 +51,7 @@ export function JournalPage({navigation}) {
           // throws if its data shrinks while a row's layout event is pending.
           key={timeline.filterKey}
           data={rows}
+          {...timeline.pagingProps}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}
           renderItem={({item: row, index}) =>

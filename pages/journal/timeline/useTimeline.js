@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useDeferredValue, useMemo, useState} from 'react';
 
+import {usePaging} from '../../../components/lists/usePaging';
 import {
   useEntries,
   useRecentlyDeletedEntries,
@@ -32,12 +33,17 @@ export function useTimeline() {
       ? candidates?.filter((entry) => entry.bookmarked)
       : candidates;
   }, [entries, documents, deferredQuery, showsBookmarks]);
-  const rows = useMemo(() => matches && buildTimelineRows(matches), [matches]);
+  const {pagedItems, pagingProps} = usePaging(matches);
+  const rows = useMemo(
+    () => pagedItems && buildTimelineRows(pagedItems),
+    [pagedItems],
+  );
   const isFiltered = isSearching || showsBookmarks;
 
   return {
     entries,
     rows,
+    pagingProps,
     matchCount: matches?.length,
     query,
     setQuery,

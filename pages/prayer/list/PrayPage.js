@@ -5,6 +5,7 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {SearchField} from '../../../components/inputs/SearchField';
 import {SegmentedControl} from '../../../components/inputs/SegmentedControl';
 import {Page} from '../../../components/layout/Page';
+import {usePaging} from '../../../components/lists/usePaging';
 import {VirtualList} from '../../../components/lists/VirtualList';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {translate} from '../../../logic/localization/translate';
@@ -31,6 +32,7 @@ export function PrayPage({navigation}) {
     query,
     setQuery,
   } = usePrayerList();
+  const {pagedItems, pagingProps} = usePaging(requests);
 
   const actions = (
     <>
@@ -134,7 +136,8 @@ export function PrayPage({navigation}) {
         <VirtualList
           // A new key resets the scroll offset when the search opens or closes.
           key={isSearching}
-          data={requests}
+          data={pagedItems}
+          {...pagingProps}
           keyExtractor={getCommitId}
           getItemType={() => tab}
           renderItem={renderRequest}
