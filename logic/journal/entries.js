@@ -23,6 +23,11 @@ export function getEntryLabel({title, excerpt}) {
   return truncateText(label, MAX_LABEL_LENGTH);
 }
 
+/** Returns when a deleted entry's retention period began. A later write to the server restarts it. */
+export function getRetentionStart({deletedAt, updatedAt = 0}) {
+  return Math.max(deletedAt, updatedAt);
+}
+
 export function hasContent({title, bodyHtml, attachments = {}}) {
   return (
     Boolean(title.trim() || bodyHtml) ||

@@ -1,6 +1,7 @@
 import {
   buildTextFields,
   createExcerpt,
+  getRetentionStart,
   MAX_BODY_LENGTH,
 } from '../../../logic/journal/entries';
 
@@ -16,6 +17,14 @@ test('buildTextFields rejects a body above the limit', () => {
   expect(() => buildTextFields('a'.repeat(MAX_BODY_LENGTH), {})).toThrow(
     RangeError,
   );
+});
+
+test.each([
+  [{deletedAt: 10}, 10],
+  [{deletedAt: 10, updatedAt: 5}, 10],
+  [{deletedAt: 10, updatedAt: 20}, 20],
+])('getRetentionStart(%j) is %i', (entry, expectedTime) => {
+  expect(getRetentionStart(entry)).toBe(expectedTime);
 });
 
 test('an excerpt omits empty lines', () => {

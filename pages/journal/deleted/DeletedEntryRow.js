@@ -7,14 +7,14 @@ import {ListRow} from '../../../components/lists/ListRow';
 import {useTimeZone} from '../../../data/localTime';
 import {addDays} from '../../../logic/calendar/dates';
 import {getLocalDate} from '../../../logic/calendar/timeZones';
-import {getEntryLabel} from '../../../logic/journal/entries';
+import {getEntryLabel, getRetentionStart} from '../../../logic/journal/entries';
 import {translate} from '../../../logic/localization/translate';
 import {useFormatters} from '../../../services/useFormatters';
 
 export function DeletedEntryRow({entry, onRestore}) {
   const navigation = useNavigation();
   const {formatDate} = useFormatters();
-  const deletionDate = getLocalDate(entry.deletedAt, useTimeZone());
+  const startDate = getLocalDate(getRetentionStart(entry), useTimeZone());
   const title = getEntryLabel(entry);
 
   return (
@@ -26,7 +26,7 @@ export function DeletedEntryRow({entry, onRestore}) {
         subtitle={translate('journal.deleted.caption', {
           date: formatDate(entry.date),
           expiryDate: formatDate(
-            addDays(deletionDate, DELETED_RETENTION_DAYS),
+            addDays(startDate, DELETED_RETENTION_DAYS),
             'shortMonthDay',
           ),
         })}
