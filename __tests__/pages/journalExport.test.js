@@ -3,6 +3,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createLocalMedia} from '../../data/media/localMedia';
 import {createEntryRecord} from '../../dev/seed/journalRecords.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
+import {VOLUME_LIMITS} from '../../logic/journalExport/volumes';
 import {renderApp} from '../support/renderApp';
 
 async function renderExportPage(definitions = [{}]) {
@@ -46,6 +47,43 @@ test('closing the sheet removes the file', async () => {
   await pressButton('Done');
 
   expect(files.contents.size).toBe(0);
+});
+
+describe('a journal that exceeds one volume', () => {
+  async function exportLongJournal() {
+    const text = 'a'.repeat(0.4 * VOLUME_LIMITS.textLength);
+    const services = await renderExportPage(
+      [1, 2, 3].map((day) => ({
+        id: `entry${day}`,
+        date: `2027-01-0${day}`,
+        text,
+      })),
+    );
+    await pressButton('Export 3 entries');
+    await screen.findByText('Your book is ready');
+    return services;
+  }
+
+  test('is shared through one share sheet', async () => {
+    const {files} = await exportLongJournal();
+    const shareFiles = jest.spyOn(files, 'shareFiles');
+
+    await pressButton('Share or save all 2');
+
+    await waitFor(() => expect(shareFiles).toHaveBeenCalledTimes(1));
+    expect(files.sharedFiles.map(({name}) => name)).toEqual([
+      'Journal-2027-01-01-to-2027-01-02-Volume-1.pdf',
+      'Journal-2027-01-03-Volume-2.pdf',
+    ]);
+  });
+
+  test('leaves no file when the sheet closes', async () => {
+    const {files} = await exportLongJournal();
+
+    await pressButton('Done');
+
+    expect(files.contents.size).toBe(0);
+  });
 });
 
 test('an export removes the file that an ended process left', async () => {

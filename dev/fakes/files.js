@@ -81,5 +81,10 @@ export function createFakeFiles() {
     async shareFile(file) {
       sharedFiles.push({...file, bytes: contents.get(file.uri)});
     },
+    async shareFiles({files, contentType}) {
+      for (const {uri, name} of files) {
+        sharedFiles.push({uri, name, contentType, bytes: contents.get(uri)});
+      }
+    },
   };
 }

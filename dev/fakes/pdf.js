@@ -7,10 +7,11 @@ export function createFakePdf(files) {
         path,
         files.addTemporaryFile(new TextEncoder().encode(html)),
       );
+      const uri = await files.cache.findUri(path);
       return {
         action: 'share',
-        open: async () =>
-          files.shareFile({uri: await files.cache.findUri(path), name}),
+        uri,
+        open: () => files.shareFile({uri, name}),
         remove: () => files.cache.removePath(path),
       };
     },

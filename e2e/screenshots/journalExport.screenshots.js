@@ -70,6 +70,20 @@ test('options', async ({page}) => {
   await captureWhenVisible(page, 'Use 1 entry', 'picker');
 });
 
+test('volumes', async ({page}) => {
+  const text = 'It was slower, and better. '.repeat(10_000);
+  await openExportPage(
+    page,
+    [2022, 2023, 2024, 2025, 2026].map((year) => ({
+      date: `${year}-09-24`,
+      text,
+    })),
+  );
+  await selectOption(page, 'Word');
+  await tapButton(page, 'Export 5 entries');
+  await captureWhenVisible(page, 'Share or save all 3', 'volumes');
+});
+
 test('progress and results', async ({page, consoleMonitor}) => {
   consoleMonitor.allowMessage(/Failed to fetch/);
   await openExportPage(page, DEFINITIONS);

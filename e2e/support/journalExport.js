@@ -3,7 +3,6 @@ import {writeRecords} from '../../dev/seed/documents.mjs';
 import {createEntryRecord} from '../../dev/seed/journalRecords.mjs';
 import {storeAttachment} from '../../dev/seed/media.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
-import {tapButton} from './account';
 import {signIn} from './signIn';
 
 /** Runs in the page. Returns a JPEG's base64, with grain so that it compresses like a photo. */
@@ -73,20 +72,46 @@ export function selectOption(page, name) {
   return page.getByRole('radio', {name}).tap();
 }
 
-/** Resolves with the PDF of the finished export's HTML, which is what a phone converts. */
-export async function printPdf(page) {
-  await page.getByRole('button', {name: 'Print or save as PDF'}).waitFor();
+/** Resolves with the HTML of each volume of the finished export, which is what a phone converts. */
+export async function readVolumeHtml(page) {
+  await page.getByText('Anyone who has the file').waitFor();
+  return page
+    .locator('iframe[srcdoc]')
+    .evaluateAll((frames) => frames.map(({srcdoc}) => srcdoc));
+}
+
+export async function convertToPdf(page, html) {
   const printPage = await page.context().newPage();
-  await printPage.setContent(
-    await page.locator('iframe[srcdoc]').getAttribute('srcdoc'),
-  );
+  await printPage.setContent(html);
   const bytes = await printPage.pdf({preferCSSPageSize: true});
   await printPage.close();
   return bytes;
 }
 
+/** Resolves with the PDF of a finished export of one volume. */
+export async function printPdf(page) {
+  const [html] = await readVolumeHtml(page);
+  return convertToPdf(page, html);
+}
+
+/** Resolves with the Word file of each volume of the finished export. */
+export async function downloadVolumes(page) {
+  const button = page.getByRole('button', {name: /^Share or save/});
+  const [volumeCount = 1] = (await button.textContent()).match(/\d+/) ?? [];
+  const downloads = [];
+  const addDownload = (download) => downloads.push(download);
+  page.on('download', addDownload);
+  await button.tap();
+  while (downloads.length < volumeCount) {
+    await page.waitForEvent('download');
+  }
+  page.off('download', addDownload);
+  return Promise.all(
+    downloads.map(async (download) => readFile(await download.path())),
+  );
+}
+
 export async function downloadDocx(page) {
-  const download = page.waitForEvent('download');
-  await tapButton(page, 'Share or save');
-  return readFile(await (await download).path());
+  const [bytes] = await downloadVolumes(page);
+  return bytes;
 }

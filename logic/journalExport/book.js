@@ -58,8 +58,15 @@ function describePeriod({startDate, endDate, formatDate}) {
 /**
  * Returns the book of `entries`, oldest first, with one chapter per month. An
  * attachment that `photosByPath` lacks becomes one of its entry's `notes`.
+ * `volumeNumber` is undefined unless the export has several volumes.
  */
-export function buildBook({entries, photosByPath, author, formatDate}) {
+export function buildBook({
+  entries,
+  photosByPath,
+  volumeNumber,
+  author,
+  formatDate,
+}) {
   const sortedEntries = sortNewestFirst(entries).reverse();
   const chapters = [];
   for (const {type, date, entry} of buildTimelineRows(sortedEntries)) {
@@ -71,16 +78,26 @@ export function buildBook({entries, photosByPath, author, formatDate}) {
         .entries.push(buildBookEntry(entry, {photosByPath, formatDate}));
     }
   }
+  const {period, baseName} = describePeriod({
+    startDate: sortedEntries[0].date,
+    endDate: sortedEntries.at(-1).date,
+    formatDate,
+  });
   return {
     title: translate('journalExport.book.title'),
+    subtitle: volumeNumber
+      ? translate('journalExport.volume', {number: volumeNumber})
+      : '',
     imprint: translate('journalExport.book.imprint'),
     author,
-    ...describePeriod({
-      startDate: sortedEntries[0].date,
-      endDate: sortedEntries.at(-1).date,
-      formatDate,
-    }),
-    isSingleEntry: entries.length === 1,
+    period,
+    baseName: volumeNumber
+      ? translate('journalExport.book.volumeFileName', {
+          baseName,
+          number: volumeNumber,
+        })
+      : baseName,
+    isSingleEntry: !volumeNumber && entries.length === 1,
     chapters,
   };
 }

@@ -127,6 +127,7 @@ function createBookParagraphs(book) {
     ...createRuledHeading('Title', book.title),
     ...createLines([
       ['Author', book.author],
+      ['Period', book.subtitle],
       ['Period', book.period],
       ['Imprint', book.imprint],
     ]),

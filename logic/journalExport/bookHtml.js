@@ -43,10 +43,11 @@ function renderChapter({title, entries}) {
   </section>`;
 }
 
-function renderTitlePage({title, author, period, imprint}) {
+function renderTitlePage({title, subtitle, author, period, imprint}) {
   return `<section class="titlePage">
     ${renderHeading('h1', title)}
     ${renderParagraph('author', author)}
+    ${renderParagraph('period', subtitle)}
     ${renderParagraph('period', period)}
     ${renderParagraph('imprint', imprint)}
   </section>`;
@@ -57,8 +58,6 @@ export function renderBookHtml({book, fonts, colors}) {
   const body = book.isSingleEntry
     ? renderEntry(book.chapters[0].entries[0])
     : renderTitlePage(book) + book.chapters.map(renderChapter).join('');
-  // Android's converter logs the HTML, which logcat truncates at 4 KB. The
-  // embedded fonts must precede the user's text to keep it out of the log.
   return `<!DOCTYPE html>
   <html>
     <head>

@@ -2,8 +2,6 @@ import {listAttachments} from '@streamside/functions/domain/media';
 
 import {getMonthStart} from '../calendar/dates';
 
-export const MAX_PHOTO_COUNT = 200;
-
 const SCOPE_FILTERS = {
   all: () => true,
   bookmarks: ({bookmarked}) => bookmarked,
@@ -43,10 +41,7 @@ export function findSelectionError(selectedEntries, options) {
   if (isRangeReversed(options)) {
     return 'journalExport.errors.reversedRange';
   }
-  if (selectedEntries.length === 0) {
-    return `journalExport.errors.empty.${options.scope}`;
-  }
-  return listPhotoAttachments(selectedEntries).length > MAX_PHOTO_COUNT
-    ? 'journalExport.errors.tooManyPhotos'
+  return selectedEntries.length === 0
+    ? `journalExport.errors.empty.${options.scope}`
     : null;
 }

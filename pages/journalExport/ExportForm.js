@@ -11,7 +11,6 @@ import {
   createDefaultOptions,
   findSelectionError,
   isRangeReversed,
-  MAX_PHOTO_COUNT,
   selectEntries,
 } from '../../logic/journalExport/selection';
 import {translate} from '../../logic/localization/translate';
@@ -40,10 +39,7 @@ export function ExportForm({entries, entryId}) {
       footer={
         <>
           {errorKey && !isRangeReversed(options) && (
-            <Notice
-              icon="information-outline"
-              message={translate(errorKey, {maxPhotoCount: MAX_PHOTO_COUNT})}
-            />
+            <Notice icon="information-outline" message={translate(errorKey)} />
           )}
           <Button
             label={translate('journalExport.submit', {

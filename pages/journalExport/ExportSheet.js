@@ -16,16 +16,30 @@ function getTitle({status, result}) {
     : translate(`journalExport.${status}.title`);
 }
 
+/** Returns the `label` and `open` of the main button, or null: a print dialog takes one volume at a time. */
+function getMainAction({volumes, shareVolumes}) {
+  const [{action, open}] = volumes;
+  if (volumes.length === 1) {
+    return {label: translate(`journalExport.ready.${action}`), open};
+  }
+  const label = translate('journalExport.ready.shareVolumes', {
+    count: volumes.length,
+  });
+  return action === 'share' ? {label, open: shareVolumes} : null;
+}
+
 export function ExportSheet({journalExport}) {
   const {status, progress, result, startExport, closeExport} = journalExport;
-  const opening = useMutation({mutationFn: (file) => file.open(), gcTime: 0});
+  const opening = useMutation({mutationFn: ({open}) => open(), gcTime: 0});
 
   if (status === 'idle') {
     return null;
   }
   const canRetry = status === 'failed' || result?.missingPhotoCount > 0;
   const hasOpeningFailed =
-    opening.isError && opening.variables === result?.file;
+    opening.isError && opening.variables.result === result;
+  const mainAction = result && getMainAction(result);
+  const handleOpen = ({open}) => opening.mutate({open, result});
 
   return (
     <Sheet
@@ -39,11 +53,11 @@ export function ExportSheet({journalExport}) {
               onPress={startExport}
             />
           )}
-          {result && (
+          {mainAction && (
             <Button
-              label={translate(`journalExport.ready.${result.file.action}`)}
+              label={mainAction.label}
               variant={canRetry ? 'tonal' : 'primary'}
-              onPress={() => opening.mutate(result.file)}
+              onPress={() => handleOpen(mainAction)}
               testID="journalExport.openButton"
             />
           )}
@@ -56,7 +70,7 @@ export function ExportSheet({journalExport}) {
       }
       testID="journalExport.sheet">
       {progress && <ExportProgress {...progress} />}
-      {result && <ExportSummary {...result} />}
+      {result && <ExportSummary {...result} onOpenVolume={handleOpen} />}
       {status === 'failed' && (
         <AppText color="onSurfaceVariant">
           {translate('journalExport.failed.message')}

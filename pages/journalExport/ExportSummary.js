@@ -5,8 +5,11 @@ import {IconTile} from '../../components/media/IconTile';
 import {Notice} from '../../components/states/Notice';
 import {AppText} from '../../components/text/AppText';
 import {translate} from '../../logic/localization/translate';
+import {VolumeList} from './VolumeList';
 
-export function ExportSummary({period, entryCount, missingPhotoCount}) {
+export function ExportSummary({volumes, missingPhotoCount, onOpenVolume}) {
+  const [{entryCount, period}] = volumes;
+
   return (
     <>
       {missingPhotoCount > 0 && (
@@ -17,15 +20,19 @@ export function ExportSummary({period, entryCount, missingPhotoCount}) {
           })}
         />
       )}
-      <Row>
-        <IconTile icon="book-check-outline" color="primary" size={48} />
-        <View style={styles.titles}>
-          <AppText variant="title">
-            {translate('journalExport.entryCount', {count: entryCount})}
-          </AppText>
-          <AppText variant="caption">{period}</AppText>
-        </View>
-      </Row>
+      {volumes.length > 1 ? (
+        <VolumeList volumes={volumes} onOpen={onOpenVolume} />
+      ) : (
+        <Row>
+          <IconTile icon="book-check-outline" color="primary" size={48} />
+          <View style={styles.titles}>
+            <AppText variant="title">
+              {translate('journalExport.entryCount', {count: entryCount})}
+            </AppText>
+            <AppText variant="caption">{period}</AppText>
+          </View>
+        </Row>
+      )}
       <AppText variant="note" color="onSurfaceVariant">
         {translate('journalExport.ready.privacy')}
       </AppText>

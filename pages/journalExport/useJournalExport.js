@@ -19,7 +19,7 @@ export function useJournalExport(entries, format) {
       ...options,
       store,
       services,
-      entryIds: entries.map(({id}) => id),
+      entries,
       format,
       author,
       colors: LIGHT_COLORS,

@@ -2,12 +2,22 @@ import {fromByteArray, toByteArray} from 'base64-js';
 
 import {createFileArea, readBlob} from './fileArea';
 
+/** Browsers drop some of the downloads that start at the same time. */
+const DOWNLOAD_INTERVAL_MS = 200;
+
 async function readBlobBytes(blob) {
   return new Uint8Array(await blob.arrayBuffer());
 }
 
 function createObjectUrl(bytes, type) {
   return URL.createObjectURL(new Blob([bytes], {type}));
+}
+
+function downloadFile({uri, name}) {
+  const link = document.createElement('a');
+  link.href = uri;
+  link.download = name;
+  link.click();
 }
 
 /** A temporary file is an object URL. */
@@ -43,10 +53,11 @@ export const files = {
     };
   },
   removeTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
-  async shareFile({uri, name}) {
-    const link = document.createElement('a');
-    link.href = uri;
-    link.download = name;
-    link.click();
+  shareFile: async (file) => downloadFile(file),
+  async shareFiles({files: sharedFiles}) {
+    for (const file of sharedFiles) {
+      downloadFile(file);
+      await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
+    }
   },
 };

@@ -57,4 +57,13 @@ export const files = {
       failOnCancel: false,
     });
   },
+
+  /** Opens one share sheet for several `{uri, name}` files. */
+  async shareFiles({files: sharedFiles, contentType}) {
+    await require('react-native-share').default.open({
+      urls: sharedFiles.map(({uri}) => uri),
+      type: contentType,
+      failOnCancel: false,
+    });
+  },
 };

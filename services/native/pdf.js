@@ -40,6 +40,7 @@ export const pdf = {
     const uri = await files.cache.findUri(directory + name);
     return {
       action: 'share',
+      uri,
       open: () => files.shareFile({uri, name, contentType: 'application/pdf'}),
       remove: () => files.removeTemporaryFile(uri),
     };
