@@ -9,12 +9,13 @@ function listUnscheduledDays({days, readDates = {}}) {
     .map((reading) => ({reading, date: readDates[reading]}));
 }
 
+/** The day's `id` stays its stored reading. */
 function excludeDays(day, excludedDays) {
   const ranges = subtractRanges(
     decodeReading(day.reading),
     excludedDays.flatMap(({reading}) => decodeReading(reading)),
   );
-  return {...day, reading: encodeReading(ranges)};
+  return {id: day.reading, date: day.date, reading: encodeReading(ranges)};
 }
 
 /** Returns both lists in date order, with each verse in exactly one day. */
@@ -37,11 +38,8 @@ function mergeDays(scheduledDays, unscheduledDays) {
  * the day's key in `plan.readDates`, and `readDate` is null while it is unread.
  */
 export function listPlanDays(plan) {
-  const addId = ({date, reading}) => ({id: reading, date, reading});
-  return mergeDays(
-    plan.days.map(addId),
-    listUnscheduledDays(plan).map(addId),
-  ).map(({id, date, reading}, index) => ({
+  const days = mergeDays(plan.days, listUnscheduledDays(plan));
+  return days.map(({date, reading, id = reading}, index) => ({
     id,
     number: index + 1,
     date,

@@ -5,7 +5,7 @@ import {createTextSchema} from '../forms/textSchema';
 import {estimateMinutes, MAX_DAY_LENGTH, MIN_DAY_LENGTH} from './pace';
 import {listTracks, PLAN_KINDS} from './planKinds';
 import {buildDays, listReadingDates} from './schedule';
-import {getBooksLength, listSentences} from './sentences';
+import {getBooksLength, listChapters} from './sentences';
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_DURATION_DAYS = 1095;
@@ -103,7 +103,7 @@ export function previewPlan(formValues, today) {
 /** Returns the fields of a plan, from `values` that `createPlanSchema` has parsed. */
 export function buildNewPlan(values) {
   const {name, kind, bookIds, weekdays} = values;
-  const tracks = listTracks(values).map(listSentences);
+  const tracks = listTracks(values).map(listChapters);
   const days = buildDays(tracks, listPlanDates(values));
   return {name, kind, bookIds, weekdays, days};
 }

@@ -6,34 +6,48 @@ import {areOverlapping, encodePosition, joinRanges} from './ranges';
 const BREAK_RANKS = {s: 1, p: 2, c: 3};
 const BOOK_END_RANK = 4;
 
-function listBookSentences(bookId) {
-  const sentences = [];
-  let start = encodePosition(1, 1);
-  let length = 0;
-  SENTENCE_INDEX[bookId].forEach((encodedChapter, chapterIndex) => {
-    const chapter = chapterIndex + 1;
-    encodedChapter.match(/\d+\D/g).forEach((encodedVerse, verseIndex) => {
-      const verse = verseIndex + 1;
-      const breakRank = BREAK_RANKS[encodedVerse.slice(-1)];
-      length += parseInt(encodedVerse, 10);
-      if (breakRank) {
-        const end =
-          breakRank === BREAK_RANKS.c
-            ? encodePosition(chapter + 1, 1)
-            : encodePosition(chapter, verse + 1);
-        sentences.push({bookId, start, end, length, breakRank});
-        start = end;
-        length = 0;
-      }
-    });
-  });
-  sentences[sentences.length - 1].breakRank = BOOK_END_RANK;
-  return sentences;
+/** Returns a range with `length`, `breakRank` and `chapter` for each chapter. */
+export function listChapters(bookIds) {
+  return bookIds.flatMap((bookId) =>
+    SENTENCE_INDEX[bookId].map((_, index, {length: chapterCount}) => {
+      const chapter = index + 1;
+      return {
+        bookId,
+        chapter,
+        start: encodePosition(chapter, 1),
+        end: encodePosition(chapter + 1, 1),
+        length: getTextLength({translation: 'web', bookId, chapter}),
+        breakRank: chapter === chapterCount ? BOOK_END_RANK : BREAK_RANKS.c,
+      };
+    }),
+  );
 }
 
 /** Returns a range with `length` and `breakRank` for each run of verses that ends a sentence. */
+export function listChapterSentences(chapterRange) {
+  const {bookId, chapter} = chapterRange;
+  const sentences = [];
+  let {start} = chapterRange;
+  let length = 0;
+  const encodedVerses = SENTENCE_INDEX[bookId][chapter - 1].match(/\d+\D/g);
+  encodedVerses.forEach((encodedVerse, verseIndex) => {
+    const breakRank = BREAK_RANKS[encodedVerse.slice(-1)];
+    length += parseInt(encodedVerse, 10);
+    if (breakRank) {
+      const end = encodePosition(chapter, verseIndex + 2);
+      sentences.push({bookId, start, end, length, breakRank});
+      start = end;
+      length = 0;
+    }
+  });
+  const lastSentence = sentences[sentences.length - 1];
+  lastSentence.end = chapterRange.end;
+  lastSentence.breakRank = chapterRange.breakRank;
+  return sentences;
+}
+
 export function listSentences(bookIds) {
-  return bookIds.flatMap(listBookSentences);
+  return listChapters(bookIds).flatMap(listChapterSentences);
 }
 
 export function listSentencesInRanges(bookIds, ranges) {
@@ -41,7 +55,7 @@ export function listSentencesInRanges(bookIds, ranges) {
     const bookRanges = joinRanges(
       ranges.filter((range) => range.bookId === bookId),
     );
-    return listBookSentences(bookId).filter((sentence) =>
+    return listSentences([bookId]).filter((sentence) =>
       bookRanges.some((range) => areOverlapping(range, sentence)),
     );
   });
@@ -52,11 +66,5 @@ export function sumLengths(sentences) {
 }
 
 export function getBooksLength(bookIds) {
-  return bookIds
-    .flatMap((bookId) =>
-      SENTENCE_INDEX[bookId].map((_, index) =>
-        getTextLength({translation: 'web', bookId, chapter: index + 1}),
-      ),
-    )
-    .reduce((sum, length) => sum + length, 0);
+  return sumLengths(listChapters(bookIds));
 }

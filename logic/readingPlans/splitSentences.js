@@ -1,10 +1,15 @@
+import {listChapterSentences} from './sentences';
+
 /** The fraction by which a day may differ from the mean to end at a stronger break. */
 export const LENGTH_TOLERANCE = 0.3;
 
-/** Returns the text length before each index of `sentences`, then the total. */
-function computeOffsets(sentences) {
+/** With fewer passages a day than this, most days end inside a chapter. */
+const MIN_DAILY_PASSAGE_COUNT = 2;
+
+/** Returns the text length before each index of `passages`, then the total. */
+function computeOffsets(passages) {
   const offsets = [0];
-  sentences.forEach(({length}, index) => offsets.push(offsets[index] + length));
+  passages.forEach(({length}, index) => offsets.push(offsets[index] + length));
   return offsets;
 }
 
@@ -22,50 +27,70 @@ function getEndBounds({startOffset, totalLength, meanLength, laterDayCount}) {
   };
 }
 
-/** Returns the end index with the strongest break within `bounds`, or else the nearest one. */
-function findEndIndex({sentences, offsets, minIndex, maxIndex, bounds}) {
+/** Returns the `{index, isWithinBounds}` of the end with the strongest break within `bounds`, or else the nearest one. */
+function findEnd({passages, offsets, minIndex, maxIndex, bounds}) {
   let best = {rank: -Infinity};
   for (let index = minIndex; index <= maxIndex; index += 1) {
     const offset = offsets[index];
     const isWithinBounds = offset >= bounds.min && offset <= bounds.max;
-    const rank = isWithinBounds ? sentences[index - 1].breakRank : -1;
+    const rank = isWithinBounds ? passages[index - 1].breakRank : -1;
     const distance = Math.abs(offset - bounds.target);
     if (rank > best.rank || (rank === best.rank && distance < best.distance)) {
-      best = {index, rank, distance};
+      best = {index, isWithinBounds, rank, distance};
     }
     if (offset > bounds.max && offset > bounds.target) {
       break;
     }
   }
-  return best.index;
+  return best;
+}
+
+function listPassageSentences(passage) {
+  return passage.chapter ? listChapterSentences(passage) : [passage];
 }
 
 /**
- * Splits `sentences`, each `{length, breakRank}`, into consecutive groups of
- * similar length: `maxDayCount` groups, or one per sentence if there are fewer.
+ * Splits `track` into consecutive groups of similar length: `maxDayCount` groups,
+ * or one per sentence if there are fewer. Its passages, each `{length, breakRank}`,
+ * are sentences or whole chapters. Listing every sentence of the Bible is slow, so
+ * a chapter is divided only when a day has to end inside it.
  */
-export function splitSentences(sentences, maxDayCount) {
-  const dayCount = Math.min(maxDayCount, sentences.length);
-  const offsets = computeOffsets(sentences);
-  const totalLength = offsets[sentences.length];
+export function splitSentences(track, maxDayCount) {
+  const passages =
+    track.length < MIN_DAILY_PASSAGE_COUNT * maxDayCount
+      ? track.flatMap(listPassageSentences)
+      : [...track];
+  const dayCount = Math.min(maxDayCount, passages.length);
+  let offsets = computeOffsets(passages);
+  const totalLength = offsets[passages.length];
   const groups = [];
   let startIndex = 0;
   while (groups.length < dayCount) {
     const laterDayCount = dayCount - groups.length - 1;
-    const endIndex = findEndIndex({
-      sentences,
-      offsets,
-      minIndex: laterDayCount > 0 ? startIndex + 1 : sentences.length,
-      maxIndex: sentences.length - laterDayCount,
-      bounds: getEndBounds({
-        startOffset: offsets[startIndex],
-        totalLength,
-        meanLength: totalLength / dayCount,
-        laterDayCount,
-      }),
+    const bounds = getEndBounds({
+      startOffset: offsets[startIndex],
+      totalLength,
+      meanLength: totalLength / dayCount,
+      laterDayCount,
     });
-    groups.push(sentences.slice(startIndex, endIndex));
-    startIndex = endIndex;
+    const end = findEnd({
+      passages,
+      offsets,
+      minIndex: laterDayCount > 0 ? startIndex + 1 : passages.length,
+      maxIndex: passages.length - laterDayCount,
+      bounds,
+    });
+    // With no end within the bounds, one of the two passages at `end` spans them.
+    const spanningIndex =
+      offsets[end.index] < bounds.min ? end.index : end.index - 1;
+    if (!end.isWithinBounds && passages[spanningIndex]?.chapter) {
+      const sentences = listChapterSentences(passages[spanningIndex]);
+      passages.splice(spanningIndex, 1, ...sentences);
+      offsets = computeOffsets(passages);
+    } else {
+      groups.push(passages.slice(startIndex, end.index));
+      startIndex = end.index;
+    }
   }
   return groups;
 }
