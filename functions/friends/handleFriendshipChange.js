@@ -8,7 +8,9 @@ import {updateFriendshipNotifications} from './updateFriendshipNotifications.js'
  * so each step works from current state.
  */
 export async function handleFriendshipChange(change) {
-  await updateFriendshipNotifications(change);
-  await rebuildPrayersOfPair(change);
-  await rebuildFeedsOfPair(change);
+  await Promise.all([
+    updateFriendshipNotifications(change),
+    rebuildPrayersOfPair(change),
+    rebuildFeedsOfPair(change),
+  ]);
 }

@@ -1,6 +1,7 @@
 import {FieldValue} from 'firebase-admin/firestore';
 
 import {rebuildConversationSummary} from '../../chat/rebuildConversationSummary.js';
+import {processQueries} from '../../documents/processDocuments.js';
 import {
   deleteDocumentTree,
   deleteResults,
@@ -10,11 +11,10 @@ import {getDeletionReference} from '../deletionRecords.js';
 
 /** Deletes both sides: nobody can open the conversation again, and its ID contains `userId`. */
 export async function deleteDirectConversations({firestore, userId}) {
-  const {docs} = await firestore
+  const query = firestore
     .collection('conversations')
-    .where('userIds', 'array-contains', userId)
-    .get();
-  for (const {id, ref} of docs) {
+    .where('userIds', 'array-contains', userId);
+  await processQueries([query], async ({id, ref}) => {
     // deleteUnusedMedia then deletes the other participant's files.
     await updateResults(
       firestore.collection('media').where('scope.id', '==', id),
@@ -24,7 +24,7 @@ export async function deleteDirectConversations({firestore, userId}) {
       },
     );
     await deleteDocumentTree(ref);
-  }
+  });
 }
 
 export async function deleteGroupMessages({firestore, userId}) {
