@@ -103,6 +103,7 @@ export const QUERIES_BY_FILE = {
     describeGroupQuery('posts', {equal: ['authorId']}),
     describeGroupQuery('comments', {equal: ['authorId']}),
     describeGroupQuery('reactions', {equal: ['userId']}),
+    describeGroupQuery('reminders', {equal: ['authorId']}),
     describeGroupQuery('messages', {equal: ['authorId']}),
     describeQuery('friendships', {contains: ['userIds'], equal: ['status']}),
     describeQuery('feedItems', {contains: ['encouragerIds']}),

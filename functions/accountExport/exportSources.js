@@ -50,6 +50,11 @@ export const EXPORT_SOURCES = {
     getQuery: createCollectionGroupQuery('reactions', 'userId'),
     selectFields: createParentIdSelector('postId'),
   },
+  groupReminders: {
+    // A member's own reminders share the collection ID, but have no authorId.
+    getQuery: createCollectionGroupQuery('reminders', 'authorId'),
+    selectFields: createParentIdSelector('groupId'),
+  },
   messages: {
     getQuery: createCollectionGroupQuery('messages', 'authorId'),
     selectFields: createParentIdSelector('conversationId'),

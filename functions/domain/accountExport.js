@@ -18,6 +18,7 @@ export const EXPORT_SECTIONS = [
   'posts',
   'comments',
   'reactions',
+  'groupReminders',
   'messages',
   'friendships',
   'encouragements',

@@ -58,7 +58,7 @@ async function announceSchedule({firestore, userId, input, now}) {
   });
 }
 
-/** Creates or replaces a reminder. A new schedule gets a new `scheduledAt`, and is announced to the members. */
+/** Creates or replaces a reminder, whose author is its last editor. A new schedule gets a new `scheduledAt`, and is announced to the members. */
 export async function saveGroupReminder({firestore, userId, input, now}) {
   const {groupId, title, priority, date, time, timeZone, repeat, days} = input;
   const reference = getReminderReference(firestore, input);
@@ -91,6 +91,7 @@ export async function saveGroupReminder({firestore, userId, input, now}) {
       ([field, value]) => String(stored.get(field)) !== String(value),
     );
     transaction.set(reference, {
+      authorId: userId,
       title,
       priority,
       ...schedule,

@@ -69,6 +69,7 @@ test.each(['host', 'cohost'])(
     await callHandler(saveGroupReminder, {userId});
 
     expect(await readReminder()).toMatchObject({
+      authorId: userId,
       title: 'Supper',
       dueAt: '2027-01-26T18:30',
       timeZone: 'America/Chicago',

@@ -29,6 +29,7 @@ export const USER_REFERENCES = [
   {collection: 'purchases', field: 'userId', action: 'deleteDocument'},
   {collection: 'reactions', field: 'userId', action: 'deleteDocument'},
   {collection: 'readMarkers', field: 'peerId', action: 'deleteDocument'},
+  {collection: 'reminders', field: 'authorId', action: 'clearField'},
   {collection: 'reports', field: 'resolvedById', action: 'clearField'},
   {collection: 'activities', field: 'audienceIds', action: 'removeElement'},
   {collection: 'feedItems', field: 'audienceIds', action: 'removeElement'},
