@@ -1,11 +1,12 @@
 import {getCellCenter, roundToCell} from '@streamside/functions/domain/mapGrid';
-import {keepPreviousData, useMutation, useQuery} from '@tanstack/react-query';
+import {keepPreviousData, useMutation} from '@tanstack/react-query';
 import {doc} from 'firebase/firestore';
 
 import {isLocationRequired} from '../logic/nearby/presence';
 import {useServices} from '../services/ServicesContext';
 import {callFunction} from './backend/callFunction';
 import {useFunctionMutation} from './backend/useFunctionMutation';
+import {useSerialQuery} from './backend/useSerialQuery';
 import {useHiddenUserIds} from './blocks';
 import {useLiveQuery} from './liveQuery';
 import {useSession} from './session/SessionContext';
@@ -41,11 +42,10 @@ export function useDeleteMapPresence() {
 
 /** Returns `{data, error, retry}` of the callable `listNearbyPeople` for `{region, churchText, groupId}`. */
 export function useNearbyPeople(filters) {
-  const {backend} = useServices();
   const hiddenUserIds = useHiddenUserIds();
-  const {data, error, refetch} = useQuery({
-    queryKey: ['nearbyPeople', useSession().userId, filters],
-    queryFn: () => callFunction(backend, 'listNearbyPeople', filters),
+  return useSerialQuery({
+    name: 'listNearbyPeople',
+    input: filters,
     // The result on screen can predate a block.
     select: ({people, isTruncated}) => ({
       people: people.filter(({userId}) => !hiddenUserIds.has(userId)),
@@ -53,7 +53,5 @@ export function useNearbyPeople(filters) {
     }),
     placeholderData: keepPreviousData,
     gcTime: 0,
-    retry: false,
   });
-  return {data, error, retry: refetch};
 }

@@ -5,7 +5,7 @@ import {SegmentedControl} from '../../../components/inputs/SegmentedControl';
 import {translate} from '../../../logic/localization/translate';
 import {AREA_SIZES_KM} from '../../../logic/nearby/presence';
 
-/** Selects the size of `region` where there is no map to zoom. */
+/** Selects the size of `region` while no map is shown. */
 export function AreaFilter({region, onChange}) {
   return (
     <SegmentedControl

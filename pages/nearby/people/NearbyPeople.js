@@ -74,10 +74,7 @@ export function NearbyPeople({presence}) {
           groupId={search.groupId}
           onChange={search.setGroupId}
         />
-        {!hasMap && (
-          <AreaFilter region={search.region} onChange={search.setRegion} />
-        )}
-        {showsMap && (
+        {showsMap ? (
           <PeopleMap
             presence={presence}
             people={search.query.data?.people ?? []}
@@ -85,6 +82,8 @@ export function NearbyPeople({presence}) {
             onRegionChange={search.setRegion}
             onOpenPin={openPin}
           />
+        ) : (
+          <AreaFilter region={search.region} onChange={search.setRegion} />
         )}
       </View>
       <PeopleList

@@ -15,7 +15,9 @@ import {useServices} from '../../../services/ServicesContext';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../../../styles/metrics';
 import {MapPin} from './MapPin';
 
-const WINDOW_HEIGHT_FRACTION = 0.4;
+/** The map and the list share the height that the header and the filters leave. */
+const HEADER_AND_FILTERS_HEIGHT = 250;
+const MAP_HEIGHT_FRACTION = 0.55;
 
 export function PeopleMap({
   presence,
@@ -28,7 +30,8 @@ export function PeopleMap({
   const {colors, shadows, dark} = useTheme();
   const mapRef = useRef(null);
   const height = Math.round(
-    useWindowDimensions().height * WINDOW_HEIGHT_FRACTION,
+    (useWindowDimensions().height - HEADER_AND_FILTERS_HEIGHT) *
+      MAP_HEIGHT_FRACTION,
   );
   const kmPerPoint = (region.latitudeDelta * KM_PER_DEGREE) / height;
   const pins = groupIntoPins({

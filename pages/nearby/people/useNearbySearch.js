@@ -3,13 +3,14 @@ import {useDebounce} from 'use-debounce';
 
 import {useMyGroups} from '../../../data/groups';
 import {useNearbyPeople} from '../../../data/nearby';
+import {sortGroupsByName} from '../../../logic/groups/groupLists';
 import {createHomeRegion} from '../../../logic/nearby/presence';
 
 const QUERY_DELAY_MS = 300;
 
 /** Holds the area, church and group filters, and the query that they select. */
 export function useNearbySearch(presence) {
-  const {data: groups = []} = useMyGroups();
+  const {data: groups = []} = useMyGroups({select: sortGroupsByName});
   const [region, setRegion] = useState(() => createHomeRegion(presence));
   const [churchText, setChurchText] = useState('');
   const [selectedGroupId, setGroupId] = useState(null);
