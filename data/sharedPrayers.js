@@ -60,6 +60,21 @@ export function useGroupRequests({id: groupId, role}) {
   }, [copies, requests, summaries, groupId, role, userId, hiddenUserIds]);
 }
 
+/** Returns the answered requests of a group, the member's own included, without those of hidden people. */
+export function useGroupAnswers(groupId) {
+  const hiddenUserIds = useHiddenUserIds();
+  const {data: copies} = useRecords('groupPrayers', {
+    idPrefix: getGroupIdPrefix(groupId),
+  });
+  return useMemo(
+    () =>
+      mergeCopies(copies ?? [], hiddenUserIds).filter(
+        ({status}) => status === 'answered',
+      ),
+    [copies, hiddenUserIds],
+  );
+}
+
 /** Returns the open requests, own and shared, that the member has not stepped back from; undefined while they load. */
 export function useGuidedCandidates() {
   const {data: ownRequests} = usePrayerRequests();

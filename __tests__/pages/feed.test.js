@@ -4,6 +4,7 @@ import {createTestPost} from '../../dev/seed/feed.mjs';
 import {createTestGroup} from '../../dev/seed/groups.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
 import {createTestBlock} from '../../dev/seed/profiles.mjs';
+import {writeRequest} from '../../dev/seed/sharing.mjs';
 import {renderApp} from '../support/renderApp';
 
 /** Creates a group in which `other` wrote one post, and responded to one of `member`. */
@@ -59,6 +60,22 @@ describe.each([
     expect(screen.queryByText('Other comment')).toBeNull();
     expect(screen.getByText('1 comment')).toBeOnTheScreen();
   });
+});
+
+test('an answered prayer in the feed opens its request', async () => {
+  const {member, other, groupId} = await createFeed();
+  await writeRequest({
+    ownerId: other.uid,
+    title: 'A home',
+    visibility: 'groups',
+    audienceIds: [groupId],
+    answeredAt: Date.now(),
+  });
+  await renderApp({member, path: `groups/${groupId}`});
+
+  fireEvent.press(await screen.findByText('Answered: A home'));
+
+  expect(await screen.findByTestId('sharedPrayer.page')).toBeOnTheScreen();
 });
 
 test('an edit of a removed post is refused and keeps its text', async () => {

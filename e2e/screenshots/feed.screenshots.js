@@ -2,6 +2,7 @@ import {createTestGroupReminder} from '../../dev/seed/feed.mjs';
 import {DEFAULT_TIME_ZONE} from '../../dev/seed/members.mjs';
 import {createTestBlock} from '../../dev/seed/profiles.mjs';
 import {seedSampleFeed} from '../../dev/seed/sampleFeed.mjs';
+import {writeRequest} from '../../dev/seed/sharing.mjs';
 import {captureScreen, createFeatureCapture, goOffline, test} from '../support';
 import {tapButton} from '../support/account';
 import {createFeedGroup, openPathAs} from '../support/feed';
@@ -57,6 +58,22 @@ test('a sample feed', async ({openDevice}) => {
   await page.getByText('hidden from you').waitFor();
   await goOffline(page);
   await captureWhenVisible(page, 'offline', 'post-hidden-offline');
+});
+
+test('an answered prayer', async ({page}) => {
+  const {groupId, groupPath, ana, joy} = await createFeedGroup();
+  await createTestGroupReminder({groupId});
+  await writeRequest({
+    ownerId: joy.uid,
+    title: 'A home near the school',
+    visibility: 'groups',
+    audienceIds: [groupId],
+    answeredAt: Date.now(),
+    answerNote:
+      'We got the keys today. Thank you for praying with us since September.',
+  });
+  await openPathAs(page, ana, groupPath);
+  await captureWhenVisible(page, 'We got the keys', 'home-answered');
 });
 
 test('a new group', async ({page}) => {

@@ -10,7 +10,7 @@ import {MemberName} from '../profiles/MemberName';
 import {ProfileAvatar} from '../profiles/ProfileAvatar';
 import {useAgeText} from './useAgeText';
 
-/** Names the author and age of `content`, a post or a comment, beside the button of its actions. */
+/** Names the author and age of `content`, beside a button that calls `onOpenActions`, if given. */
 export function Byline({
   content,
   authorRole,
@@ -36,13 +36,15 @@ export function Byline({
         </AppText>
       </View>
       {pinned && <AppIcon name="pin" size={20} color="accent" />}
-      <IconButton
-        icon="dots-horizontal"
-        color="onSurfaceVariant"
-        label={actionsLabel}
-        onPress={() => onOpenActions(content)}
-        style={styles.actionsButton}
-      />
+      {onOpenActions && (
+        <IconButton
+          icon="dots-horizontal"
+          color="onSurfaceVariant"
+          label={actionsLabel}
+          onPress={() => onOpenActions(content)}
+          style={styles.actionsButton}
+        />
+      )}
     </Row>
   );
 }

@@ -9,34 +9,50 @@ import {EmptyState} from '../../../components/states/EmptyState';
 import {SectionHeader} from '../../../components/text/SectionHeader';
 import {useHiddenUserIds} from '../../../data/blocks';
 import {useModeratorRoles, usePosts} from '../../../data/feed/posts';
+import {listFeedItems} from '../../../logic/feed/feedItems';
 import {listVisibleContent} from '../../../logic/feed/visibility';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {LiveQueryGate} from '../../sync/LiveQueryGate';
+import {AnswerCard} from '../card/AnswerCard';
 import {PostCard} from '../card/PostCard';
 import {HiddenContentNotice} from '../HiddenContentNotice';
 import {PostActions} from '../PostActions';
 
 const EMPTY_ICONS = {post: 'message-text-outline', resource: 'folder-outline'};
 
-/** Renders `header`, then the posts of `kind` in `group`, an item of `useMyGroups`. */
-export function PostList({group, kind, header}) {
+/** Renders `header`, then the posts of `kind` in `group`, an item of `useMyGroups`, with `answeredRequests` among them. */
+export function PostList({group, kind, answeredRequests = [], header}) {
   const navigation = useNavigation();
   const postsQuery = usePosts({groupId: group.id, kind});
   const rolesByUserId = useModeratorRoles(group.id);
   const hiddenUserIds = useHiddenUserIds();
   const menu = usePopup();
   const {data, error, hasMore, loadMore} = postsQuery;
-  const posts =
+  const items =
     data && !error
-      ? listVisibleContent(data, {role: group.role, hiddenUserIds})
+      ? listFeedItems({
+          posts: listVisibleContent(data, {role: group.role, hiddenUserIds}),
+          answeredRequests,
+          hasMorePosts: hasMore,
+        })
       : [];
   const openPost = useCallback(
     ({groupId, id}) => navigation.navigate('Post', {groupId, postId: id}),
     [navigation],
   );
 
-  function renderPost({item: post}) {
+  function renderItem({item: {type, time, post, request}}) {
+    if (type === 'answer') {
+      return (
+        <AnswerCard
+          request={request}
+          answeredAt={time}
+          groupId={group.id}
+          authorRole={rolesByUserId?.[request.addedById]}
+        />
+      );
+    }
     return post.isHidden ? (
       <HiddenContentNotice
         message={translate(`feed.${kind}.hidden`)}
@@ -55,9 +71,10 @@ export function PostList({group, kind, header}) {
   return (
     <>
       <VirtualList
-        data={posts}
-        keyExtractor={({id}) => id}
-        renderItem={renderPost}
+        data={items}
+        keyExtractor={({key}) => key}
+        getItemType={({type}) => type}
+        renderItem={renderItem}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         hasFloatingButton
