@@ -2,8 +2,8 @@ import {LinkedParagraphs} from '../../components/text/LinkedParagraphs';
 import {findUrls} from '../../logic/feed/links';
 import {useOpenWebsite} from '../library/item/useOpenWebsite';
 
-/** Renders a member's `text`, in which web addresses and Bible references are links. */
-export function PostText({text}) {
+/** Renders a member's `text`, in which web addresses and Bible references are links. Other props are those of `LinkedText`. */
+export function PostText({text, ...textProps}) {
   const openWebsite = useOpenWebsite();
 
   function findLinks(paragraph) {
@@ -14,7 +14,7 @@ export function PostText({text}) {
   }
 
   return (
-    <LinkedParagraphs selectable findLinks={findLinks}>
+    <LinkedParagraphs selectable findLinks={findLinks} {...textProps}>
       {text}
     </LinkedParagraphs>
   );

@@ -20,7 +20,7 @@ export function ActivityPage({navigation, route}) {
       isScrollable={false}
       actions={
         <IconButton
-          icon="pencil-plus-outline"
+          icon="pencil-outline"
           label={translate('activity.editor.titles.post')}
           onPress={() => navigation.navigate('ActivityEditor')}
           testID="activity.postButton"

@@ -5,11 +5,11 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
-import {LinkedText} from '../../../components/text/LinkedText';
 import {useSession} from '../../../data/session/SessionContext';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
-import {useFormatInstant} from '../../prayer/useFormatInstant';
+import {PostText} from '../../feed/PostText';
+import {useAgeText} from '../../feed/useAgeText';
 import {MemberName} from '../../profiles/MemberName';
 import {ProfileAvatar} from '../../profiles/ProfileAvatar';
 import {ActivitySubject} from '../ActivitySubject';
@@ -18,13 +18,13 @@ import {ReceivedEncouragements} from './ReceivedEncouragements';
 
 export function FeedCard({item, onMenuPress}) {
   const navigation = useNavigation();
-  const formatInstant = useFormatInstant();
+  const age = useAgeText(item.createdAt);
   const {userId} = useSession();
   const {ownerId, activityId} = item;
   const isOwn = ownerId === userId;
   const isHabit = item.kind === 'habit';
   const captionParts = [
-    formatInstant(item.createdAt),
+    age,
     isOwn &&
       isHabit &&
       translate('activity.habit.shown', {count: item.audienceIds.length}),
@@ -60,7 +60,7 @@ export function FeedCard({item, onMenuPress}) {
         activity={item}
         onPress={isHabit ? openHabit : undefined}
       />
-      {Boolean(item.text) && <LinkedText>{item.text}</LinkedText>}
+      {Boolean(item.text) && <PostText text={item.text} />}
       {/* The key drops the state of a recycled row. */}
       {isOwn ? (
         <ReceivedEncouragements

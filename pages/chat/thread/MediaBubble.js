@@ -3,9 +3,9 @@ import {useTheme} from 'react-native-paper';
 
 import {IconButton} from '../../../components/buttons/IconButton';
 import {Row} from '../../../components/layout/Row';
-import {LinkedText} from '../../../components/text/LinkedText';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
+import {PostText} from '../../feed/PostText';
 import {AttachmentGrid} from '../../media/AttachmentGrid';
 import {isVisual} from '../../media/describeAttachment';
 import {VoiceNote} from '../../media/VoiceNote';
@@ -36,9 +36,9 @@ export function MediaBubble({conversationId, message, isOwn, onOpenActions}) {
           <VoiceNote attachment={attachment} style={styles.voiceNote} />
         )}
         {text !== '' && (
-          <LinkedText color={color} linkColor={color} style={styles.text}>
-            {text}
-          </LinkedText>
+          <View style={styles.text}>
+            <PostText text={text} color={color} linkColor={color} />
+          </View>
         )}
       </View>
       <IconButton

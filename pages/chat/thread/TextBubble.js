@@ -3,10 +3,10 @@ import {useTheme} from 'react-native-paper';
 
 import {AppPressable} from '../../../components/buttons/AppPressable';
 import {AppText} from '../../../components/text/AppText';
-import {LinkedParagraphs} from '../../../components/text/LinkedParagraphs';
 import {describeMessage} from '../../../logic/chat/messageText';
 import {applyOpacity} from '../../../styles/colors';
 import {SPACING, TOUCH_TARGET} from '../../../styles/metrics';
+import {PostText} from '../../feed/PostText';
 import {MessageQuote} from '../MessageQuote';
 import {useAuthorName} from '../useAuthorName';
 import {getBubbleShape} from './bubbleShape';
@@ -47,9 +47,13 @@ export function TextBubble({conversationId, message, isOwn, onOpenActions}) {
           color={color}
         />
       )}
-      <LinkedParagraphs color={color} linkColor={color} isInButton>
-        {message.text}
-      </LinkedParagraphs>
+      <PostText
+        text={message.text}
+        color={color}
+        linkColor={color}
+        selectable={false}
+        isInButton
+      />
     </AppPressable>
   );
 }
