@@ -50,6 +50,14 @@ export const TABS = [
         getComponent: () =>
           require('../pages/groups/list/GroupsPage').GroupsPage,
       },
+      {
+        name: 'GroupHome',
+        path: 'groups/:groupId',
+        // One screen per group, so a subgroup opens above its parent.
+        getId: ({params}) => params.groupId,
+        getComponent: () =>
+          require('../pages/groups/home/GroupHomePage').GroupHomePage,
+      },
     ],
   },
   {

@@ -18,12 +18,6 @@ export const GROUP_ROUTES = [
       require('../../pages/groups/join/GroupPreviewPage').GroupPreviewPage,
   },
   {
-    name: 'GroupHome',
-    path: 'groups/:groupId',
-    getComponent: () =>
-      require('../../pages/groups/home/GroupHomePage').GroupHomePage,
-  },
-  {
     name: 'GroupMembers',
     path: 'groups/:groupId/members',
     getComponent: () =>

@@ -1,11 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
-
 import {useConversation} from '../../../data/chat/conversations';
 import {translate} from '../../../logic/localization/translate';
+import {useOpenGroupHome} from '../../groups/useOpenGroupHome';
 import {ChatLoader} from './ChatLoader';
 
 export function GroupChat({group}) {
-  const navigation = useNavigation();
+  const openGroupHome = useOpenGroupHome();
   const {data: conversation} = useConversation(group.id);
 
   return (
@@ -23,8 +22,7 @@ export function GroupChat({group}) {
       menuAction={{
         icon: 'account-group-outline',
         label: translate('chat.menu.openGroup'),
-        onPress: () =>
-          navigation.navigate('GroupHome', {groupId: group.id}, {pop: true}),
+        onPress: () => openGroupHome(group.id),
       }}
     />
   );

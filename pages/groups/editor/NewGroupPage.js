@@ -6,16 +6,18 @@ import {createRecordId} from '../../../data/sync/recordId';
 import {translate} from '../../../logic/localization/translate';
 import {ProfileGate} from '../../profiles/ProfileGate';
 import {GroupLimitPrompt} from '../GroupLimitPrompt';
+import {useOpenGroupHome} from '../useOpenGroupHome';
 import {GroupForm} from './GroupForm';
 
 const DEFAULT_VALUES = {name: '', type: 'study', description: ''};
 
-export function NewGroupPage({navigation, route}) {
+export function NewGroupPage({route}) {
   const parentId = route.params?.parentId;
   const {data: parent} = useMyGroup(parentId);
   const [requestId] = useState(() => createRecordId());
   const mutation = useCreateGroup();
   const limitPopup = usePopup();
+  const openGroupHome = useOpenGroupHome();
 
   function handleError(error) {
     if (error.details?.reason === 'group-limit') {
@@ -38,7 +40,7 @@ export function NewGroupPage({navigation, route}) {
         defaultValues={DEFAULT_VALUES}
         mutation={mutation}
         getInput={({values}) => ({...values, parentId, requestId})}
-        onSaved={({groupId}) => navigation.replace('GroupHome', {groupId})}
+        onSaved={({groupId}) => openGroupHome(groupId)}
         onError={handleError}
       />
       <GroupLimitPrompt popup={limitPopup} />

@@ -54,7 +54,7 @@ export function ReceivedOfferCard({group, handoff}) {
         {translate('groups.handoff.receivedTitle', {name})}
       </AppText>
       <AppText variant="bodySmall" color="onHeroVariant">
-        {translate('groups.handoff.receivedMessage', {name})}
+        {translate('groups.handoff.receivedMessage')}
       </AppText>
       <Row gap={SPACING.sm} isWrapping style={styles.buttons}>
         <Button

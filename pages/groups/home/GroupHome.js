@@ -8,6 +8,7 @@ export function GroupHome({group}) {
   return (
     <Page
       actions={<GroupActions group={group} />}
+      hasTabBar
       isScrollable={false}
       floatingButton={<NewPostButton groupId={group.id} />}
       testID="groupHome.page">

@@ -32,7 +32,6 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET,
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 1,
     paddingVertical: 10,
   },
   label: {fontSize: 12},

@@ -54,5 +54,11 @@ export function GroupTiles({group}) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: SPACING.xs},
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 0,
+    columnGap: 6,
+    padding: SPACING.xs,
+  },
 });

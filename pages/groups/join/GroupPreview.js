@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../../components/buttons/Button';
@@ -8,6 +7,7 @@ import {ListCard} from '../../../components/lists/ListCard';
 import {LandscapeTile} from '../../../components/media/LandscapeTile';
 import {Notice} from '../../../components/states/Notice';
 import {AppText} from '../../../components/text/AppText';
+import {LinkedText} from '../../../components/text/LinkedText';
 import {useHiddenUserIds} from '../../../data/blocks';
 import {useJoinGroup, useMyGroup} from '../../../data/groups';
 import {describeGroup} from '../../../logic/groups/groupText';
@@ -15,14 +15,14 @@ import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {MemberRow} from '../../profiles/MemberRow';
+import {useOpenGroupHome} from '../useOpenGroupHome';
 
 export function GroupPreview({preview, inviteCode}) {
-  const navigation = useNavigation();
+  const openGroupHome = useOpenGroupHome();
   const hiddenUserIds = useHiddenUserIds();
   const {data: ownGroup} = useMyGroup(preview.id);
   const {mutate: joinGroup, error, isIdle, isPending} = useJoinGroup();
-  const openGroup = () =>
-    navigation.replace('GroupHome', {groupId: preview.id});
+  const openGroup = () => openGroupHome(preview.id);
 
   const footer =
     ownGroup && isIdle ? (
@@ -59,7 +59,7 @@ export function GroupPreview({preview, inviteCode}) {
           {describeGroup(preview)}
         </AppText>
         {Boolean(preview.description) && (
-          <AppText align="center">{preview.description}</AppText>
+          <LinkedText align="center">{preview.description}</LinkedText>
         )}
       </Card>
       {!hiddenUserIds.has(preview.hostId) && (

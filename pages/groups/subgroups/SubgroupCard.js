@@ -4,15 +4,17 @@ import {ContentCard} from '../../../components/lists/ContentCard';
 import {useMyGroup} from '../../../data/groups';
 import {describeGroup} from '../../../logic/groups/groupText';
 import {translate} from '../../../logic/localization/translate';
+import {useOpenGroupHome} from '../useOpenGroupHome';
 
 /** Opens the subgroup for its members, and its preview for the parent's other members. */
 export function SubgroupCard({subgroup}) {
   const navigation = useNavigation();
+  const openGroupHome = useOpenGroupHome();
   const isMember = Boolean(useMyGroup(subgroup.id).data);
 
   function openSubgroup() {
     if (isMember) {
-      navigation.push('GroupHome', {groupId: subgroup.id});
+      openGroupHome(subgroup.id);
     } else {
       navigation.push('GroupPreview', {inviteCode: subgroup.inviteCode});
     }
