@@ -1,28 +1,23 @@
-import {keepPreviousData, useMutation, useQuery} from '@tanstack/react-query';
-import {
-  collection,
-  doc,
-  limit,
-  orderBy,
-  query,
-  runTransaction,
-  where,
-} from 'firebase/firestore';
+import {useMutation} from '@tanstack/react-query';
+import {collection, doc, orderBy, query, where} from 'firebase/firestore';
 
 import {useServices} from '../services/ServicesContext';
-import {useIsOnline} from '../services/useIsOnline';
-import {callFunction} from './backend/callFunction';
+import {commitOnline} from './backend/commitOnline';
 import {useFunctionMutation} from './backend/useFunctionMutation';
+import {useFunctionQuery} from './backend/useFunctionQuery';
 import {useHiddenUserIds} from './blocks';
+import {usePagedLiveQuery} from './feed/usePagedLiveQuery';
 import {useLiveQuery} from './liveQuery';
 import {useSession} from './session/SessionContext';
+
+const INITIAL_ITEM_COUNT = 20;
 
 function getActivityReference(firestore, userId, activityId) {
   return doc(firestore, 'users', userId, 'activities', activityId);
 }
 
-/** Listens to the newest `itemCount` items of the member's feed. `filter` is `all`, `habits` or `own`. */
-export function useFeedItems({filter, itemCount}) {
+/** Listens to the member's feed, newest first. `filter` is `all`, `habits` or `own`. */
+export function useFeedItems(filter) {
   const {userId} = useSession();
   const hiddenUserIds = useHiddenUserIds();
   const constraints = {
@@ -30,18 +25,17 @@ export function useFeedItems({filter, itemCount}) {
     habits: [where('kind', '==', 'habit')],
     own: [where('ownerId', '==', userId)],
   };
-  return useLiveQuery({
-    key: ['feedItems', userId, filter, itemCount],
+  return usePagedLiveQuery({
+    key: ['feedItems', userId, filter],
     createSource: (firestore) =>
       query(
         collection(firestore, 'users', userId, 'feedItems'),
         ...constraints[filter],
         orderBy('createdAt', 'desc'),
-        limit(itemCount),
       ),
     // A cached result can predate a block.
     select: (items) => items.filter(({ownerId}) => !hiddenUserIds.has(ownerId)),
-    placeholderData: keepPreviousData,
+    initialLimit: INITIAL_ITEM_COUNT,
   });
 }
 
@@ -55,23 +49,18 @@ export function useActivity(activityId) {
   });
 }
 
-/** A transaction fails without a connection, whereas `setDoc` would stay pending. */
 function useActivityMutation(writeActivity) {
   const {firestore} = useServices().backend;
   const {userId} = useSession();
   return useMutation({
     mutationFn: ({id, ...fields}) =>
-      runTransaction(
-        firestore,
-        async (transaction) => {
-          writeActivity(
-            transaction,
-            getActivityReference(firestore, userId, id),
-            fields,
-          );
-        },
-        {maxAttempts: 1},
-      ),
+      commitOnline(firestore, async (transaction) => {
+        writeActivity(
+          transaction,
+          getActivityReference(firestore, userId, id),
+          fields,
+        );
+      }),
   });
 }
 
@@ -96,13 +85,9 @@ export function useSendEncouragement(options) {
 
 /** Queries `{habit, counts, firstDate, today}` of a habit that is shown to the member. */
 export function useSharedHabit({ownerId, activityId}) {
-  const {backend} = useServices();
-  return useQuery({
-    queryKey: ['sharedHabit', ownerId, activityId],
-    queryFn: () =>
-      callFunction(backend, 'readSharedHabit', {ownerId, activityId}),
-    enabled: useIsOnline(),
+  return useFunctionQuery({
+    name: 'readSharedHabit',
+    input: {ownerId, activityId},
     gcTime: 0,
-    retry: false,
   });
 }

@@ -17,7 +17,7 @@ const ENROLLMENTS = 'challengeEnrollments';
  * Starts a new attempt at the catalog entry `challenge`, with the published
  * tasks if there are any. The previous attempt keeps its progress.
  */
-export async function startChallenge(store, {challenge, today}) {
+async function startChallenge(store, {challenge, today}) {
   const published = await store.getRecord('challenges', challenge.id);
   const {id, ...fields} = createEnrollment({
     challenge: published && isLiveRecord(published) ? published : challenge,
@@ -38,7 +38,7 @@ function setEnrollmentStatus(store, {enrollmentId, status}) {
 }
 
 /** Completes a day on `date`, or undoes it when `date` is null. Returns the enrollment. */
-export function setCompletionDate(store, {enrollmentId, dayIndex, date}) {
+function setCompletionDate(store, {enrollmentId, dayIndex, date}) {
   return store.updateRecord(ENROLLMENTS, enrollmentId, (enrollment) =>
     getCompletionChanges(enrollment, {dayIndex, date}),
   );

@@ -1,4 +1,3 @@
-import {isRecentlyDeleted} from '@streamside/functions/domain/records';
 import {keepPreviousData} from '@tanstack/react-query';
 
 import {getLocalDate} from '../logic/calendar/timeZones';
@@ -13,6 +12,7 @@ import {readHabitDay} from './habitLogs';
 import {useTimeZone, useToday} from './localTime';
 import {createRecordId} from './sync/recordId';
 import {
+  useRecentlyDeletedRecords,
   useRecord,
   useRecords,
   useStoreMutation,
@@ -61,13 +61,7 @@ export function useHabit(habitId) {
 }
 
 export function useRecentlyDeletedHabits() {
-  return useStoreQuery({
-    collection: 'habits',
-    key: ['recentlyDeleted'],
-    readData: async (store) =>
-      (await store.listRecords('habits')).filter(isRecentlyDeleted),
-    select: sortByCreation,
-  });
+  return useRecentlyDeletedRecords('habits', {select: sortByCreation});
 }
 
 /** Queries `{habit, day}` for each habit due today. Unchanged entries keep their identity. */

@@ -9,7 +9,7 @@ function indexColorsByVerse(highlights) {
   );
 }
 
-export function saveHighlights(store, {verseIds, color, now}) {
+function saveHighlights(store, {verseIds, color, now}) {
   const fields = {color, highlightedAt: now, deletedAt: null};
   return Promise.all(
     verseIds.map((id) => store.saveRecord('highlights', id, fields)),

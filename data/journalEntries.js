@@ -1,16 +1,19 @@
 /** A listed entry lacks `bodyHtml`; `readEntries` and `useEntry` include it. */
 import {extendLineage} from '@streamside/functions/domain/lineage';
-import {
-  isLiveRecord,
-  isRecentlyDeleted,
-} from '@streamside/functions/domain/records';
+import {isLiveRecord} from '@streamside/functions/domain/records';
 
 import {buildNewEntry, buildTextFields} from '../logic/journal/entries';
 import {appendText} from '../logic/journal/insertion';
 import {sortNewestFirst} from '../logic/journal/timeline';
 import {useSession} from './session/SessionContext';
+import {listLiveRecords} from './sync/listLiveRecords';
 import {createRecordId} from './sync/recordId';
-import {useRecords, useStoreMutation, useStoreQuery} from './sync/storeHooks';
+import {
+  useRecentlyDeletedRecords,
+  useRecords,
+  useStoreMutation,
+  useStoreQuery,
+} from './sync/storeHooks';
 
 export function readEntries(store, entryIds) {
   return store.getRecords('journalEntries', entryIds);
@@ -49,9 +52,12 @@ export async function restoreRevision(store, {id, recordId, bodyHtml}) {
 
 /** Resolves with the entry's earlier versions, newest first. */
 export async function readRevisions(store, entryId) {
-  const revisions = await store.listRecords('journalRevisions', `${entryId}_`);
+  const revisions = await listLiveRecords(
+    store,
+    'journalRevisions',
+    `${entryId}_`,
+  );
   const ids = revisions
-    .filter(isLiveRecord)
     .sort((first, second) => second.writtenAt - first.writtenAt)
     .map(({id}) => id);
   return store.getRecords('journalRevisions', ids);
@@ -63,15 +69,7 @@ export function useEntries(options) {
 }
 
 export function useRecentlyDeletedEntries(options) {
-  return useStoreQuery({
-    collection: 'journalEntries',
-    key: ['recentlyDeleted'],
-    readData: async (store) =>
-      (await store.listRecords('journalEntries'))
-        .filter(isRecentlyDeleted)
-        .sort((first, second) => second.deletedAt - first.deletedAt),
-    ...options,
-  });
+  return useRecentlyDeletedRecords('journalEntries', options);
 }
 
 /** Queries one entry, which may be recently deleted; `data` is null when it is absent or cleared. */

@@ -1,8 +1,7 @@
-import {isLiveRecord} from '@streamside/functions/domain/records';
-
 import {createSearchDocument} from '../logic/journal/search';
 import {sortNewestFirst} from '../logic/journal/timeline';
 import {readEntries} from './journalEntries';
+import {listLiveRecords} from './sync/listLiveRecords';
 import {useStoreQuery} from './sync/storeHooks';
 
 /** The interface can respond between two batches. */
@@ -12,8 +11,8 @@ const BATCH_SIZE = 100;
 const documentsByEntry = new WeakMap();
 
 async function readSearchDocuments(store) {
-  const records = await store.listRecords('journalEntries');
-  const entries = sortNewestFirst(records.filter(isLiveRecord));
+  const records = await listLiveRecords(store, 'journalEntries');
+  const entries = sortNewestFirst(records);
   const unreadEntries = entries.filter((entry) => !documentsByEntry.has(entry));
   for (let offset = 0; offset < unreadEntries.length; offset += BATCH_SIZE) {
     const batch = unreadEntries.slice(offset, offset + BATCH_SIZE);

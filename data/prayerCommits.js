@@ -8,7 +8,7 @@ import {useIsAwaitingRetry} from './sync/syncHooks';
 const COLLECTION = 'prayerCommits';
 
 /** Records that `userId` prayed for `request` at `now`. The request is not written. */
-export function recordPrayer(store, {request, userId, now}) {
+function recordPrayer(store, {request, userId, now}) {
   return store.saveRecord(COLLECTION, getCommitId(request), {
     requestOwnerId: request.addedById,
     requestId: request.id,

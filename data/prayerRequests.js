@@ -1,9 +1,5 @@
-import {isRecentlyDeleted} from '@streamside/functions/domain/records';
-
-import {
-  buildNewRequest,
-  buildRequestChanges,
-} from '../logic/prayer/requestForm';
+import {selectChangedFields} from '../logic/forms/selectChangedFields';
+import {buildNewRequest} from '../logic/prayer/requestForm';
 import {
   buildAnswerChanges,
   buildReopenChanges,
@@ -13,10 +9,10 @@ import {useServices} from '../services/ServicesContext';
 import {useSession} from './session/SessionContext';
 import {createRecordId} from './sync/recordId';
 import {
+  useRecentlyDeletedRecords,
   useRecord,
   useRecords,
   useStoreMutation,
-  useStoreQuery,
 } from './sync/storeHooks';
 
 const COLLECTION = 'prayerRequests';
@@ -27,7 +23,7 @@ function createPrayerRequest(store, {values, userId, now}) {
 }
 
 function editPrayerRequest(store, {requestId, initialValues, values}) {
-  const changes = buildRequestChanges({initialValues, values});
+  const changes = selectChangedFields({initialValues, values});
   return store.saveRecord(COLLECTION, requestId, changes);
 }
 
@@ -54,14 +50,7 @@ export function usePrayerRequest(requestId) {
 }
 
 export function useRecentlyDeletedPrayerRequests() {
-  return useStoreQuery({
-    collection: COLLECTION,
-    key: ['recentlyDeleted'],
-    readData: async (store) =>
-      (await store.listRecords(COLLECTION))
-        .filter(isRecentlyDeleted)
-        .sort((first, second) => second.deletedAt - first.deletedAt),
-  });
+  return useRecentlyDeletedRecords(COLLECTION);
 }
 
 /** Returns a mutation whose variables are `{values}`, plus `requestId` and `initialValues` for an edit. */

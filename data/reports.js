@@ -1,23 +1,13 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 
-import {useServices} from '../services/ServicesContext';
-import {useIsOnline} from '../services/useIsOnline';
-import {callFunction} from './backend/callFunction';
 import {useFunctionMutation} from './backend/useFunctionMutation';
-import {useSession} from './session/SessionContext';
+import {useFunctionQuery} from './backend/useFunctionQuery';
 
-const QUERY_NAME = 'groupReports';
+const QUERY_NAME = 'listGroupReports';
 
 /** Returns `{data, error, retry}` of a group's open reports. Requires a moderator. */
 export function useGroupReports(groupId) {
-  const {backend} = useServices();
-  const {data, error, refetch} = useQuery({
-    queryKey: [QUERY_NAME, useSession().userId, groupId],
-    queryFn: () => callFunction(backend, 'listGroupReports', {groupId}),
-    enabled: useIsOnline(),
-    retry: false,
-  });
-  return {data, error, retry: refetch};
+  return useFunctionQuery({name: QUERY_NAME, input: {groupId}});
 }
 
 export function useCreateReport() {

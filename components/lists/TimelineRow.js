@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {getWeekday} from '../../logic/calendar/dates';
+import {getDayOfMonth, getWeekday} from '../../logic/calendar/dates';
 import {useFormatters} from '../../services/useFormatters';
 import {FIXED_SHAPE_FONT_SCALE, SPACING} from '../../styles/metrics';
 import {AppText} from '../text/AppText';
@@ -23,7 +23,7 @@ export function TimelineRow({date, children}) {
         <AppText
           variant="headline"
           maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
-          {Number(date.slice(-2))}
+          {getDayOfMonth(date)}
         </AppText>
       </View>
       <View style={styles.content}>{children}</View>

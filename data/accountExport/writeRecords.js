@@ -2,9 +2,9 @@ import {
   EXPORT_SECTIONS,
   omitInternalFields,
 } from '@streamside/functions/domain/accountExport';
-import {isLiveRecord} from '@streamside/functions/domain/records';
 
 import {callFunction} from '../backend/callFunction';
+import {listLiveRecords} from '../sync/listLiveRecords';
 
 /** Resolves the section's records that hold a change which the server lacks, by ID. */
 async function readQueuedRecords(store, section) {
@@ -78,9 +78,9 @@ export async function writeRecords(archive, request) {
       }),
     );
   }
-  const drafts = await request.session.store.listRecords('drafts');
+  const drafts = await listLiveRecords(request.session.store, 'drafts');
   await writeJsonArray(archive, 'drafts', (appendRecords) =>
-    appendRecords(drafts.filter(isLiveRecord)),
+    appendRecords(drafts),
   );
   return storagePaths;
 }

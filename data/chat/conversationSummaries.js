@@ -1,10 +1,10 @@
-import {isLiveRecord} from '@streamside/functions/domain/records';
 import {useMemo} from 'react';
 
 import {summarizeConversations} from '../../logic/chat/unread';
 import {useHiddenUserIds} from '../blocks';
 import {useMyGroups} from '../groups';
 import {useSession} from '../session/SessionContext';
+import {listLiveRecords} from '../sync/listLiveRecords';
 import {useRecord} from '../sync/storeHooks';
 import {useReadMarkers} from './readMarkers';
 
@@ -22,7 +22,7 @@ export async function readConversationSummaries({
   return summarizeConversations({
     conversations: await readCachedConversations(store),
     markers: await store.listRecords('readMarkers'),
-    groups: (await store.listRecords('groupMemberships')).filter(isLiveRecord),
+    groups: await listLiveRecords(store, 'groupMemberships'),
     hiddenUserIds,
     userId,
   });

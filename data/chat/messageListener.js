@@ -9,7 +9,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-export const PAGE_SIZE = 19;
+const PAGE_SIZE = 19;
 
 export function getMessageCollection(firestore, conversationId) {
   return collection(firestore, 'conversations', conversationId, 'messages');

@@ -2,13 +2,13 @@
  * Unsent messages. Each is an entry `{conversationId, message, status}` in
  * `drafts`, so it survives a restart. `status` is `sending` or `failed`.
  */
-import {isLiveRecord} from '@streamside/functions/domain/records';
 
 import {splitDraft} from '../../logic/chat/draft';
 import {useServices} from '../../services/ServicesContext';
 import {deleteDraft} from '../drafts';
 import {removeAttachmentFiles} from '../media/attachments';
 import {useSession} from '../session/SessionContext';
+import {listLiveRecords} from '../sync/listLiveRecords';
 import {createRecordId} from '../sync/recordId';
 import {useStoreMutation, useStoreQuery} from '../sync/storeHooks';
 
@@ -16,12 +16,10 @@ export const OUTBOX_PREFIX = 'outbox:';
 
 /** Resolves the entries of every conversation, oldest first. */
 export async function listOutboxEntries(store) {
-  const records = await store.listRecords('drafts', OUTBOX_PREFIX);
-  return records
-    .filter(isLiveRecord)
-    .sort(
-      (first, second) => first.message.createdAt - second.message.createdAt,
-    );
+  const records = await listLiveRecords(store, 'drafts', OUTBOX_PREFIX);
+  return records.sort(
+    (first, second) => first.message.createdAt - second.message.createdAt,
+  );
 }
 
 export async function enqueueDraft(

@@ -1,23 +1,16 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 
-import {useServices} from '../../services/ServicesContext';
-import {useIsOnline} from '../../services/useIsOnline';
-import {callFunction} from '../backend/callFunction';
 import {useFunctionMutation} from '../backend/useFunctionMutation';
-import {useSession} from '../session/SessionContext';
+import {useFunctionQuery} from '../backend/useFunctionQuery';
 
 const QUERY_NAME = 'moderationQueue';
 
 /** Returns `{data, error, retry}` of the list that the callable `functionName` resolves. */
 export function useModerationQueue(functionName) {
-  const {backend} = useServices();
-  const {data, error, refetch} = useQuery({
-    queryKey: [QUERY_NAME, useSession().userId, functionName],
-    queryFn: () => callFunction(backend, functionName),
-    enabled: useIsOnline(),
-    retry: false,
+  return useFunctionQuery({
+    name: functionName,
+    key: [QUERY_NAME, functionName],
   });
-  return {data, error, retry: refetch};
 }
 
 export function useModerationMutation(functionName) {

@@ -1,9 +1,6 @@
-import {
-  collection,
-  doc,
-  runTransaction,
-  serverTimestamp,
-} from 'firebase/firestore';
+import {collection, doc, serverTimestamp} from 'firebase/firestore';
+
+import {commitOnline} from '../backend/commitOnline';
 
 export function getPostCollection(firestore, groupId) {
   return collection(firestore, 'groups', groupId, 'posts');
@@ -11,11 +8,6 @@ export function getPostCollection(firestore, groupId) {
 
 export function getPostDocument(firestore, {groupId, id}) {
   return doc(getPostCollection(firestore, groupId), id);
-}
-
-/** Unlike `setDoc`, a transaction rejects when the server cannot be reached. */
-export function commitOnline(firestore, writeDocuments) {
-  return runTransaction(firestore, writeDocuments, {maxAttempts: 2});
 }
 
 /**

@@ -8,8 +8,9 @@ import {doc} from 'firebase/firestore';
 import {useEffect, useEffectEvent} from 'react';
 
 import {useServices} from '../../services/ServicesContext';
+import {commitOnline} from '../backend/commitOnline';
 import {useSession} from '../session/SessionContext';
-import {commitOnline, getPostDocument} from './feedDocuments';
+import {getPostDocument} from './feedDocuments';
 
 function saveReaction({firestore, post, userId, hasReacted}) {
   const reference = doc(getPostDocument(firestore, post), 'reactions', userId);

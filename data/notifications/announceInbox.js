@@ -1,4 +1,3 @@
-import {isLiveRecord} from '@streamside/functions/domain/records';
 import {Mutex} from 'async-mutex';
 
 import {listMessageItems} from '../../logic/chat/inboxItems';
@@ -6,6 +5,7 @@ import {describeInboxItem, listInboxItems} from '../../logic/inbox/inboxItems';
 import {translate} from '../../logic/localization/translate';
 import {readConversationSummaries} from '../chat/conversationSummaries';
 import {fetchProfile} from '../profiles';
+import {listLiveRecords} from '../sync/listLiveRecords';
 import {applyUserDefaults} from '../users';
 
 /** The synced collections that the inbox is computed from. */
@@ -63,17 +63,14 @@ async function createContents({backend, store, items}) {
 
 async function readUnreadItems(store, user) {
   const hiddenUserIds = new Set(user.hiddenUserIds);
-  const notifications = await store.listRecords('notifications');
+  const notifications = await listLiveRecords(store, 'notifications');
   const summaries = await readConversationSummaries({
     store,
     userId: user.id,
     hiddenUserIds,
   });
   return listInboxItems({
-    notifications: [
-      ...notifications.filter(isLiveRecord),
-      ...listMessageItems(summaries),
-    ],
+    notifications: [...notifications, ...listMessageItems(summaries)],
     hiddenUserIds,
     readAt: user.inboxReadAt,
   }).filter(({isUnread}) => isUnread);

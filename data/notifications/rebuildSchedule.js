@@ -1,4 +1,3 @@
-import {isLiveRecord} from '@streamside/functions/domain/records';
 import {Mutex} from 'async-mutex';
 
 import {hasFinishedFirstRun} from '../../logic/account/firstRun';
@@ -8,6 +7,7 @@ import {computeScheduleChanges} from '../../logic/notifications/scheduleChanges'
 import {combineReminders} from '../../logic/reminders/groupReminders';
 import {readHabitDay} from '../habitLogs';
 import {getDeviceTimeZone, getSelectedTimeZone} from '../localTime';
+import {listLiveRecords} from '../sync/listLiveRecords';
 import {applyUserDefaults} from '../users';
 
 /** The collections that the schedule is computed from. */
@@ -37,16 +37,15 @@ async function readSchedule({
   const settings = applyUserDefaults(user);
   const timeZone = getSelectedTimeZone(settings) ?? deviceTimeZone;
   const today = getLocalDate(now, timeZone);
-  const listLiveRecords = async (collection) =>
-    (await store.listRecords(collection)).filter(isLiveRecord);
+
   const reminders = combineReminders({
-    records: await listLiveRecords('reminders'),
-    groupReminders: await listLiveRecords('groupReminders'),
-    groups: await listLiveRecords('groupMemberships'),
+    records: await listLiveRecords(store, 'reminders'),
+    groupReminders: await listLiveRecords(store, 'groupReminders'),
+    groups: await listLiveRecords(store, 'groupMemberships'),
     today,
     timeZone,
   });
-  const habits = (await listLiveRecords('habits')).filter(
+  const habits = (await listLiveRecords(store, 'habits')).filter(
     (habit) => habit.reminderTime,
   );
   const days = await Promise.all(

@@ -32,6 +32,8 @@ export function createSessionManager({services, queryClient}) {
     setState(status);
     await queryClient.cancelQueries();
     await session?.close();
+    // Some keys name no account, so the next account must not find these results.
+    queryClient.removeQueries();
   }
 
   /**
@@ -69,7 +71,6 @@ export function createSessionManager({services, queryClient}) {
     if (isDeleted) {
       await deleteLocalData();
       if (state.status === 'revoked') {
-        queryClient.removeQueries();
         setState('deleted');
       }
     }
@@ -90,7 +91,6 @@ export function createSessionManager({services, queryClient}) {
       await followSignIn();
     } else {
       await closeSession(status);
-      queryClient.removeQueries();
     }
   }
 
@@ -161,7 +161,6 @@ export function createSessionManager({services, queryClient}) {
       } finally {
         // After a failed deletion, the next start must not reopen the account.
         await deviceStorage.removeItem(ACCOUNT_KEY);
-        queryClient.removeQueries();
         await signOut(auth);
         await services.googleSignIn.signOut();
       }

@@ -1,6 +1,6 @@
 import {getSchema} from '@streamside/functions/domain/collections';
-import {isLiveRecord} from '@streamside/functions/domain/records';
 
+import {listLiveRecords} from './listLiveRecords';
 import {startPuller} from './puller';
 
 /** Resolves after the first page from the server is saved, after a failure, or after `timeoutMs`. */
@@ -24,9 +24,7 @@ export async function pullOnce({
   clock,
   timeoutMs,
 }) {
-  const memberships = (await store.listRecords('groupMemberships')).filter(
-    isLiveRecord,
-  );
+  const memberships = await listLiveRecords(store, 'groupMemberships');
   const sources = collections.flatMap((collection) =>
     getSchema(collection).scope === 'group'
       ? memberships.map(({id: groupId}) => ({collection, groupId}))

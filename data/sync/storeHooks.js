@@ -1,7 +1,11 @@
-import {isLiveRecord} from '@streamside/functions/domain/records';
+import {
+  isLiveRecord,
+  isRecentlyDeleted,
+} from '@streamside/functions/domain/records';
 import {useMutation, useQuery} from '@tanstack/react-query';
 
 import {useSession} from '../session/SessionContext';
+import {listLiveRecords} from './listLiveRecords';
 import {getRecordsQueryKey} from './queryInvalidation';
 
 /**
@@ -37,9 +41,21 @@ export function useRecords(collection, {idPrefix, ...options} = {}) {
     collection,
     idPrefix,
     key: ['list'],
-    readData: async (store) =>
-      (await store.listRecords(collection, idPrefix)).filter(isLiveRecord),
+    readData: (store) => listLiveRecords(store, collection, idPrefix),
     structuralSharing: false,
+    ...options,
+  });
+}
+
+/** Queries the records of `collection` that can be restored, most recently deleted first. */
+export function useRecentlyDeletedRecords(collection, options) {
+  return useStoreQuery({
+    collection,
+    key: ['recentlyDeleted'],
+    readData: async (store) =>
+      (await store.listRecords(collection))
+        .filter(isRecentlyDeleted)
+        .sort((first, second) => second.deletedAt - first.deletedAt),
     ...options,
   });
 }

@@ -1,7 +1,6 @@
-import {getWeekday} from '../calendar/dates';
+import {splitIntoWeeks} from '../calendar/monthGrid';
 import {listHabitDays} from '../habits/habitDays';
-
-const WEEK_LENGTH = 7;
+import {countDueDays} from '../habits/progress';
 
 /**
  * Returns `{weeks, doneCount, dueCount}` for a result of `readSharedHabit`. A
@@ -18,22 +17,8 @@ export function summarizeSharedHabit(
     lastDate: today,
     today,
   });
-  const offset =
-    (getWeekday(firstDate) - firstWeekday + WEEK_LENGTH) % WEEK_LENGTH;
-  const weeks = Array.from(
-    {length: Math.ceil((offset + days.length) / WEEK_LENGTH)},
-    (_week, weekIndex) =>
-      Array.from(
-        {length: WEEK_LENGTH},
-        (_day, dayIndex) =>
-          days[weekIndex * WEEK_LENGTH + dayIndex - offset] ?? null,
-      ),
-  );
-  const countDays = (status) =>
-    days.filter((day) => day.status === status).length;
   return {
-    weeks,
-    doneCount: countDays('done'),
-    dueCount: countDays('done') + countDays('missed'),
+    weeks: splitIntoWeeks(days, {firstDate, firstWeekday}),
+    ...countDueDays(days),
   };
 }

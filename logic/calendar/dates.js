@@ -5,6 +5,8 @@
 
 import {DAY_MS} from '@streamside/functions/domain/durations';
 
+export const DAYS_PER_WEEK = 7;
+
 function formatUtcDate(instant) {
   return new Date(instant).toISOString().slice(0, 10);
 }
@@ -29,6 +31,10 @@ export function listDates(startDate, endDate) {
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(date) {
   return new Date(date).getUTCDay();
+}
+
+export function getDayOfMonth(date) {
+  return Number(date.slice(-2));
 }
 
 export function getYear(date) {

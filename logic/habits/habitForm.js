@@ -1,6 +1,7 @@
 import {DISCIPLINES} from '@streamside/functions/domain/disciplines';
 import {z} from 'zod';
 
+import {selectChangedFields} from '../forms/selectChangedFields';
 import {createTextSchema} from '../forms/textSchema';
 import {buildHistoryChanges, getLatestValue} from './history';
 import {getDefaultLifeArea} from './lifeAreas';
@@ -84,11 +85,11 @@ export function buildNewHabit({values, now, today}) {
  * schedule or target takes effect `today`, and earlier days keep theirs.
  */
 export function buildHabitChanges({habit, initialValues, values, today}) {
-  const changes = Object.fromEntries(
-    ['name', 'discipline', 'lifeArea', 'reminderTime']
-      .filter((field) => values[field] !== initialValues[field])
-      .map((field) => [field, values[field]]),
-  );
+  const {name, discipline, lifeArea, reminderTime} = values;
+  const changes = selectChangedFields({
+    initialValues,
+    values: {name, discipline, lifeArea, reminderTime},
+  });
   const days = getSelectedDays(values);
   if (!areSameDays(days, getSelectedDays(initialValues))) {
     changes.schedule = getSchedule(days);

@@ -51,13 +51,18 @@ export function summarizeStreak(days) {
   };
 }
 
+/** Returns how many of `days` are done, and how many were due: done or missed. */
+export function countDueDays(days) {
+  const countDays = (status) =>
+    days.filter((day) => day.status === status).length;
+  const doneCount = countDays('done');
+  return {doneCount, dueCount: doneCount + countDays('missed')};
+}
+
 /** Returns the percentage of recent days that are done, or null if none is done or missed. */
 function computeRecentRate(days) {
-  const statuses = listStatuses(days.slice(-RATE_DAY_COUNT));
-  const doneCount = statuses.filter((status) => status === 'done').length;
-  const missedCount = statuses.filter((status) => status === 'missed').length;
-  const dayCount = doneCount + missedCount;
-  return dayCount === 0 ? null : Math.round((100 * doneCount) / dayCount);
+  const {doneCount, dueCount} = countDueDays(days.slice(-RATE_DAY_COUNT));
+  return dueCount === 0 ? null : Math.round((100 * doneCount) / dueCount);
 }
 
 /** Returns `{streak, longestLength, recentRate}` from all of a habit's `counts`. */

@@ -27,9 +27,3 @@ export function selectGuidedRequests({requests, commits, count}) {
 export function countRemainingSeconds({endTime, now}) {
   return Math.max(0, Math.round((endTime - now) / 1000));
 }
-
-/** Returns `secondCount` as `m:ss`. */
-export function formatCountdown(secondCount) {
-  const seconds = String(secondCount % 60).padStart(2, '0');
-  return `${Math.floor(secondCount / 60)}:${seconds}`;
-}

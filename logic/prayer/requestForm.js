@@ -72,13 +72,3 @@ export function buildNewRequest({values, userId, now}) {
     createdAt: now,
   };
 }
-
-/** Returns only the `values` that differ from `initialValues`. */
-export function buildRequestChanges({initialValues, values}) {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([field, value]) =>
-        JSON.stringify(value) !== JSON.stringify(initialValues[field]),
-    ),
-  );
-}

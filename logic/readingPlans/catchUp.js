@@ -1,12 +1,10 @@
-import {addDays} from '../calendar/dates';
+import {addDays, DAYS_PER_WEEK} from '../calendar/dates';
 import {estimateMinutes, MAX_DAY_LENGTH} from './pace';
 import {listTracks} from './planKinds';
 import {getProgress, listUnreadDays} from './progress';
 import {decodeReading} from './ranges';
 import {buildDays, listReadingDates} from './schedule';
 import {listSentencesInRanges, sumLengths} from './sentences';
-
-const DAYS_PER_WEEK = 7;
 
 function getResumeDate(days, today) {
   const hasReadToday = days.some(({readDate}) => readDate === today);

@@ -2,17 +2,18 @@
  * A reminder's `dueAt` is its first occurrence, `YYYY-MM-DDTHH:mm`. It has no
  * time zone, so the reminder keeps its wall-clock time when the member travels.
  */
-import {addDays, getMonthEnd, getWeekday} from '../calendar/dates';
+import {
+  addDays,
+  getDayOfMonth,
+  getMonthEnd,
+  getWeekday,
+} from '../calendar/dates';
 
 const MAX_GAP_DAYS = 31;
 
 export function parseDueAt({dueAt}) {
   const [date, time] = dueAt.split('T');
   return {date, time};
-}
-
-export function getDayOfMonth(date) {
-  return Number(date.slice(-2));
 }
 
 /** A monthly reminder falls on the last day of a month that lacks its day. */

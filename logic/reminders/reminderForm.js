@@ -4,6 +4,7 @@ import {z} from 'zod';
 
 import {getWeekday} from '../calendar/dates';
 import {getLocalDate, getLocalTime} from '../calendar/timeZones';
+import {selectChangedFields} from '../forms/selectChangedFields';
 import {parseDueAt} from './recurrence';
 
 const REOPENED_FIELDS = {done: false, doneOn: null, snoozedUntil: null};
@@ -57,13 +58,10 @@ export function buildNewReminder(values) {
  * schedule reopens the reminder, and a new date also forgets its check-offs.
  */
 export function buildReminderChanges({initialValues, values}) {
-  const initialFields = buildFields(initialValues);
-  const changes = Object.fromEntries(
-    Object.entries(buildFields(values)).filter(
-      ([field, value]) =>
-        JSON.stringify(value) !== JSON.stringify(initialFields[field]),
-    ),
-  );
+  const changes = selectChangedFields({
+    initialValues: buildFields(initialValues),
+    values: buildFields(values),
+  });
   const isRescheduled = ['dueAt', 'repeat', 'days'].some(
     (field) => field in changes,
   );

@@ -23,11 +23,8 @@ function stopManagers() {
   );
 }
 
-async function startManager(services) {
-  const manager = createSessionManager({
-    services,
-    queryClient: new QueryClient(),
-  });
+async function startManager(services, queryClient = new QueryClient()) {
+  const manager = createSessionManager({services, queryClient});
   stopFunctions.push(manager.start());
   await waitUntil(() => manager.getState().status !== 'starting');
   return manager;
@@ -46,10 +43,11 @@ async function createSignedInDevice() {
     openStorage: createFakeStorageOpener(),
   };
   const {auth} = services.backend;
-  const manager = await startManager(services);
+  const queryClient = new QueryClient();
+  const manager = await startManager(services, queryClient);
   await manager.openAccount(auth.currentUser);
   const storage = services.openStorage(`account-${member.uid}`);
-  return {auth, manager, member, services, storage};
+  return {auth, manager, member, queryClient, services, storage};
 }
 
 function queueHabit({manager, services}) {
@@ -120,6 +118,20 @@ test('a change queued before credentials were revoked is pushed after the next s
     .doc(`users/${member.uid}/habits/habit1`)
     .get();
   expect(habit.get('name')).toBe(HABIT_FIELDS.name);
+});
+
+test('revoked credentials empty the query cache', async () => {
+  const {auth, member, queryClient, services} = await createSignedInDevice();
+  queryClient.setQueryData(['assistantStatus'], {hasConsent: true});
+
+  await adminAuth.updateUser(member.uid, {disabled: true});
+  await expect(auth.currentUser.reload()).rejects.toThrow('auth/user-disabled');
+  await waitUntil(
+    async () =>
+      (await services.openStorage('device').getAllKeys()).length === 0,
+  );
+
+  expect(queryClient.getQueryData(['assistantStatus'])).toBeUndefined();
 });
 
 test('signing in over newer storage requires an update and leaves it untouched', async () => {

@@ -1,9 +1,9 @@
 import {getCommitId} from '@streamside/functions/domain/prayerCommits';
 
 import {createPrayerRecords} from '../../../dev/seed/prayerRecords.mjs';
+import {formatDuration} from '../../../logic/media/duration';
 import {
   countRemainingSeconds,
-  formatCountdown,
   selectGuidedRequests,
 } from '../../../logic/prayer/guidedPrayer';
 
@@ -46,7 +46,7 @@ test.each([
   [5000, '0:05'],
   [-60_000, '0:00'],
 ])('%i ms before the end, the countdown is %s', (endTime, expected) => {
-  expect(formatCountdown(countRemainingSeconds({endTime, now: 0}))).toBe(
+  expect(formatDuration(countRemainingSeconds({endTime, now: 0}))).toBe(
     expected,
   );
 });

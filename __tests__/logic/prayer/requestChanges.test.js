@@ -1,4 +1,4 @@
-import {buildRequestChanges} from '../../../logic/prayer/requestForm';
+import {selectChangedFields} from '../../../logic/forms/selectChangedFields';
 import {
   buildAnswerChanges,
   buildReopenChanges,
@@ -10,7 +10,7 @@ test('an edit contains only the changed fields', () => {
   const initialValues = {title: 'Surgery', details: 'Monday'};
   const values = {title: 'Surgery', details: ''};
 
-  expect(buildRequestChanges({initialValues, values})).toEqual({details: ''});
+  expect(selectChangedFields({initialValues, values})).toEqual({details: ''});
 });
 
 test('answering sets the status, the note and the time', () => {

@@ -1,5 +1,5 @@
+import {selectChangedFields} from '../../../logic/forms/selectChangedFields';
 import {
-  buildRequestChanges,
   getRequestValues,
   requestSchema,
 } from '../../../logic/prayer/requestForm';
@@ -143,7 +143,7 @@ describe('audience in the editor', () => {
 
   test('an unchanged audience is not saved', () => {
     expect(
-      buildRequestChanges({
+      selectChangedFields({
         initialValues: values,
         values: requestSchema.parse(values),
       }),

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {VirtualList} from '../../../components/lists/VirtualList';
@@ -14,22 +13,13 @@ import {LiveQueryGate} from '../../sync/LiveQueryGate';
 import {FeedCard} from './FeedCard';
 import {FeedItemMenu} from './FeedItemMenu';
 
-const PAGE_SIZE = 20;
-
 export function FeedList({filter}) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const [itemCount, setItemCount] = useState(PAGE_SIZE);
-  const query = useFeedItems({filter, itemCount});
+  const query = useFeedItems(filter);
   const menu = usePopup();
   const items = query.error ? [] : (query.data ?? []);
   const isHabitFilter = filter === 'habits';
-
-  function loadNextPage() {
-    if (items.length === itemCount) {
-      setItemCount(itemCount + PAGE_SIZE);
-    }
-  }
 
   const offlineBanner = (
     <View style={styles.banner}>
@@ -60,7 +50,7 @@ export function FeedList({filter}) {
         renderItem={({item}) => (
           <FeedCard item={item} onMenuPress={menu.open} />
         )}
-        onEndReached={loadNextPage}
+        onEndReached={query.loadMore}
         ListHeaderComponent={
           !isOnline && items.length > 0 ? offlineBanner : null
         }

@@ -9,7 +9,7 @@ import {SharedHabitWeeks} from './SharedHabitWeeks';
 
 export function SharedHabitPage({route}) {
   const {ownerId, activityId} = route.params;
-  const {data, error, refetch} = useSharedHabit({ownerId, activityId});
+  const {data, error, retry} = useSharedHabit({ownerId, activityId});
 
   return (
     <Page
@@ -22,7 +22,7 @@ export function SharedHabitPage({route}) {
         <UnavailableState message={translate('activity.habit.unavailable')} />
       ) : (
         <LiveQueryGate
-          query={{data, error, retry: refetch}}
+          query={{data, error, retry}}
           skeleton={<Skeleton height={360} />}>
           <SharedHabitWeeks ownerId={ownerId} sharedHabit={data} />
         </LiveQueryGate>

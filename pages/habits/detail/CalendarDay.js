@@ -3,6 +3,7 @@ import {useTheme} from 'react-native-paper';
 
 import {AppPressable} from '../../../components/buttons/AppPressable';
 import {AppText} from '../../../components/text/AppText';
+import {getDayOfMonth} from '../../../logic/calendar/dates';
 import {translate} from '../../../logic/localization/translate';
 import {useFormatters} from '../../../services/useFormatters';
 import {
@@ -79,7 +80,7 @@ export function CalendarDay({day, isToday, isGrace, onPress}) {
           variant={variant}
           color={content}
           maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
-          {Number(date.slice(-2))}
+          {getDayOfMonth(date)}
         </AppText>
       </View>
     </AppPressable>

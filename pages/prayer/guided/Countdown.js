@@ -3,10 +3,8 @@ import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../../components/text/AppText';
 import {translate} from '../../../logic/localization/translate';
-import {
-  countRemainingSeconds,
-  formatCountdown,
-} from '../../../logic/prayer/guidedPrayer';
+import {formatDuration} from '../../../logic/media/duration';
+import {countRemainingSeconds} from '../../../logic/prayer/guidedPrayer';
 import {useServices} from '../../../services/ServicesContext';
 import {SPACING} from '../../../styles/metrics';
 
@@ -36,7 +34,7 @@ export function Countdown({endTime}) {
       {hasElapsed
         ? translate('prayer.guided.timeElapsed')
         : translate('prayer.guided.timeLeft', {
-            time: formatCountdown(secondCount),
+            time: formatDuration(secondCount),
           })}
     </AppText>
   );

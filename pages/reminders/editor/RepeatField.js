@@ -3,8 +3,8 @@ import {useController, useWatch} from 'react-hook-form';
 
 import {SegmentedControl} from '../../../components/inputs/SegmentedControl';
 import {WeekdaySelector} from '../../../components/inputs/WeekdaySelector';
+import {getDayOfMonth} from '../../../logic/calendar/dates';
 import {translate} from '../../../logic/localization/translate';
-import {getDayOfMonth} from '../../../logic/reminders/recurrence';
 
 const SHORTEST_MONTH_LENGTH = 28;
 
