@@ -94,7 +94,7 @@ test.each([
     await renderApp({member, path: 'friends'});
     await screen.findByText('José');
 
-    await createTestBlock(pair);
+    await act(() => createTestBlock(pair));
 
     await waitFor(() =>
       expect(screen.queryByText('José')).not.toBeOnTheScreen(),

@@ -47,7 +47,7 @@ beforeAll(() => createTestProfile({userId: ACTOR_ID, displayName: 'José'}));
 test('a new item reaches onMessage in the foreground, without its preview', async () => {
   const {member, onMessage} = await launchApp();
 
-  await notifyMember(member);
+  await act(() => notifyMember(member));
 
   await waitFor(() =>
     expect(onMessage).toHaveBeenCalledWith({
@@ -62,7 +62,7 @@ test('a new item reaches onMessage in the foreground, without its preview', asyn
 
 test('opening the inbox marks its items as read on the server', async () => {
   const {member, services} = await launchApp();
-  await notifyMember(member);
+  await act(() => notifyMember(member));
 
   await userEvent.press(await screen.findByText('1 new'));
 

@@ -66,13 +66,13 @@ test('editing the church from another location leaves the pin in its cell', asyn
     position,
     location,
   });
-  const {cellLat} = await readPresence(member.uid);
+  const {cellLat} = await act(() => readPresence(member.uid));
 
   await fillField('Church (optional)', 'Grace Chapel');
   await pressButton('Save');
   await screen.findByText('No one here yet');
 
-  expect(await readPresence(member.uid)).toMatchObject({
+  expect(await act(() => readPresence(member.uid))).toMatchObject({
     cellLat,
     churchName: 'Grace Chapel',
   });

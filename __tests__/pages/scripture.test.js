@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {Linking, Share} from 'react-native';
 
 import {createMember} from '../../dev/seed/members.mjs';
+import {pressButton} from '../support/accountActions';
 import {renderApp} from '../support/renderApp';
 
 async function runVerseAction(name, user) {
@@ -10,7 +11,7 @@ async function runVerseAction(name, user) {
     path: 'bible?osis=Ps.23',
   });
   fireEvent.press(await screen.findByRole('link', {name: /is my shepherd/}));
-  fireEvent.press(await screen.findByRole('button', {name}));
+  await pressButton(name);
 }
 
 test('Share passes the verse and its reference to the share sheet', async () => {

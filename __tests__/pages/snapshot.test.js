@@ -141,7 +141,7 @@ describe('result', () => {
     await screen.findByText(/verse will arrive when you reconnect/);
     await screen.findByRole('button', {name: 'Add a habit for Prayer'});
 
-    await enableNetwork(backend.firestore);
+    await act(() => enableNetwork(backend.firestore));
     act(() => network.setIsOnline(true));
 
     expect(

@@ -1,6 +1,6 @@
 import {useImperativeHandle, useRef} from 'react';
 import {useController} from 'react-hook-form';
-import {translate} from '../../logic/localization/translate';
+import {translateFieldError} from '../../logic/forms/translateFieldError';
 import {TextField} from './TextField';
 
 /** Binds a `TextField` to react-hook-form, whose error messages are translation keys. */
@@ -22,9 +22,7 @@ export function FormTextField({
       value={field.value ?? ''}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={
-        fieldState.error && translate(fieldState.error.message, errorValues)
-      }
+      error={translateFieldError(fieldState, errorValues)}
       {...fieldProps}
     />
   );

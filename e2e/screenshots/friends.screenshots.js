@@ -1,3 +1,5 @@
+import {DAY_MS} from '@streamside/functions/domain/durations';
+
 import {
   createTestBlock,
   createTestFriendship,
@@ -13,7 +15,6 @@ import {
 import {fillCredentials, tapButton} from '../support/account';
 import {createPerson, openAs} from '../support/friends';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const LONG_NAME = 'Maria Guadalupe Fernández de la Cruz';
 const PEOPLE = [
   {

@@ -1,3 +1,5 @@
+import {getYear} from '../calendar/dates';
+
 const DATE_STYLES = {
   full: {weekday: 'long', month: 'long', day: 'numeric'},
   long: {year: 'numeric', month: 'long', day: 'numeric'},
@@ -44,4 +46,9 @@ export function createFormatters({languageTag, uses24HourClock}) {
         weekday: width,
       }),
   };
+}
+
+/** Returns `style`, which omits the year, for a `date` in the year of `today`, and otherwise `long`. */
+export function getDateStyle({date, today, style}) {
+  return getYear(date) === getYear(today) ? style : 'long';
 }

@@ -7,6 +7,7 @@ import {CheckboxField} from '../../components/inputs/CheckboxField';
 import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {DEFAULT_CONSENT_VALUES} from '../../logic/account/consent';
+import {translateFieldError} from '../../logic/forms/translateFieldError';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/metrics';
 
@@ -26,7 +27,7 @@ export function ConsentFields({control}) {
               label={translate(`account.consent.${name}`)}
               isChecked={field.value}
               onChange={field.onChange}
-              error={fieldState.error && translate(fieldState.error.message)}
+              error={translateFieldError(fieldState)}
               testID={`consent.${name}`}
             />
           )}

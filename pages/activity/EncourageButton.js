@@ -3,10 +3,10 @@ import {ENCOURAGEMENT_PHRASES} from '@streamside/functions/domain/activities';
 import {Button} from '../../components/buttons/Button';
 import {ActionSheet} from '../../components/popups/ActionSheet';
 import {usePopup} from '../../components/popups/usePopup';
+import {useShowRefusal} from '../../components/popups/useShowRefusal';
 import {useSnackbar} from '../../components/popups/useSnackbar';
 import {useSendEncouragement} from '../../data/activities';
 import {useDisplayName} from '../../data/profiles';
-import {getRefusalMessage} from '../../logic/localization/refusalMessage';
 import {translate} from '../../logic/localization/translate';
 
 const PHRASE_ICONS = {
@@ -37,8 +37,7 @@ export function EncourageButton({
           phrase: translatePhrase(phrase),
         }),
       }),
-    onError: (error) =>
-      showSnackbar({message: getRefusalMessage(error, 'activity')}),
+    onError: useShowRefusal('activity'),
   });
 
   return (

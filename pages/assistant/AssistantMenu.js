@@ -1,5 +1,4 @@
-import {IconButton} from '../../components/buttons/IconButton';
-import {ActionSheet} from '../../components/popups/ActionSheet';
+import {MenuButton} from '../../components/popups/MenuButton';
 import {usePopup} from '../../components/popups/usePopup';
 import {translate} from '../../logic/localization/translate';
 import {FunctionConfirmationSheet} from '../sync/FunctionConfirmationSheet';
@@ -7,7 +6,6 @@ import {ConsentSheet} from './ConsentSheet';
 import {HelpSheet} from './help/HelpSheet';
 
 export function AssistantMenu({status, canClear, onCleared}) {
-  const menu = usePopup();
   const helpSheet = usePopup();
   const consentSheet = usePopup();
   const clearSheet = usePopup();
@@ -32,16 +30,9 @@ export function AssistantMenu({status, canClear, onCleared}) {
 
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
+      <MenuButton
         label={translate('assistant.menu.title')}
-        onPress={() => menu.open()}
-      />
-      <ActionSheet
-        isOpen={menu.isOpen}
-        title={translate('assistant.menu.title')}
-        actions={actions.filter(Boolean)}
-        onClose={menu.close}
+        actions={actions}
         testID="assistant.menu"
       />
       {helpSheet.isOpen && <HelpSheet onClose={helpSheet.close} />}

@@ -3,10 +3,9 @@ import {ListCard} from '../../components/lists/ListCard';
 import {ListRow} from '../../components/lists/ListRow';
 import {Sheet} from '../../components/popups/Sheet';
 import {useSnackbar} from '../../components/popups/useSnackbar';
-import {Notice} from '../../components/states/Notice';
+import {RefusalNotice} from '../../components/states/RefusalNotice';
 import {AppText} from '../../components/text/AppText';
 import {useSetAssistantConsent} from '../../data/assistant/status';
-import {getRefusalMessage} from '../../logic/localization/refusalMessage';
 import {translate} from '../../logic/localization/translate';
 
 const TERM_ICONS = {
@@ -55,12 +54,7 @@ export function ConsentSheet({
       onClose={onClose}
       footer={
         <>
-          {error && (
-            <Notice
-              tone="error"
-              message={getRefusalMessage(error, 'assistant')}
-            />
-          )}
+          <RefusalNotice error={error} feature="assistant" />
           {hasConsent ? (
             <Button
               variant="outlined"

@@ -3,8 +3,8 @@ import {ContentCard} from '../../components/lists/ContentCard';
 import {VirtualList} from '../../components/lists/VirtualList';
 import {useDevotionalSchedule} from '../../data/devotionals';
 import {useToday} from '../../data/localTime';
-import {getYear} from '../../logic/calendar/dates';
 import {listDevotionalDays} from '../../logic/devotionals/schedule';
+import {getDateStyle} from '../../logic/localization/formatters';
 import {translate} from '../../logic/localization/translate';
 import {useFormatters} from '../../services/useFormatters';
 import {MissingDevotionalState} from './MissingDevotionalState';
@@ -18,7 +18,7 @@ export function DevotionalsPage({navigation}) {
     if (date === today) {
       return translate('devotionals.today');
     }
-    return formatDate(date, getYear(date) === getYear(today) ? 'full' : 'long');
+    return formatDate(date, getDateStyle({date, today, style: 'full'}));
   }
 
   return (

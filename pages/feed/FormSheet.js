@@ -1,8 +1,4 @@
-import {Keyboard} from 'react-native';
-
-import {DiscardSheet} from '../../components/popups/DiscardSheet';
-import {Sheet} from '../../components/popups/Sheet';
-import {usePopup} from '../../components/popups/usePopup';
+import {GuardedSheet} from '../../components/popups/GuardedSheet';
 import {translate} from '../../logic/localization/translate';
 import {SaveFooter} from './SaveFooter';
 
@@ -12,30 +8,15 @@ export function FormSheet({
   isDirty,
   saveLabel = translate('common.save'),
   onSave,
-  onClose,
   ...sheetProps
 }) {
-  const discardConfirmation = usePopup();
-
-  function confirmDiscard() {
-    Keyboard.dismiss();
-    discardConfirmation.open();
-  }
-
   return (
-    <>
-      <Sheet
-        onClose={isDirty ? confirmDiscard : onClose}
-        footer={
-          <SaveFooter mutation={mutation} label={saveLabel} onSave={onSave} />
-        }
-        {...sheetProps}
-      />
-      <DiscardSheet
-        isOpen={discardConfirmation.isOpen}
-        onConfirm={onClose}
-        onClose={discardConfirmation.close}
-      />
-    </>
+    <GuardedSheet
+      hasUnsavedChanges={isDirty}
+      footer={
+        <SaveFooter mutation={mutation} label={saveLabel} onSave={onSave} />
+      }
+      {...sheetProps}
+    />
   );
 }

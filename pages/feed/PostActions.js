@@ -3,6 +3,7 @@ import {isModerator} from '@streamside/functions/domain/groups';
 
 import {ActionSheet} from '../../components/popups/ActionSheet';
 import {usePopup} from '../../components/popups/usePopup';
+import {useShowRefusal} from '../../components/popups/useShowRefusal';
 import {useSnackbar} from '../../components/popups/useSnackbar';
 import {usePinPost} from '../../data/feed/posts';
 import {useSession} from '../../data/session/SessionContext';
@@ -11,14 +12,13 @@ import {SafetySheets} from '../reports/SafetySheets';
 import {useSafetyActions} from '../reports/useSafetyActions';
 import {FunctionConfirmationSheet} from '../sync/FunctionConfirmationSheet';
 import {createEditAction, createRemoveAction} from './contentActions';
-import {useShowRefusal} from './useShowRefusal';
 
 /** Shows the actions on the post in the popup `menu`. Keep it mounted: its sheets outlast the menu and the post. */
 export function PostActions({group, menu, onRemoved}) {
   const navigation = useNavigation();
   const {userId} = useSession();
   const {showSnackbar} = useSnackbar();
-  const showRefusal = useShowRefusal();
+  const showRefusal = useShowRefusal('feed');
   const {mutate: pinPost} = usePinPost();
   const removal = usePopup();
   const safety = useSafetyActions();

@@ -2,17 +2,14 @@ import {StyleSheet} from 'react-native';
 
 import {Button} from '../../components/buttons/Button';
 import {Row} from '../../components/layout/Row';
-import {useSnackbar} from '../../components/popups/useSnackbar';
+import {useShowRefusal} from '../../components/popups/useShowRefusal';
 import {useAcceptFriendship, useRemoveFriendship} from '../../data/friends';
-import {getRefusalMessage} from '../../logic/localization/refusalMessage';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/metrics';
 
 /** Renders Decline and Accept for a received request, and Cancel for a sent one. */
 export function RequestButtons({connection, isCompact, style}) {
-  const {showSnackbar} = useSnackbar();
-  const onError = (error) =>
-    showSnackbar({message: getRefusalMessage(error, 'friends')});
+  const onError = useShowRefusal('friends');
   const acceptance = useAcceptFriendship({onError});
   const removal = useRemoveFriendship({onError});
   const isReceived = connection.state === 'received';

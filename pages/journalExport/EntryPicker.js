@@ -2,9 +2,9 @@ import {StyleSheet} from 'react-native';
 import {Divider} from 'react-native-paper';
 
 import {Button} from '../../components/buttons/Button';
+import {getCheckRowProps} from '../../components/lists/getCheckRowProps';
 import {ListRow} from '../../components/lists/ListRow';
 import {VirtualList} from '../../components/lists/VirtualList';
-import {CheckMark} from '../../components/media/CheckMark';
 import {Sheet} from '../../components/popups/Sheet';
 import {getEntryLabel} from '../../logic/journal/entries';
 import {translate} from '../../logic/localization/translate';
@@ -15,17 +15,11 @@ export function EntryPicker({entries, chosenIds, onChange, onClose}) {
   const {formatDate} = useFormatters();
 
   function renderEntry({item: entry}) {
-    const isChecked = chosenIds.includes(entry.id);
-    const otherIds = chosenIds.filter((id) => id !== entry.id);
     return (
       <ListRow
-        role="checkbox"
-        aria-checked={isChecked}
         title={getEntryLabel(entry)}
         subtitle={formatDate(entry.date)}
-        hasChevron={false}
-        indicator={<CheckMark isChecked={isChecked} size={24} />}
-        onPress={() => onChange(isChecked ? otherIds : [...otherIds, entry.id])}
+        {...getCheckRowProps({id: entry.id, selectedIds: chosenIds, onChange})}
       />
     );
   }

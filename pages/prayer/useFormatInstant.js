@@ -1,6 +1,6 @@
 import {useTimeZone, useToday} from '../../data/localTime';
-import {getYear} from '../../logic/calendar/dates';
 import {getLocalDate} from '../../logic/calendar/timeZones';
+import {getDateStyle} from '../../logic/localization/formatters';
 import {useFormatters} from '../../services/useFormatters';
 
 /** Returns a function from an instant to its local date, with the year unless it is the current one. */
@@ -11,9 +11,6 @@ export function useFormatInstant() {
 
   return (instant) => {
     const date = getLocalDate(instant, timeZone);
-    return formatDate(
-      date,
-      getYear(date) === getYear(today) ? 'monthDay' : 'long',
-    );
+    return formatDate(date, getDateStyle({date, today, style: 'monthDay'}));
   };
 }

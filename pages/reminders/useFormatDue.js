@@ -1,5 +1,6 @@
 import {useToday} from '../../data/localTime';
-import {countDaysBetween, getYear} from '../../logic/calendar/dates';
+import {countDaysBetween} from '../../logic/calendar/dates';
+import {getDateStyle} from '../../logic/localization/formatters';
 import {translate} from '../../logic/localization/translate';
 import {useFormatters} from '../../services/useFormatters';
 
@@ -20,7 +21,7 @@ export function useFormatDue() {
     }
     return formatDate(
       date,
-      getYear(date) === getYear(today) ? 'shortMonthDay' : 'long',
+      getDateStyle({date, today, style: 'shortMonthDay'}),
     );
   }
 

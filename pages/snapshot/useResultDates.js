@@ -1,6 +1,6 @@
 import {useTimeZone, useToday} from '../../data/localTime';
-import {getYear} from '../../logic/calendar/dates';
 import {getLocalDate} from '../../logic/calendar/timeZones';
+import {getDateStyle} from '../../logic/localization/formatters';
 import {translate} from '../../logic/localization/translate';
 import {useFormatters} from '../../services/useFormatters';
 
@@ -13,7 +13,7 @@ export function useResultDates() {
   /** Without `style`, only a date outside the current year includes its year. */
   function formatResultDate(takenAt, style) {
     const date = getLocalDate(takenAt, timeZone);
-    const defaultStyle = getYear(date) === getYear(today) ? 'monthDay' : 'long';
+    const defaultStyle = getDateStyle({date, today, style: 'monthDay'});
     return formatDate(date, style ?? defaultStyle);
   }
 

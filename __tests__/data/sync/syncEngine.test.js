@@ -1,3 +1,5 @@
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
+
 import {adminFirestore} from '../../../dev/seed/admin.mjs';
 import {writeRecords} from '../../../dev/seed/documents.mjs';
 import {createMember} from '../../../dev/seed/members.mjs';
@@ -5,7 +7,6 @@ import {HABIT_FIELDS} from '../../support/records';
 import {createSyncDevice} from '../../support/syncDevice';
 import {waitUntil} from '../../support/waitUntil';
 
-const MINUTE_MS = 60 * 1000;
 const LOG_ID = 'habit1_2027-01-22';
 const LOG_FIELDS = {habitId: 'habit1', date: '2027-01-22', count: 1};
 

@@ -1,6 +1,6 @@
 import {computeAllowance} from '../../../functions/assistant/allowance';
+import {HOUR_MS} from '../../../functions/domain/durations';
 
-const HOUR_MS = 60 * 60 * 1000;
 const NOW = Date.parse('2027-01-22T06:00:00Z');
 
 test.each([

@@ -1,7 +1,7 @@
+import {DAY_MS} from '../../../functions/domain/durations';
 import {clearDeletedRecords} from '../../../functions/retention/clearDeletedRecords';
 import {createIsolatedFirestore} from '../../support/isolatedFirestore';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const now = Date.parse('2027-03-01T03:00:00Z');
 const versions = {name: 'v1', deletedAt: 'v2'};
 const firestore = createIsolatedFirestore();

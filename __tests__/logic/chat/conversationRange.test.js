@@ -1,10 +1,11 @@
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
+
 import {
   computeSyncRange,
   FULL_RANGE,
   replaceRange,
 } from '../../../logic/chat/conversationRange';
 
-const MINUTE_MS = 60_000;
 const RECENT = {id: 'recent', lastMessageAt: 60 * MINUTE_MS};
 const OLD = {id: 'old', lastMessageAt: 10 * MINUTE_MS};
 const RECENT_RANGE = {startTime: 55 * MINUTE_MS, exactTimes: []};

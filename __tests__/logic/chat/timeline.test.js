@@ -1,3 +1,5 @@
+import {MINUTE_MS} from '@streamside/functions/domain/durations';
+
 import {splitDraft} from '../../../logic/chat/draft';
 import {
   appendLocalMessages,
@@ -5,7 +7,6 @@ import {
   mergeMessages,
 } from '../../../logic/chat/timeline';
 
-const MINUTE_MS = 60 * 1000;
 // 23:00 in Chicago.
 const START_TIME = Date.parse('2027-01-22T05:00:00Z');
 

@@ -77,7 +77,7 @@ test('an offline second device continues to Today when it reconnects', async () 
   await screen.findByText(/needs a connection once/);
 
   act(() => services.network.setIsOnline(true));
-  await enableNetwork(services.backend.firestore);
+  await act(() => enableNetwork(services.backend.firestore));
 
   expect(await screen.findByTestId('today.page')).toBeOnTheScreen();
 });

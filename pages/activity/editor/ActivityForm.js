@@ -3,11 +3,10 @@ import {MAX_ACTIVITY_TEXT_LENGTH} from '@streamside/functions/domain/activities'
 import {FormTextField} from '../../../components/inputs/FormTextField';
 import {Card} from '../../../components/layout/Card';
 import {useSnackbar} from '../../../components/popups/useSnackbar';
-import {Notice} from '../../../components/states/Notice';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
+import {RefusalNotice} from '../../../components/states/RefusalNotice';
 import {useShareActivity} from '../../../data/activities';
 import {createActivitySchema} from '../../../logic/activity/activities';
-import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
 import {translate} from '../../../logic/localization/translate';
 import {EditorPage} from '../../prayer/editor/EditorPage';
 import {useEditorForm} from '../../prayer/editor/useEditorForm';
@@ -33,12 +32,7 @@ export function ActivityForm({activity}) {
       saveLabel={translate('activity.editor.submit')}
       testID="activityEditor">
       <OfflineBanner message={translate('activity.editor.offline')} />
-      {mutation.error && (
-        <Notice
-          tone="error"
-          message={getRefusalMessage(mutation.error, 'activity')}
-        />
-      )}
+      <RefusalNotice error={mutation.error} feature="activity" />
       {!isPost && (
         <Card>
           <ActivitySubject activity={activity} />

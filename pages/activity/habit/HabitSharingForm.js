@@ -6,7 +6,7 @@ import {getCheckRowProps} from '../../../components/lists/getCheckRowProps';
 import {PagedListCard} from '../../../components/lists/PagedListCard';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {Notice} from '../../../components/states/Notice';
-import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
+import {RefusalNotice} from '../../../components/states/RefusalNotice';
 import {translate} from '../../../logic/localization/translate';
 import {MemberRow} from '../../profiles/MemberRow';
 import {LiveQueryGate} from '../../sync/LiveQueryGate';
@@ -49,9 +49,7 @@ export function HabitSharingForm({habit}) {
           />
         )}
       />
-      {error && (
-        <Notice tone="error" message={getRefusalMessage(error, 'activity')} />
-      )}
+      <RefusalNotice error={error} feature="activity" />
     </>
   );
   const emptyState = (

@@ -14,12 +14,12 @@ import {ChipGroup} from '../../../components/inputs/ChipGroup';
 import {FormTextField} from '../../../components/inputs/FormTextField';
 import {Page} from '../../../components/layout/Page';
 import {DiscardGuard} from '../../../components/popups/DiscardGuard';
-import {Notice} from '../../../components/states/Notice';
+import {RefusalNotice} from '../../../components/states/RefusalNotice';
 import {AppText} from '../../../components/text/AppText';
 import {useSession} from '../../../data/session/SessionContext';
 import {createRecordId} from '../../../data/sync/recordId';
 import {useUserField} from '../../../data/users';
-import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
+import {translateFieldError} from '../../../logic/forms/translateFieldError';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {EmailField} from '../../account/EmailField';
@@ -52,12 +52,7 @@ export function InquiryForm({mutation}) {
       contentStyle={styles.content}
       footer={
         <>
-          {mutation.error && (
-            <Notice
-              tone="error"
-              message={getRefusalMessage(mutation.error, 'billing')}
-            />
-          )}
+          <RefusalNotice error={mutation.error} feature="billing" />
           <Button
             label={translate('billing.inquiry.send')}
             isLoading={mutation.isPending}
@@ -86,7 +81,7 @@ export function InquiryForm({mutation}) {
         }))}
         value={sizeField.value}
         onChange={sizeField.onChange}
-        error={sizeState.error && translate(sizeState.error.message)}
+        error={translateFieldError(sizeState)}
       />
       <FormTextField
         control={control}

@@ -1,6 +1,5 @@
-import {IconButton} from '../../../components/buttons/IconButton';
-import {ActionSheet} from '../../../components/popups/ActionSheet';
 import {ConfirmationSheet} from '../../../components/popups/ConfirmationSheet';
+import {MenuButton} from '../../../components/popups/MenuButton';
 import {usePopup} from '../../../components/popups/usePopup';
 import {useSnackbar} from '../../../components/popups/useSnackbar';
 import {
@@ -14,7 +13,6 @@ export function ChallengeMenu({challenge}) {
   const {mutate: startChallenge} = useStartChallenge();
   const {mutate: setStatus} = useSetEnrollmentStatus();
   const {showSnackbar} = useSnackbar();
-  const menu = usePopup();
   const confirmation = usePopup();
   const enrollmentId = challenge.enrollment.id;
 
@@ -47,21 +45,14 @@ export function ChallengeMenu({challenge}) {
         setStatus({enrollmentId, status: 'left'}, {onSuccess: offerUndo}),
       testID: 'challenge.menu.leave',
     },
-  ].filter(Boolean);
+  ];
 
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
+      <MenuButton
         label={translate('challenges.actions.menu')}
-        onPress={() => menu.open()}
-        testID="challenge.menuButton"
-      />
-      <ActionSheet
-        isOpen={menu.isOpen}
         title={challenge.title}
         actions={actions}
-        onClose={menu.close}
         testID="challenge.menu"
       />
       <ConfirmationSheet

@@ -4,6 +4,7 @@ import {Chip} from '../../../components/buttons/Chip';
 import {FieldShell} from '../../../components/inputs/FieldShell';
 import {Row} from '../../../components/layout/Row';
 import {MAX_POST_ATTACHMENT_COUNT} from '../../../logic/feed/postForm';
+import {translateFieldError} from '../../../logic/forms/translateFieldError';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {AttachmentList} from '../../media/AttachmentList';
@@ -27,9 +28,7 @@ export function AttachmentsField({control, composer, onDetach}) {
       <FieldShell
         label={translate('feed.editor.attachments')}
         helper={isFull && translate('feed.editor.attachmentLimit', textValues)}
-        error={
-          fieldState.error && translate(fieldState.error.message, textValues)
-        }>
+        error={translateFieldError(fieldState, textValues)}>
         <Row gap={SPACING.sm} isWrapping>
           {sources.map(({name, icon, onPress}) => (
             <Chip

@@ -1,6 +1,5 @@
 import {Page} from '../../../components/layout/Page';
-import {CardSegment} from '../../../components/lists/CardSegment';
-import {VirtualList} from '../../../components/lists/VirtualList';
+import {SectionedList} from '../../../components/lists/SectionedList';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {translate} from '../../../logic/localization/translate';
 import {MemberRow} from '../../profiles/MemberRow';
@@ -14,17 +13,10 @@ export function ReactorList({post}) {
       title={translate('feed.reactions.title')}
       isScrollable={false}
       testID="postReactions.page">
-      <VirtualList
-        data={reactorIds}
-        keyExtractor={(userId) => userId}
-        renderItem={({item: userId, index}) => (
-          <CardSegment
-            isFirst={index === 0}
-            isLast={index === reactorIds.length - 1}>
-            <MemberRow userId={userId} />
-          </CardSegment>
-        )}
-        ItemSeparatorComponent={null}
+      <SectionedList
+        sections={[{items: reactorIds}]}
+        getKey={(userId) => userId}
+        renderRow={(userId) => <MemberRow userId={userId} />}
         ListEmptyComponent={
           <EmptyState
             icon="heart-outline"

@@ -14,8 +14,7 @@ import {ChipGroup} from '../../../components/inputs/ChipGroup';
 import {FormTextField} from '../../../components/inputs/FormTextField';
 import {Page} from '../../../components/layout/Page';
 import {DiscardGuard} from '../../../components/popups/DiscardGuard';
-import {Notice} from '../../../components/states/Notice';
-import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
+import {RefusalNotice} from '../../../components/states/RefusalNotice';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {GROUP_TYPE_ICONS} from '../groupTypeIcons';
@@ -57,12 +56,7 @@ export function GroupForm({
       contentStyle={styles.content}
       footer={
         <>
-          {mutation.error && (
-            <Notice
-              tone="error"
-              message={getRefusalMessage(mutation.error, 'groups')}
-            />
-          )}
+          <RefusalNotice error={mutation.error} feature="groups" />
           <Button
             label={saveLabel}
             isLoading={mutation.isPending || mutation.isSuccess}

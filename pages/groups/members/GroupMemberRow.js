@@ -13,7 +13,10 @@ export function GroupMemberRow({userId, groupId, isManageable, onManage}) {
     <MemberRow
       userId={userId}
       groupId={groupId}
-      subtitle={profile?.handle && `@${profile.handle}`}
+      subtitle={
+        profile?.handle &&
+        translate('profiles.handle', {handle: profile.handle})
+      }
       value={userId === ownId ? translate('groups.members.you') : undefined}
       trailing={
         isManageable && (

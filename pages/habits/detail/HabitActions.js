@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {DELETED_RETENTION_DAYS} from '@streamside/functions/domain/records';
 
 import {IconButton} from '../../../components/buttons/IconButton';
-import {ActionSheet} from '../../../components/popups/ActionSheet';
 import {ConfirmationSheet} from '../../../components/popups/ConfirmationSheet';
+import {MenuButton} from '../../../components/popups/MenuButton';
 import {usePopup} from '../../../components/popups/usePopup';
 import {useSetHabitState} from '../../../data/habits';
 import {getHabitState} from '../../../logic/habits/habitState';
@@ -13,7 +13,6 @@ import {translate} from '../../../logic/localization/translate';
 export function HabitActions({habit, onDelete}) {
   const navigation = useNavigation();
   const {mutate: setState} = useSetHabitState(habit);
-  const menu = usePopup();
   const confirmation = usePopup();
   const state = getHabitState(habit);
   const actions = [
@@ -38,7 +37,7 @@ export function HabitActions({habit, onDelete}) {
       onPress: confirmation.open,
       testID: 'habitDetail.menu.delete',
     },
-  ].filter(Boolean);
+  ];
 
   function confirmDeletion() {
     confirmation.close();
@@ -53,17 +52,10 @@ export function HabitActions({habit, onDelete}) {
         onPress={() => navigation.navigate('HabitEditor', {habitId: habit.id})}
         testID="habitDetail.editButton"
       />
-      <IconButton
-        icon="dots-vertical"
+      <MenuButton
         label={translate('habits.actions.menu')}
-        onPress={() => menu.open()}
-        testID="habitDetail.menuButton"
-      />
-      <ActionSheet
-        isOpen={menu.isOpen}
         title={habit.name}
         actions={actions}
-        onClose={menu.close}
         testID="habitDetail.menu"
       />
       <ConfirmationSheet

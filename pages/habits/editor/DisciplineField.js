@@ -1,9 +1,9 @@
 import {useController} from 'react-hook-form';
 
 import {ChipGroup} from '../../../components/inputs/ChipGroup';
+import {createDisciplineOption} from '../../../components/inputs/createDisciplineOption';
 import {HABIT_DISCIPLINES} from '../../../logic/habits/habitForm';
 import {translate} from '../../../logic/localization/translate';
-import {DISCIPLINE_ICONS} from '../../../styles/disciplineIcons';
 
 export function DisciplineField({control}) {
   const {field} = useController({control, name: 'discipline'});
@@ -11,12 +11,7 @@ export function DisciplineField({control}) {
   return (
     <ChipGroup
       label={translate('habits.editor.discipline')}
-      options={HABIT_DISCIPLINES.map((discipline) => ({
-        value: discipline,
-        label: translate(`disciplines.${discipline}.shortName`),
-        icon: DISCIPLINE_ICONS[discipline],
-        color: discipline,
-      }))}
+      options={HABIT_DISCIPLINES.map(createDisciplineOption)}
       value={field.value}
       onChange={field.onChange}
       testID="habitEditor.discipline"

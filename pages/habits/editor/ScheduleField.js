@@ -2,6 +2,7 @@ import {useController} from 'react-hook-form';
 
 import {SegmentedControl} from '../../../components/inputs/SegmentedControl';
 import {WeekdaySelector} from '../../../components/inputs/WeekdaySelector';
+import {translateFieldError} from '../../../logic/forms/translateFieldError';
 import {SCHEDULES} from '../../../logic/habits/schedules';
 import {translate} from '../../../logic/localization/translate';
 
@@ -26,7 +27,7 @@ export function ScheduleField({control}) {
           label={translate('habits.editor.days')}
           value={daysField.value}
           onChange={daysField.onChange}
-          error={fieldState.error && translate(fieldState.error.message)}
+          error={translateFieldError(fieldState)}
           testID="habitEditor.days"
         />
       )}

@@ -1,6 +1,7 @@
 import {useController} from 'react-hook-form';
 
 import {CheckboxField} from '../../../components/inputs/CheckboxField';
+import {translateFieldError} from '../../../logic/forms/translateFieldError';
 import {translate} from '../../../logic/localization/translate';
 
 export function AgeField({control}) {
@@ -11,7 +12,7 @@ export function AgeField({control}) {
       label={translate('nearby.settings.age')}
       isChecked={field.value}
       onChange={field.onChange}
-      error={fieldState.error && translate(fieldState.error.message)}
+      error={translateFieldError(fieldState)}
       testID="nearbySettings.age"
     />
   );

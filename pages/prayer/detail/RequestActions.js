@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {DELETED_RETENTION_DAYS} from '@streamside/functions/domain/records';
 
 import {IconButton} from '../../../components/buttons/IconButton';
-import {ActionSheet} from '../../../components/popups/ActionSheet';
 import {ConfirmationSheet} from '../../../components/popups/ConfirmationSheet';
+import {MenuButton} from '../../../components/popups/MenuButton';
 import {usePopup} from '../../../components/popups/usePopup';
 import {useArchivePrayerRequest} from '../../../data/prayerRequests';
 import {translate} from '../../../logic/localization/translate';
@@ -12,7 +12,6 @@ import {translate} from '../../../logic/localization/translate';
 export function RequestActions({request, onDelete}) {
   const navigation = useNavigation();
   const {mutate: archiveRequest} = useArchivePrayerRequest();
-  const menu = usePopup();
   const confirmation = usePopup();
   const archiveAction = {
     label: translate('prayer.actions.archive'),
@@ -39,21 +38,10 @@ export function RequestActions({request, onDelete}) {
         }
         testID="prayerDetail.editButton"
       />
-      <IconButton
-        icon="dots-vertical"
+      <MenuButton
         label={translate('prayer.actions.menu')}
-        onPress={() => menu.open()}
-        testID="prayerDetail.menuButton"
-      />
-      <ActionSheet
-        isOpen={menu.isOpen}
         title={request.title}
-        actions={
-          request.status === 'archived'
-            ? [deleteAction]
-            : [archiveAction, deleteAction]
-        }
-        onClose={menu.close}
+        actions={[request.status !== 'archived' && archiveAction, deleteAction]}
         testID="prayerDetail.menu"
       />
       <ConfirmationSheet

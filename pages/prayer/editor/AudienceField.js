@@ -4,6 +4,7 @@ import {useRef} from 'react';
 import {useController} from 'react-hook-form';
 
 import {SegmentedControl} from '../../../components/inputs/SegmentedControl';
+import {translateFieldError} from '../../../logic/forms/translateFieldError';
 import {translate} from '../../../logic/localization/translate';
 import {FriendChecklist} from './FriendChecklist';
 import {GroupChecklist} from './GroupChecklist';
@@ -38,10 +39,7 @@ export function AudienceField({control}) {
         value={visibility.value}
         onChange={changeVisibility}
         helper={translate(`sharedPrayer.editor.helpers.${visibility.value}`)}
-        error={
-          fieldState.error &&
-          translate(fieldState.error.message, {max: MAX_AUDIENCE_SIZE})
-        }
+        error={translateFieldError(fieldState, {max: MAX_AUDIENCE_SIZE})}
         testID="prayerEditor.visibility"
       />
       {visibility.value === 'groups' && <GroupChecklist {...checklistProps} />}

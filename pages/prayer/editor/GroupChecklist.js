@@ -4,17 +4,12 @@ import {PagedListCard} from '../../../components/lists/PagedListCard';
 import {LandscapeTile} from '../../../components/media/LandscapeTile';
 import {Notice} from '../../../components/states/Notice';
 import {useMyGroups} from '../../../data/groups';
+import {sortGroupsByName} from '../../../logic/groups/groupLists';
 import {translate} from '../../../logic/localization/translate';
 import {FirstPullGate} from '../../sync/FirstPullGate';
 
-function sortByName(groups) {
-  return [...groups].sort((first, second) =>
-    first.name.localeCompare(second.name),
-  );
-}
-
 export function GroupChecklist({selectedIds, onChange}) {
-  const {data: groups} = useMyGroups({select: sortByName});
+  const {data: groups} = useMyGroups({select: sortGroupsByName});
 
   if (!groups) {
     return null;

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {isModerator} from '@streamside/functions/domain/groups';
 
-import {IconButton} from '../../../components/buttons/IconButton';
-import {ActionSheet} from '../../../components/popups/ActionSheet';
+import {MenuButton} from '../../../components/popups/MenuButton';
 import {usePopup} from '../../../components/popups/usePopup';
 import {useMyGroups} from '../../../data/groups';
 import {translate} from '../../../logic/localization/translate';
@@ -15,7 +14,6 @@ export function SharedRequestMenu({request}) {
   const navigation = useNavigation();
   const {data: groups = []} = useMyGroups();
   const stepBackAction = useStepBackAction(request);
-  const menu = usePopup();
   const removalSheet = usePopup();
   const safety = useSafetyActions();
   const removalActions = groups
@@ -40,17 +38,10 @@ export function SharedRequestMenu({request}) {
 
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
+      <MenuButton
         label={translate('prayer.actions.menu')}
-        onPress={() => menu.open()}
-        testID="sharedPrayer.menuButton"
-      />
-      <ActionSheet
-        isOpen={menu.isOpen}
         title={request.title}
-        actions={actions.filter(Boolean)}
-        onClose={menu.close}
+        actions={actions}
         testID="sharedPrayer.menu"
       />
       {removalSheet.isOpen && (

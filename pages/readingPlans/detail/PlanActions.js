@@ -1,6 +1,5 @@
-import {IconButton} from '../../../components/buttons/IconButton';
-import {ActionSheet} from '../../../components/popups/ActionSheet';
 import {ConfirmationSheet} from '../../../components/popups/ConfirmationSheet';
+import {MenuButton} from '../../../components/popups/MenuButton';
 import {usePopup} from '../../../components/popups/usePopup';
 import {translate} from '../../../logic/localization/translate';
 import {getProgress} from '../../../logic/readingPlans/progress';
@@ -29,7 +28,7 @@ export function PlanActions({plan, days, onSave, onDelete}) {
       isDestructive: true,
       onPress: () => open('delete'),
     },
-  ].filter(Boolean);
+  ];
 
   function confirmDeletion() {
     close();
@@ -38,17 +37,10 @@ export function PlanActions({plan, days, onSave, onDelete}) {
 
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
+      <MenuButton
         label={translate('readingPlans.actions.menu')}
-        onPress={() => open('menu')}
-        testID="planDetail.menuButton"
-      />
-      <ActionSheet
-        isOpen={sheet === 'menu'}
         title={plan.name}
         actions={actions}
-        onClose={close}
         testID="planDetail.menu"
       />
       {sheet === 'markEarlier' && getProgress(days).nextDay && (

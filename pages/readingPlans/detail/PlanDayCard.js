@@ -2,7 +2,7 @@ import {memo} from 'react';
 
 import {ListCard} from '../../../components/lists/ListCard';
 import {useToday} from '../../../data/localTime';
-import {getYear} from '../../../logic/calendar/dates';
+import {getDateStyle} from '../../../logic/localization/formatters';
 import {translate} from '../../../logic/localization/translate';
 import {useFormatters} from '../../../services/useFormatters';
 import {DayRow} from '../DayRow';
@@ -16,7 +16,7 @@ function describeDay({day: {number, date, readDate}, today, formatDate}) {
   if (!readDate && date < today) {
     return translate('readingPlans.day.undated', {number});
   }
-  const style = getYear(shownDate) === getYear(today) ? 'full' : 'long';
+  const style = getDateStyle({date: shownDate, today, style: 'full'});
   return translate('readingPlans.day.dated', {
     number,
     date: formatDate(shownDate, style),

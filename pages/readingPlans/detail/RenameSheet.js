@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 
 import {Button} from '../../../components/buttons/Button';
-import {ConfirmationSheet} from '../../../components/popups/ConfirmationSheet';
+import {DiscardSheet} from '../../../components/popups/DiscardSheet';
 import {Sheet} from '../../../components/popups/Sheet';
 import {usePopup} from '../../../components/popups/usePopup';
 import {useUpdateReadingPlan} from '../../../data/readingPlans';
@@ -23,12 +23,8 @@ export function RenameSheet({plan, onClose}) {
 
   if (confirmation.isOpen) {
     return (
-      <ConfirmationSheet
+      <DiscardSheet
         title={translate('readingPlans.actions.discardName')}
-        message={translate('common.discardMessage')}
-        confirmLabel={translate('common.discard')}
-        cancelLabel={translate('common.keepEditing')}
-        isDestructive
         onConfirm={onClose}
         onClose={confirmation.close}
       />

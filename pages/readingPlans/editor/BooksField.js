@@ -9,6 +9,7 @@ import {AppIcon} from '../../../components/media/AppIcon';
 import {Sheet} from '../../../components/popups/Sheet';
 import {usePopup} from '../../../components/popups/usePopup';
 import {AppText} from '../../../components/text/AppText';
+import {translateFieldError} from '../../../logic/forms/translateFieldError';
 import {translate} from '../../../logic/localization/translate';
 import {BOOKS, getBook} from '../../../logic/scripture/books';
 import {SPACING} from '../../../styles/metrics';
@@ -46,7 +47,7 @@ export function BooksField({control, onBeforeChange}) {
   return (
     <FieldShell
       label={translate('readingPlans.editor.books')}
-      error={fieldState.error && translate(fieldState.error.message)}
+      error={translateFieldError(fieldState)}
       testID="planEditor.books">
       <AppPressable onPress={openPicker} testID="planEditor.books">
         <FieldBox isInvalid={fieldState.invalid} style={styles.box}>

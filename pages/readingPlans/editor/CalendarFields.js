@@ -4,15 +4,12 @@ import {DateTimeField} from '../../../components/inputs/DateTimeField';
 import {WeekdaySelector} from '../../../components/inputs/WeekdaySelector';
 import {useToday} from '../../../data/localTime';
 import {addDays} from '../../../logic/calendar/dates';
+import {translateFieldError} from '../../../logic/forms/translateFieldError';
 import {translate} from '../../../logic/localization/translate';
 import {MAX_START_OFFSET_DAYS} from '../../../logic/readingPlans/planForm';
 
 // Both fields change the number of readings, whose error belongs to the duration.
 const RULES = {deps: ['durationDays']};
-
-function getErrorText({fieldState: {error}}) {
-  return error && translate(error.message);
-}
 
 export function CalendarFields({control}) {
   const today = useToday();
@@ -31,14 +28,14 @@ export function CalendarFields({control}) {
         label={translate('readingPlans.editor.weekdays')}
         value={weekdays.field.value}
         onChange={(value) => commitValue(weekdays, value)}
-        error={getErrorText(weekdays)}
+        error={translateFieldError(weekdays.fieldState)}
         testID="planEditor.weekdays"
       />
       <DateTimeField
         label={translate('readingPlans.editor.startDate')}
         value={startDate.field.value}
         onChange={(value) => commitValue(startDate, value)}
-        error={getErrorText(startDate)}
+        error={translateFieldError(startDate.fieldState)}
         minimumDate={addDays(today, -MAX_START_OFFSET_DAYS)}
         maximumDate={addDays(today, MAX_START_OFFSET_DAYS)}
         testID="planEditor.startDate"

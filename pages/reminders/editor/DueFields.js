@@ -6,6 +6,7 @@ import {FieldShell} from '../../../components/inputs/FieldShell';
 import {Row} from '../../../components/layout/Row';
 import {useTimeZone} from '../../../data/localTime';
 import {getInstant} from '../../../logic/calendar/timeZones';
+import {translateFieldError} from '../../../logic/forms/translateFieldError';
 import {translate} from '../../../logic/localization/translate';
 import {useClockValue} from '../../../services/useClockValue';
 import {SPACING} from '../../../styles/metrics';
@@ -33,7 +34,7 @@ export function DueFields({control, timeZone}) {
           )}
           value={dateField.value}
           onChange={dateField.onChange}
-          error={fieldState.error && translate(fieldState.error.message)}
+          error={translateFieldError(fieldState)}
           style={styles.date}
           testID="reminderEditor.date"
         />

@@ -1,7 +1,7 @@
 import {Keyboard} from 'react-native';
 
 import {Button} from '../../../components/buttons/Button';
-import {DiscardSheet} from '../../../components/popups/DiscardSheet';
+import {GuardedSheet} from '../../../components/popups/GuardedSheet';
 import {Sheet} from '../../../components/popups/Sheet';
 import {usePopup} from '../../../components/popups/usePopup';
 import {translate} from '../../../logic/localization/translate';
@@ -24,11 +24,10 @@ export function ReminderEditor({reminder, request, onClose}) {
     {reminder, request, onSaved: onClose},
   );
   const requestPicker = usePopup();
-  const discardConfirmation = usePopup();
 
-  function openPopup(popup) {
+  function openRequestPicker() {
     Keyboard.dismiss();
-    popup.open();
+    requestPicker.open();
   }
 
   function selectRequest(selectedRequest) {
@@ -38,11 +37,12 @@ export function ReminderEditor({reminder, request, onClose}) {
 
   return (
     <>
-      <Sheet
+      <GuardedSheet
         title={translate(
           reminder ? 'reminders.editor.editTitle' : 'reminders.add',
         )}
-        onClose={isDirty ? () => openPopup(discardConfirmation) : onClose}
+        hasUnsavedChanges={isDirty}
+        onClose={onClose}
         footer={
           <Button
             label={translate(
@@ -61,13 +61,10 @@ export function ReminderEditor({reminder, request, onClose}) {
         <DueFields control={control} />
         <RepeatField control={control} />
         <PriorityField control={control} />
-        <RequestField
-          control={control}
-          onChoose={() => openPopup(requestPicker)}
-        />
+        <RequestField control={control} onChoose={openRequestPicker} />
         <PermissionNotice permissions={BLOCKED_PERMISSIONS} />
         <MutedKindNotice field="notifiesReminders" />
-      </Sheet>
+      </GuardedSheet>
       <Sheet
         isOpen={requestPicker.isOpen}
         title={translate('reminders.link.choose')}
@@ -76,11 +73,6 @@ export function ReminderEditor({reminder, request, onClose}) {
         testID="requestPicker">
         <RequestPicker onSelect={selectRequest} />
       </Sheet>
-      <DiscardSheet
-        isOpen={discardConfirmation.isOpen}
-        onConfirm={onClose}
-        onClose={discardConfirmation.close}
-      />
     </>
   );
 }

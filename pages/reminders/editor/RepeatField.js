@@ -4,6 +4,7 @@ import {useController, useWatch} from 'react-hook-form';
 import {SegmentedControl} from '../../../components/inputs/SegmentedControl';
 import {WeekdaySelector} from '../../../components/inputs/WeekdaySelector';
 import {getDayOfMonth} from '../../../logic/calendar/dates';
+import {translateFieldError} from '../../../logic/forms/translateFieldError';
 import {translate} from '../../../logic/localization/translate';
 
 const SHORTEST_MONTH_LENGTH = 28;
@@ -41,7 +42,7 @@ export function RepeatField({control}) {
           label={translate('reminders.editor.days')}
           value={daysField.value}
           onChange={daysField.onChange}
-          error={fieldState.error && translate(fieldState.error.message)}
+          error={translateFieldError(fieldState)}
           testID="reminderEditor.days"
         />
       )}

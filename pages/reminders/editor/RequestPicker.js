@@ -2,19 +2,19 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {SearchField} from '../../../components/inputs/SearchField';
-import {CardSegment} from '../../../components/lists/CardSegment';
 import {ListRow} from '../../../components/lists/ListRow';
-import {VirtualList} from '../../../components/lists/VirtualList';
+import {SectionedList} from '../../../components/lists/SectionedList';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {usePrayerRequests} from '../../../data/prayerRequests';
 import {translate} from '../../../logic/localization/translate';
-import {searchRequests} from '../../../logic/prayer/requestLists';
+import {
+  listRequestsByStatus,
+  searchRequests,
+} from '../../../logic/prayer/requestLists';
 import {SPACING} from '../../../styles/metrics';
 
 function selectOpenRequests(requests) {
-  return requests
-    .filter(({status}) => status === 'open')
-    .sort((first, second) => second.createdAt - first.createdAt);
+  return listRequestsByStatus(requests, 'open');
 }
 
 /** Renders the searchable list of open prayer requests, newest first. */
@@ -23,20 +23,6 @@ export function RequestPicker({onSelect}) {
   const [query, setQuery] = useState('');
   if (!requests) {
     return null;
-  }
-  const results = searchRequests(requests, query);
-
-  function renderRequest({item, index}) {
-    return (
-      <CardSegment isFirst={index === 0} isLast={index === results.length - 1}>
-        <ListRow
-          title={item.title}
-          subtitle={item.requestedForName}
-          hasChevron={false}
-          onPress={() => onSelect(item)}
-        />
-      </CardSegment>
-    );
   }
 
   return (
@@ -47,11 +33,17 @@ export function RequestPicker({onSelect}) {
         onChangeText={setQuery}
         style={styles.search}
       />
-      <VirtualList
-        data={results}
-        keyExtractor={(item) => item.id}
-        renderItem={renderRequest}
-        ItemSeparatorComponent={null}
+      <SectionedList
+        sections={[{items: searchRequests(requests, query)}]}
+        getKey={({id}) => id}
+        renderRow={(request) => (
+          <ListRow
+            title={request.title}
+            subtitle={request.requestedForName}
+            hasChevron={false}
+            onPress={() => onSelect(request)}
+          />
+        )}
         ListEmptyComponent={
           <EmptyState
             icon="hands-pray"

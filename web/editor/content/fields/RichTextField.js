@@ -5,9 +5,9 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {FieldBox} from '../../../../components/inputs/FieldBox';
 import {FieldShell} from '../../../../components/inputs/FieldShell';
+import {translateFieldError} from '../../../../logic/forms/translateFieldError';
 import {createEditorHtml} from '../../../../logic/journal/editorHtml';
 import {sanitizeHtml} from '../../../../logic/journal/richText';
-import {translate} from '../../../../logic/localization/translate';
 import {BodyInput} from '../../../../pages/journal/editor/BodyInput';
 import {EditorToolbar} from '../../../../pages/journal/editor/EditorToolbar';
 import './articleInput.css';
@@ -50,10 +50,7 @@ export function RichTextField({control, name, label, testID}) {
   return (
     <FieldShell
       label={label}
-      error={
-        fieldState.error &&
-        translate(fieldState.error.message, {maxLength: MAX_LENGTHS[name]})
-      }
+      error={translateFieldError(fieldState, {maxLength: MAX_LENGTHS[name]})}
       testID={testID}>
       <EditorToolbar
         formats={isFocused ? formats : {}}
