@@ -2,7 +2,8 @@ import {createTestId} from '../dev/seed/groups.mjs';
 import {createTestFriendship, createTestHandle} from '../dev/seed/profiles.mjs';
 import {createMember, expect, goOffline, test} from './support';
 import {tapButton} from './support/account';
-import {createPerson, openAs} from './support/friends';
+import {createPerson} from './support/friends';
+import {openPath} from './support/sharing';
 
 async function createPair(status) {
   const [ana, jose] = await Promise.all([
@@ -18,8 +19,8 @@ test('a member chooses a handle, finds José by name and gains him as a mentor',
 }) => {
   const surname = createTestId().slice(0, 10);
   const jose = await createPerson(`José ${surname}`, {isFindable: true});
-  const josePage = await openAs(openDevice, jose, '/more');
-  const anaPage = await openAs(openDevice, await createMember(), '/more');
+  const josePage = await openPath(openDevice, jose, '/more');
+  const anaPage = await openPath(openDevice, await createMember(), '/more');
 
   await anaPage.getByTestId('more.friends').tap();
   await anaPage
@@ -49,7 +50,7 @@ test('a member without a handle follows a link, sends a request and cancels it',
   openDevice,
 }) => {
   const jose = await createPerson('José');
-  const page = await openAs(
+  const page = await openPath(
     openDevice,
     await createMember(),
     `/people/${jose.handle}`,
@@ -66,7 +67,7 @@ test('a member without a handle follows a link, sends a request and cancels it',
 
 test('a declined request leaves the list', async ({openDevice}) => {
   const {jose} = await createPair('pending');
-  const page = await openAs(openDevice, jose, '/friends');
+  const page = await openPath(openDevice, jose, '/friends');
 
   await tapButton(page, 'Decline');
 
@@ -75,7 +76,7 @@ test('a declined request leaves the list', async ({openDevice}) => {
 
 test('a removed friend leaves the list', async ({openDevice}) => {
   const {ana} = await createPair('accepted');
-  const page = await openAs(openDevice, ana, '/friends');
+  const page = await openPath(openDevice, ana, '/friends');
 
   await page.getByText('José').tap();
   await tapButton(page, 'Remove from friends');
@@ -89,8 +90,8 @@ test('a block hides the blocker’s profile until it is undone in Settings', asy
   openDevice,
 }) => {
   const {ana, jose} = await createPair('accepted');
-  const anaPage = await openAs(openDevice, ana, `/profiles/${jose.uid}`);
-  const josePage = await openAs(openDevice, jose, `/profiles/${ana.uid}`);
+  const anaPage = await openPath(openDevice, ana, `/profiles/${jose.uid}`);
+  const josePage = await openPath(openDevice, jose, `/profiles/${ana.uid}`);
   await expect(josePage.getByTestId('profile.status')).toHaveText('Friend');
 
   await tapButton(anaPage, 'Block this person');
@@ -113,7 +114,7 @@ test('a profile that was seen once opens after an offline restart', async ({
   openDevice,
 }) => {
   const {ana, jose} = await createPair('accepted');
-  const page = await openAs(openDevice, ana, `/profiles/${jose.uid}`);
+  const page = await openPath(openDevice, ana, `/profiles/${jose.uid}`);
   await page.getByText(`@${jose.handle}`).waitFor();
 
   await goOffline(page);

@@ -14,7 +14,7 @@ import {
   readPlan,
   readUser,
 } from '../support/billingFunctions';
-import {firestore, NOW} from '../support/groupFunctions';
+import {firestore, NOW} from '../support/handlers';
 
 describe('organization:set-limits', () => {
   async function createOrganization(fields) {

@@ -1,8 +1,6 @@
 import {continueAccountDeletions} from '../../functions/accountDeletion/continueDeletion';
 import {dependencies, firestore, NOW, objects} from './activeMember';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
-
 /** Runs the scheduled function `elapsedMs` after the requests. */
 export function runScheduledDeletion(elapsedMs, overrides) {
   return continueAccountDeletions({

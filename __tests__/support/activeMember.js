@@ -39,7 +39,8 @@ import {saveMapPresence} from '../../functions/nearby/mapPresence';
 import {saveProfile} from '../../functions/profiles/saveProfile';
 import {createReport} from '../../functions/reports/createReport';
 import {resolveReport} from '../../functions/reports/resolveReport';
-import {firestore, NOW, saveCommit, saveRequest} from './sharing';
+import {firestore, NOW} from './handlers';
+import {saveCommit, saveRequest} from './sharing';
 
 export {firestore, NOW};
 

@@ -1,19 +1,15 @@
 import {randomUUID} from 'node:crypto';
 
+import {DAY_MS} from '@streamside/functions/domain/durations';
+
 import {adminAuth} from '../../dev/seed/admin.mjs';
 import {
   handleStoreNotification,
   verifyPurchase,
 } from '../../functions/billing/purchaseHandlers';
 import {getEffectivePlan} from '../../functions/domain/plans';
-import {
-  DAY_MS,
-  firestore,
-  getRefusalReason,
-  NOW,
-  readDocument,
-  setPlan,
-} from './groupFunctions';
+import {setPlan} from './groupFunctions';
+import {firestore, getRefusalReason, NOW, readDocument} from './handlers';
 
 export const EXPIRES_AT = NOW + 30 * DAY_MS;
 

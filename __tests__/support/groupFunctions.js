@@ -3,11 +3,13 @@ import {
   createTestId,
   writePlan,
 } from '../../dev/seed/groups.mjs';
-import {createIsolatedFirestore} from './isolatedFirestore';
-
-export const NOW = Date.UTC(2027, 0, 12);
-export const DAY_MS = 24 * 60 * 60 * 1000;
-export const firestore = createIsolatedFirestore();
+import {
+  callHandler,
+  firestore,
+  getRefusalReason,
+  NOW,
+  readDocument,
+} from './handlers';
 
 /** Writes a group with three members. `ids` has their user IDs by role, and a `stranger`'s. */
 export async function setUpGroup(options) {
@@ -41,31 +43,8 @@ export function setPlan(userId, fields) {
   return writePlan({firestore, userId, ...fields});
 }
 
-export function callHandler(handler, userId, input, now = NOW) {
-  return handler({firestore, userId, input, now});
-}
-
-/** Resolves the reason with which `request` is refused, or null if it succeeds. */
-export function getRefusalReason(request) {
-  return request.then(
-    () => null,
-    (error) => error.details?.reason ?? Promise.reject(error),
-  );
-}
-
-export async function readDocument(path) {
-  return (await firestore.doc(path).get()).data();
-}
-
 export async function readMemberRole(groupId, userId) {
   return (await readDocument(`groups/${groupId}/memberships/${userId}`))?.role;
-}
-
-export async function listNotificationTypes(userId) {
-  const {docs} = await firestore
-    .collection(`users/${userId}/notifications`)
-    .get();
-  return docs.map((notification) => notification.get('type'));
 }
 
 /** Declares a test that `handler` refuses a stranger and each of `refusedRoles`. */

@@ -1,15 +1,11 @@
 import {createTestId} from '../../dev/seed/groups.mjs';
 import {createTestFriendship} from '../../dev/seed/profiles.mjs';
 import {writeCommit, writeRequest} from '../../dev/seed/sharing.mjs';
-import {isLiveRecord} from '../../functions/domain/records';
 import {
   handleCommitWrite,
   handleRequestWrite,
 } from '../../functions/sharedPrayer/handlePrayerWrites';
-import {createIsolatedFirestore} from './isolatedFirestore';
-
-export const NOW = Date.parse('2027-01-22T13:12:00Z');
-export const firestore = createIsolatedFirestore();
+import {firestore, NOW, readDocument} from './handlers';
 
 /** Resolves the IDs of `userCount` new user documents. */
 export function createUsers(userCount) {
@@ -33,25 +29,8 @@ export async function createFriends(friendCount, kind = 'friend') {
   return [userId, ...friendIds];
 }
 
-export function callHandler(handler, userId, input) {
-  return handler({firestore, userId, input, now: NOW});
-}
-
-export async function listLiveDocuments(path) {
-  const {docs} = await firestore.collection(path).get();
-  return docs.map((snapshot) => snapshot.data()).filter(isLiveRecord);
-}
-
-export async function listNotificationTypes(userId) {
-  return (await listLiveDocuments(`users/${userId}/notifications`)).map(
-    ({type}) => type,
-  );
-}
-
-export async function readRequest(ownerId) {
-  return (
-    await firestore.doc(`users/${ownerId}/prayerRequests/request1`).get()
-  ).data();
+export function readRequest(ownerId) {
+  return readDocument(`users/${ownerId}/prayerRequests/request1`);
 }
 
 /** Replaces `request1` of `ownerId` and runs its trigger. Resolves the trigger's arguments. */

@@ -13,7 +13,8 @@ import {
   test,
 } from '../support';
 import {fillCredentials, tapButton} from '../support/account';
-import {createPerson, openAs} from '../support/friends';
+import {createPerson} from '../support/friends';
+import {openPath} from '../support/sharing';
 
 const LONG_NAME = 'Maria Guadalupe Fernández de la Cruz';
 const PEOPLE = [
@@ -60,7 +61,7 @@ async function createConnectedMember() {
 
 test('a member with friends', async ({openDevice}) => {
   const member = await createConnectedMember();
-  const page = await openAs(openDevice, member, '/more');
+  const page = await openPath(openDevice, member, '/more');
   await captureWhenVisible(page, '1 request', 'more');
   await page.getByTestId('more.inbox').tap();
   await captureWhenVisible(page, 'Ruth Okafor accepted', 'inbox');
@@ -97,7 +98,7 @@ test('a member with friends', async ({openDevice}) => {
 
 test('a first visit', async ({openDevice}) => {
   await createPerson('Lydia Chen', {handle: 'lydiachen', isFindable: true});
-  const page = await openAs(openDevice, await createMember(), '/inbox');
+  const page = await openPath(openDevice, await createMember(), '/inbox');
   await captureWhenVisible(page, 'All quiet for now', 'inbox-empty');
   await page.goto('/settings/blocked');
   await captureWhenVisible(page, 'No one is blocked', 'blocked-empty');

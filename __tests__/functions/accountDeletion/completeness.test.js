@@ -1,8 +1,8 @@
 import {WriteBatch} from 'firebase-admin/firestore';
 
 import {deleteAccount} from '../../../functions/accountDeletion/deleteAccount';
+import {DAY_MS} from '../../../functions/domain/durations';
 import {
-  DAY_MS,
   findPathsContaining,
   runScheduledDeletion,
 } from '../../support/accountDeletion';

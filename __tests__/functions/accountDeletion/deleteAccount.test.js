@@ -7,13 +7,13 @@ import {
 } from '../../../functions/accountDeletion/deleteAccount';
 import {isDeletionPending} from '../../../functions/accountDeletion/deletionRecords';
 import {getAccountStatus} from '../../../functions/accountDeletion/getAccountStatus';
+import {DAY_MS} from '../../../functions/domain/durations';
 import {listFriendIds} from '../../../functions/friends/relationships';
 import {acceptHandoff} from '../../../functions/groups/acceptHandoff';
 import {offerHandoff} from '../../../functions/groups/handoffs';
 import {signMediaUpload} from '../../../functions/media/signMediaUpload';
 import {searchPeople} from '../../../functions/profiles/searchPeople';
 import {
-  DAY_MS,
   findPathsContaining,
   runScheduledDeletion,
 } from '../../support/accountDeletion';
@@ -25,7 +25,7 @@ import {
   NOW,
   objects,
 } from '../../support/activeMember';
-import {listNotificationTypes} from '../../support/sharing';
+import {listNotificationTypes} from '../../support/handlers';
 
 let userId;
 let otherId;

@@ -17,14 +17,12 @@ import {removeFriendship} from '../../../functions/friends/friendRequests';
 import {handleFriendshipChange} from '../../../functions/friends/handleFriendshipChange';
 import {
   callHandler,
-  createFriends,
-  createUsers,
   firestore,
   listLiveDocuments,
   listNotificationTypes,
   NOW,
-  saveRequest,
-} from '../../support/sharing';
+} from '../../support/handlers';
+import {createFriends, createUsers, saveRequest} from '../../support/sharing';
 
 const UNAVAILABLE_REFUSAL = {details: {reason: 'activity-unavailable'}};
 

@@ -12,6 +12,7 @@ import {
   APPLICATION_ID,
   HOST_PRODUCT_IDS,
 } from '../../../functions/domain/billing';
+import {DAY_MS} from '../../../functions/domain/durations';
 import {
   bindHandlers,
   createAuthUser,
@@ -21,7 +22,7 @@ import {
   readUser,
 } from '../../support/billingFunctions';
 import {createCertificateChain, signJws} from '../../support/certificateChain';
-import {DAY_MS, NOW} from '../../support/groupFunctions';
+import {NOW} from '../../support/handlers';
 
 jest.mock('firebase-functions/logger');
 

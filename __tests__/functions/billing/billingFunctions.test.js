@@ -4,7 +4,7 @@ import {createReceiptVerifier} from '../../../functions/billing/receiptVerifier'
 import {submitOrganizationInquiry} from '../../../functions/billing/submitOrganizationInquiry';
 import {STORES} from '../../../functions/domain/billing';
 import {bindHandlers, createBuyer} from '../../support/billingFunctions';
-import {firestore, getRefusalReason, NOW} from '../../support/groupFunctions';
+import {firestore, getRefusalReason, NOW} from '../../support/handlers';
 
 jest.mock('firebase-functions/logger');
 

@@ -8,6 +8,7 @@ import {
   APPLICATION_ID,
   HOST_PRODUCT_IDS,
 } from '../../../functions/domain/billing';
+import {DAY_MS} from '../../../functions/domain/durations';
 import {
   bindHandlers,
   createAuthUser,
@@ -16,7 +17,8 @@ import {
   readPlan,
   readUser,
 } from '../../support/billingFunctions';
-import {DAY_MS, firestore, NOW, setPlan} from '../../support/groupFunctions';
+import {setPlan} from '../../support/groupFunctions';
+import {firestore, NOW} from '../../support/handlers';
 
 jest.mock('firebase-functions/logger');
 

@@ -16,14 +16,14 @@ import {createNotification} from '../../../functions/notifications/createNotific
 import {readHiddenProfile} from '../../../functions/profiles/readHiddenProfile';
 import {searchPeople} from '../../../functions/profiles/searchPeople';
 import {
-  callAs,
-  createPerson,
+  callHandler,
   expectRefusal,
   firestore,
   listNotifications,
   NOW,
   readDocument,
-} from '../../support/people';
+} from '../../support/handlers';
+import {createPerson} from '../../support/people';
 
 const ids = {};
 
@@ -62,7 +62,7 @@ beforeEach(async () => {
     actorId: ids.blocker,
     sourceId: 'before',
   });
-  await callAs(ids.blocker, blockUser, {otherId: ids.blocked});
+  await callHandler(blockUser, ids.blocker, {otherId: ids.blocked});
 });
 
 describe.each([
@@ -96,20 +96,20 @@ describe.each([
       const profile = await readDocument(`profiles/${otherId}`);
 
       expect(
-        await callAs(userId, searchPeople, {text: profile[field]}),
+        await callHandler(searchPeople, userId, {text: profile[field]}),
       ).toEqual([]);
     },
   );
 
   test('cannot send a request', () =>
     expectRefusal(
-      callAs(userId, requestFriendship, {otherId, kind: 'friend'}),
+      callHandler(requestFriendship, userId, {otherId, kind: 'friend'}),
       'person-unavailable',
     ));
 
   test('cannot accept the earlier request', () =>
     expectRefusal(
-      callAs(userId, acceptFriendship, {otherId}),
+      callHandler(acceptFriendship, userId, {otherId}),
       'request-not-found',
     ));
 
@@ -140,7 +140,7 @@ test.each([
 ])(
   'the blocked member cannot end the block with %s',
   async (_name, handler) => {
-    await callAs(ids.blocked, handler, {otherId: ids.blocker});
+    await callHandler(handler, ids.blocked, {otherId: ids.blocker});
 
     expect(await listHiddenIds(ids.blocked)).toEqual([ids.blocker]);
   },
@@ -156,30 +156,30 @@ test('only the blocker’s own list has the block', async () => {
 });
 
 test('unblocking shows each to the other again', async () => {
-  await callAs(ids.blocker, unblockUser, {otherId: ids.blocked});
+  await callHandler(unblockUser, ids.blocker, {otherId: ids.blocked});
 
   expect(await listHiddenIds(ids.blocker)).toEqual([]);
   expect(await listHiddenIds(ids.blocked)).toEqual([]);
 });
 
 test('a mutual block lasts until both have unblocked', async () => {
-  await callAs(ids.blocked, blockUser, {otherId: ids.blocker});
+  await callHandler(blockUser, ids.blocked, {otherId: ids.blocker});
 
-  await callAs(ids.blocked, unblockUser, {otherId: ids.blocker});
+  await callHandler(unblockUser, ids.blocked, {otherId: ids.blocker});
 
   expect(await listHiddenIds(ids.blocked)).toEqual([ids.blocker]);
 });
 
 test('blocking an unknown member is refused', () =>
   expectRefusal(
-    callAs(ids.blocker, blockUser, {otherId: 'unknown'}),
+    callHandler(blockUser, ids.blocker, {otherId: 'unknown'}),
     'person-unavailable',
   ));
 
 describe('readHiddenProfile', () => {
   test('gives the blocker the name', async () => {
     expect(
-      await callAs(ids.blocker, readHiddenProfile, {otherId: ids.blocked}),
+      await callHandler(readHiddenProfile, ids.blocker, {otherId: ids.blocked}),
     ).toMatchObject({displayName: 'Ben'});
   });
 
@@ -187,7 +187,7 @@ describe('readHiddenProfile', () => {
     await createTestGroup({firestore, memberIds: [ids.blocker, ids.blocked]});
 
     expect(
-      await callAs(ids.blocked, readHiddenProfile, {otherId: ids.blocker}),
+      await callHandler(readHiddenProfile, ids.blocked, {otherId: ids.blocker}),
     ).toBeNull();
   });
 
@@ -199,7 +199,7 @@ describe('readHiddenProfile', () => {
     });
 
     expect(
-      await callAs(ids.blocked, readHiddenProfile, {otherId: ids.blocker}),
+      await callHandler(readHiddenProfile, ids.blocked, {otherId: ids.blocker}),
     ).toMatchObject({displayName: 'Ana'});
   });
 });

@@ -10,21 +10,20 @@ import {
   readFriendship,
 } from '../../../functions/friends/relationships';
 import {
-  callAs,
-  createPerson,
+  callHandler,
   expectRefusal,
-  fillRateLimit,
   firestore,
   listNotifications,
   readDocument,
-} from '../../support/people';
+} from '../../support/handlers';
+import {createPerson, fillRateLimit} from '../../support/people';
 
 let senderId;
 let recipientId;
 let conversationPath;
 
 function sendRequest(overrides) {
-  return callAs(senderId, requestFriendship, {
+  return callHandler(requestFriendship, senderId, {
     otherId: recipientId,
     kind: 'friend',
     ...overrides,
@@ -32,7 +31,7 @@ function sendRequest(overrides) {
 }
 
 function acceptRequest() {
-  return callAs(recipientId, acceptFriendship, {otherId: senderId});
+  return callHandler(acceptFriendship, recipientId, {otherId: senderId});
 }
 
 async function becomeFriends() {
@@ -41,7 +40,7 @@ async function becomeFriends() {
 }
 
 function removeAsSender() {
-  return callAs(senderId, removeFriendship, {otherId: recipientId});
+  return callHandler(removeFriendship, senderId, {otherId: recipientId});
 }
 
 beforeEach(async () => {
@@ -78,7 +77,7 @@ describe('requestFriendship', () => {
   });
 
   test('refuses a request that crosses one from the other member', async () => {
-    await callAs(recipientId, requestFriendship, {
+    await callHandler(requestFriendship, recipientId, {
       otherId: senderId,
       kind: 'mentor',
     });
@@ -94,7 +93,7 @@ describe('requestFriendship', () => {
 
   test('refuses a caller without a profile', () =>
     expectRefusal(
-      callAs('unknown', requestFriendship, {
+      callHandler(requestFriendship, 'unknown', {
         otherId: recipientId,
         kind: 'friend',
       }),
@@ -145,7 +144,7 @@ describe('acceptFriendship', () => {
     await sendRequest();
 
     await expectRefusal(
-      callAs(senderId, acceptFriendship, {otherId: recipientId}),
+      callHandler(acceptFriendship, senderId, {otherId: recipientId}),
       'request-not-found',
     );
   });
@@ -158,7 +157,7 @@ describe('removeFriendship', () => {
   test('declining deletes the request', async () => {
     await sendRequest();
 
-    await callAs(recipientId, removeFriendship, {otherId: senderId});
+    await callHandler(removeFriendship, recipientId, {otherId: senderId});
 
     expect(
       await readFriendship({firestore, userId: senderId, otherId: recipientId}),

@@ -2,14 +2,16 @@ import {createTestId} from '../../../dev/seed/groups.mjs';
 import {createGroup} from '../../../functions/groups/createGroup';
 import {
   addSubgroup,
-  callHandler,
-  getRefusalReason,
-  NOW,
-  readDocument,
   readMemberRole,
   setPlan,
   setUpGroup,
 } from '../../support/groupFunctions';
+import {
+  callHandler,
+  getRefusalReason,
+  NOW,
+  readDocument,
+} from '../../support/handlers';
 
 function requestGroup(userId, input) {
   return callHandler(createGroup, userId, {

@@ -6,15 +6,17 @@ import {createGroupFunctions} from '../../../functions/groups/createGroupFunctio
 import {updateGroup} from '../../../functions/groups/updateGroup';
 import {
   addSubgroup,
+  setUpGroup,
+  testRoleRefusals,
+} from '../../support/groupFunctions';
+import {
   callHandler,
   firestore,
   getRefusalReason,
   listNotificationTypes,
   NOW,
   readDocument,
-  setUpGroup,
-  testRoleRefusals,
-} from '../../support/groupFunctions';
+} from '../../support/handlers';
 
 const callables = Object.entries(createGroupFunctions({firestore})).filter(
   ([name]) => name !== 'finishGroupClosures',

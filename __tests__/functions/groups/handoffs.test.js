@@ -1,4 +1,5 @@
 import {createTestGroup} from '../../../dev/seed/groups.mjs';
+import {DAY_MS} from '../../../functions/domain/durations';
 import {acceptHandoff} from '../../../functions/groups/acceptHandoff';
 import {
   cancelHandoff,
@@ -8,18 +9,19 @@ import {
 import {leaveGroup} from '../../../functions/groups/memberRemoval';
 import {
   addSubgroup,
-  callHandler,
-  DAY_MS,
-  firestore,
-  getRefusalReason,
-  listNotificationTypes,
-  NOW,
-  readDocument,
   readMemberRole,
   setPlan,
   setUpGroup,
   testRoleRefusals,
 } from '../../support/groupFunctions';
+import {
+  callHandler,
+  firestore,
+  getRefusalReason,
+  listNotificationTypes,
+  NOW,
+  readDocument,
+} from '../../support/handlers';
 
 const EXPIRY = NOW + 7 * DAY_MS;
 

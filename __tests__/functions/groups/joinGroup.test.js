@@ -8,17 +8,19 @@ import {joinGroup} from '../../../functions/groups/joinGroup';
 import {removeMember} from '../../../functions/groups/memberRemoval';
 import {
   addSubgroup,
+  readMemberRole,
+  setPlan,
+  setUpGroup,
+  testRoleRefusals,
+} from '../../support/groupFunctions';
+import {
   callHandler,
   firestore,
   getRefusalReason,
   listNotificationTypes,
   NOW,
   readDocument,
-  readMemberRole,
-  setPlan,
-  setUpGroup,
-  testRoleRefusals,
-} from '../../support/groupFunctions';
+} from '../../support/handlers';
 
 const UNKNOWN_CODE = '00000000';
 

@@ -7,15 +7,17 @@ import {
 import {setMemberRole} from '../../../functions/groups/setMemberRole';
 import {
   addSubgroup,
+  readMemberRole,
+  setUpGroup,
+  testRoleRefusals,
+} from '../../support/groupFunctions';
+import {
   callHandler,
   getRefusalReason,
   listNotificationTypes,
   NOW,
   readDocument,
-  readMemberRole,
-  setUpGroup,
-  testRoleRefusals,
-} from '../../support/groupFunctions';
+} from '../../support/handlers';
 
 describe('setMemberRole', () => {
   testRoleRefusals({

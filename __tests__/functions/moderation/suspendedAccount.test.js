@@ -1,11 +1,11 @@
 import {createAccountDeletionFunctions} from '../../../functions/accountDeletion/createAccountDeletionFunctions';
 import {createAccountExportFunctions} from '../../../functions/accountExport/createAccountExportFunctions';
+import {DAY_MS} from '../../../functions/domain/durations';
 import {createMediaFunctions} from '../../../functions/media/createMediaFunctions';
 import {getMediaReference} from '../../../functions/media/mediaRecords';
 import {suspendAccount} from '../../../functions/moderation/suspensions';
 import {createTestGroup} from '../../../dev/seed/groups.mjs';
 import {
-  DAY_MS,
   findPathsContaining,
   runScheduledDeletion,
 } from '../../support/accountDeletion';

@@ -4,12 +4,8 @@ import {
   NOTIFICATION_RETENTION_MS,
 } from '../../../functions/notifications/clearNotifications';
 import {createNotification} from '../../../functions/notifications/createNotification';
-import {
-  createPerson,
-  firestore,
-  listNotifications,
-  NOW,
-} from '../../support/people';
+import {firestore, listNotifications, NOW} from '../../support/handlers';
+import {createPerson} from '../../support/people';
 
 let actorId;
 let recipientId;

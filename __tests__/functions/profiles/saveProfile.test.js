@@ -8,20 +8,19 @@ import {
   saveProfile,
 } from '../../../functions/profiles/saveProfile';
 import {
-  callAs,
-  createPerson,
+  callHandler,
   expectRefusal,
-  fillRateLimit,
   firestore,
   NOW,
   readDocument,
-} from '../../support/people';
+} from '../../support/handlers';
+import {createPerson, fillRateLimit} from '../../support/people';
 
 let userId;
 let handle;
 
 function saveAs(callerId, overrides) {
-  return callAs(callerId, saveProfile, {
+  return callHandler(saveProfile, callerId, {
     displayName: 'Ana',
     handle,
     isFindable: true,
@@ -31,7 +30,7 @@ function saveAs(callerId, overrides) {
 
 async function changeUser(changes) {
   await firestore.doc(`users/${userId}`).set(changes, {merge: true});
-  await callAs(userId, refreshProfile);
+  await callHandler(refreshProfile, userId);
 }
 
 beforeEach(() => {

@@ -4,18 +4,13 @@ import {
   MAX_SEARCHES_PER_HOUR,
   searchPeople,
 } from '../../../functions/profiles/searchPeople';
-import {
-  callAs,
-  createPerson,
-  expectRefusal,
-  fillRateLimit,
-  firestore,
-} from '../../support/people';
+import {callHandler, expectRefusal, firestore} from '../../support/handlers';
+import {createPerson, fillRateLimit} from '../../support/people';
 
 let searcherId;
 
 async function searchNames(text) {
-  const people = await callAs(searcherId, searchPeople, {text});
+  const people = await callHandler(searchPeople, searcherId, {text});
   return people.map(({displayName}) => displayName);
 }
 
@@ -63,7 +58,7 @@ test('members of a shared group come before strangers', async () => {
 });
 
 test('a result has only public fields', async () => {
-  const [person] = await callAs(searcherId, searchPeople, {text: 'jose'});
+  const [person] = await callHandler(searchPeople, searcherId, {text: 'jose'});
 
   expect(Object.keys(person).sort()).toEqual([
     'avatarUrl',
@@ -88,7 +83,7 @@ test('searching is rate-limited', async () => {
   await fillRateLimit(userId, 'searchPeople', MAX_SEARCHES_PER_HOUR);
 
   await expectRefusal(
-    callAs(userId, searchPeople, {text: 'jose'}),
+    callHandler(searchPeople, userId, {text: 'jose'}),
     'rate-limited',
   );
 });

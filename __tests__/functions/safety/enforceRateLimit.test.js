@@ -4,7 +4,7 @@ import {
   RATE_LIMIT_WINDOW_MS,
   refundRateLimit,
 } from '../../../functions/safety/enforceRateLimit';
-import {expectRefusal, firestore, NOW} from '../../support/people';
+import {expectRefusal, firestore, NOW} from '../../support/handlers';
 
 let limit;
 

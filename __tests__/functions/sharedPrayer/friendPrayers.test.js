@@ -3,9 +3,11 @@ import {blockUser} from '../../../functions/friends/blocks';
 import {removeFriendship} from '../../../functions/friends/friendRequests';
 import {
   callHandler,
-  createFriends,
   firestore,
   listLiveDocuments,
+} from '../../support/handlers';
+import {
+  createFriends,
   readRequest,
   saveCommit,
   saveRequest,

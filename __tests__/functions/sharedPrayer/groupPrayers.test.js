@@ -5,11 +5,13 @@ import {handleRequestWrite} from '../../../functions/sharedPrayer/handlePrayerWr
 import {removeGroupPrayer} from '../../../functions/sharedPrayer/removeGroupPrayer';
 import {
   callHandler,
-  createUsers,
   firestore,
   listLiveDocuments,
   listNotificationTypes,
   NOW,
+} from '../../support/handlers';
+import {
+  createUsers,
   readRequest,
   saveCommit,
   saveRequest,
