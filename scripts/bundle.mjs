@@ -1,5 +1,6 @@
 // Compiles the release bundles to dist/<platform>/main.hbc, fails if one contains
-// a module from dev/, and checks that the debug entry bundles.
+// a module from dev/ or exceeds MAX_BYTECODE_BYTES, and checks that the debug
+// entry bundles.
 import {execFileSync} from 'node:child_process';
 import {existsSync, mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {createRequire} from 'node:module';
@@ -10,6 +11,7 @@ import {listDevModules} from './support/devModules.mjs';
 const PLATFORMS = ['ios', 'android'];
 const RELEASE_ENTRY = 'index.js';
 const DEBUG_ENTRY = 'dev/native/index.js';
+const MAX_BYTECODE_BYTES = 12_000_000;
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -71,6 +73,16 @@ function compileBytecode(bundlePath, bytecodePath) {
   );
 }
 
+function checkBytecodeSize(bytecodePath) {
+  const byteCount = statSync(bytecodePath).size;
+  console.log(`${bytecodePath}: ${(byteCount / 1e6).toFixed(2)} MB`);
+  if (byteCount > MAX_BYTECODE_BYTES) {
+    throw new Error(
+      `${bytecodePath} must be at most ${MAX_BYTECODE_BYTES} bytes, received ${byteCount}`,
+    );
+  }
+}
+
 function buildReleaseBundle(platform) {
   const outputDirectory = path.join('dist', platform);
   const bytecodePath = path.join(outputDirectory, 'main.hbc');
@@ -81,8 +93,7 @@ function buildReleaseBundle(platform) {
   });
   assertNoDevModules(sourceMapPath);
   compileBytecode(bundlePath, bytecodePath);
-  const megabyteCount = statSync(bytecodePath).size / 1e6;
-  console.log(`${bytecodePath}: ${megabyteCount.toFixed(2)} MB`);
+  checkBytecodeSize(bytecodePath);
 }
 
 function checkDebugEntry(platform) {

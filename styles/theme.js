@@ -1,4 +1,6 @@
-import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+// Paper's Babel plugin does not map MD3DarkTheme or MD3LightTheme, so importing
+// either would bundle every component.
+import {DefaultTheme} from 'react-native-paper';
 import {DARK_COLORS, LIGHT_COLORS, applyOpacity} from './colors';
 import {FONT_FAMILIES} from './fonts';
 
@@ -20,10 +22,11 @@ function createPaperFonts(defaultFonts) {
   );
 }
 
-function createTheme(paperTheme, colors) {
+function createTheme({colors, isDark}) {
   return {
-    ...paperTheme,
-    fonts: createPaperFonts(paperTheme.fonts),
+    ...DefaultTheme,
+    dark: isDark,
+    fonts: createPaperFonts(DefaultTheme.fonts),
     colors: {
       ...colors,
       onBackground: colors.onSurface,
@@ -53,5 +56,5 @@ function createTheme(paperTheme, colors) {
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, LIGHT_COLORS);
-export const darkTheme = createTheme(MD3DarkTheme, DARK_COLORS);
+export const lightTheme = createTheme({colors: LIGHT_COLORS, isDark: false});
+export const darkTheme = createTheme({colors: DARK_COLORS, isDark: true});

@@ -1,8 +1,13 @@
 /**
- * The app's only module that imports moment-timezone. It carries its own zone
- * data, whereas Hermes's Intl rejects some valid zone names.
+ * The app's only module that imports moment-timezone. It uses bundled zone data,
+ * because Hermes's Intl rejects some valid zone names.
  */
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone.js';
+
+// scripts/buildTimeZones.mjs writes this file.
+import timeZoneData from './timeZoneData.json';
+
+moment.tz.load(timeZoneData);
 
 /** Returns the `YYYY-MM-DD` date in `timeZone` at `instant` (epoch ms). */
 export function getLocalDate(instant, timeZone) {
