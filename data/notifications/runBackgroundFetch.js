@@ -1,8 +1,7 @@
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
 
 import {pullConversations} from '../chat/conversations';
-import {getAccountStore} from '../session/accountStore';
-import {ACCOUNT_KEY} from '../session/sessionManager';
+import {openSavedAccount} from '../session/savedAccount';
 import {pullOnce} from '../sync/pullOnce';
 import {createRemoteStore} from '../sync/remoteStore';
 import {announceInbox, INBOX_COLLECTIONS} from './announceInbox';
@@ -13,13 +12,12 @@ const PULL_TIMEOUT_MS = 15_000;
 
 /** Pulls the signed-in account's changes, rebuilds the schedule and announces the inbox. Needs no React tree. */
 export async function runBackgroundFetch(services) {
-  const {backend, clock, network, openStorage} = services;
-  const account = JSON.parse(await openStorage('device').getItem(ACCOUNT_KEY));
+  const {backend, clock, network} = services;
+  const account = await openSavedAccount(services);
   if (!account) {
     return;
   }
-  const {userId} = account;
-  const store = await getAccountStore(services, userId);
+  const {store, userId} = account;
   if (network.getIsOnline()) {
     // After a suspension, Firestore reports its last results as current until its stream restarts.
     await disableNetwork(backend.firestore);

@@ -10,8 +10,11 @@ const CONFIGURATION = {
 /**
  * Runs `runTask` whenever the system grants background time. Call it from the
  * entry point: after termination, Android loads the bundle without rendering.
+ *
+ * Returns the function that requests background time. Call that one from the
+ * root component: on Android it ends a running task, so a headless start must not.
  */
-export async function registerBackgroundFetch({runTask, crashReporter}) {
+export function registerBackgroundFetch({runTask, crashReporter}) {
   function finishTask(taskId) {
     BackgroundFetch.finish(taskId);
   }
@@ -28,12 +31,15 @@ export async function registerBackgroundFetch({runTask, crashReporter}) {
   BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
     timeout ? finishTask(taskId) : handleFetch(taskId),
   );
-  try {
-    await BackgroundFetch.configure(CONFIGURATION, handleFetch, finishTask);
-  } catch (error) {
-    // iOS rejects while Background App Refresh is off.
-    crashReporter.log(
-      `BackgroundFetch.configure rejected with status ${error.message}`,
-    );
-  }
+
+  return async function startBackgroundFetch() {
+    try {
+      await BackgroundFetch.configure(CONFIGURATION, handleFetch, finishTask);
+    } catch (error) {
+      // iOS rejects while Background App Refresh is off.
+      crashReporter.log(
+        `BackgroundFetch.configure rejected with status ${error.message}`,
+      );
+    }
+  };
 }

@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
+import {rebuildSavedSchedule} from '../../../data/notifications/rebuildSavedSchedule';
 import {runBackgroundFetch} from '../../../data/notifications/runBackgroundFetch';
 import {createFakePush} from '../../../dev/fakes/push';
 import {createHabitRecords} from '../../../dev/seed/habitRecords.mjs';
@@ -85,6 +86,17 @@ test('after a flight from Chicago to Paris, a daily reminder fires at 07:00 in P
 
   await expectNextTime(push, 'reminder', '2027-01-23T07:00+01:00');
   await expectNextTime(push, 'morning', '2027-01-23T07:00+01:00');
+});
+
+test('a time zone change while the app is closed moves the morning reminder', async () => {
+  const services = await launchApp();
+  await expectNextTime(services.push, 'morning', '2027-01-23T07:00-06:00');
+  await act(async () => screen.unmount());
+
+  services.locale.getTimeZone = () => 'Europe/Paris';
+  await rebuildSavedSchedule(services);
+
+  await expectNextTime(services.push, 'morning', '2027-01-23T07:00+01:00');
 });
 
 test('a background fetch refills the schedule three weeks after the app closed', async () => {

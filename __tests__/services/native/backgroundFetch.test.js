@@ -9,17 +9,20 @@ jest.mock('react-native-background-fetch', () => ({
   registerHeadlessTask: jest.fn(),
 }));
 
-async function registerTask(runTask = jest.fn()) {
+function registerTask(runTask = jest.fn()) {
   const crashReporter = createFakeCrashReporter();
-  await registerBackgroundFetch({runTask, crashReporter});
+  const startBackgroundFetch = registerBackgroundFetch({
+    runTask,
+    crashReporter,
+  });
   const [runHeadlessTask] = BackgroundFetch.registerHeadlessTask.mock.lastCall;
-  return {crashReporter, runHeadlessTask, runTask};
+  return {crashReporter, runHeadlessTask, runTask, startBackgroundFetch};
 }
 
 beforeEach(() => jest.clearAllMocks());
 
 test('fetching continues after termination and reboot', async () => {
-  await registerTask();
+  await registerTask().startBackgroundFetch();
 
   expect(BackgroundFetch.configure.mock.lastCall[0]).toMatchObject({
     stopOnTerminate: false,
@@ -28,9 +31,17 @@ test('fetching continues after termination and reboot', async () => {
   });
 });
 
+test('a headless start does not call configure, which would end the running task', async () => {
+  const {runHeadlessTask} = registerTask();
+
+  await runHeadlessTask({taskId: 'task1', timeout: false});
+
+  expect(BackgroundFetch.configure).not.toHaveBeenCalled();
+});
+
 test('a failed task is reported and finished', async () => {
   const error = new Error('Simulated task failure');
-  const {crashReporter, runHeadlessTask} = await registerTask(() =>
+  const {crashReporter, runHeadlessTask} = registerTask(() =>
     Promise.reject(error),
   );
 
@@ -41,7 +52,7 @@ test('a failed task is reported and finished', async () => {
 });
 
 test('a timeout finishes without running the task', async () => {
-  const {runHeadlessTask, runTask} = await registerTask();
+  const {runHeadlessTask, runTask} = registerTask();
 
   await runHeadlessTask({taskId: 'task1', timeout: true});
 
@@ -51,8 +62,9 @@ test('a timeout finishes without running the task', async () => {
 
 test('disabled Background App Refresh is logged', async () => {
   BackgroundFetch.configure.mockRejectedValueOnce(new Error('1'));
+  const {crashReporter, startBackgroundFetch} = registerTask();
 
-  const {crashReporter} = await registerTask();
+  await startBackgroundFetch();
 
   expect(crashReporter.messages).toEqual([expect.stringContaining('status 1')]);
 });

@@ -56,5 +56,10 @@
         <data android:scheme="streamside"/>
       </intent-filter>
     </activity>
+    <receiver android:name=".TimeZoneChangeReceiver" android:exported="false">
+      <intent-filter>
+        <action android:name="android.intent.action.TIMEZONE_CHANGED"/>
+      </intent-filter>
+    </receiver>
   </application>
 </manifest>
