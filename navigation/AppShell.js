@@ -16,7 +16,7 @@ import {NotificationScheduler} from './NotificationScheduler';
 
 /** Keeps the launch screen until the fonts and the member's appearance have loaded. */
 export function AppShell({Navigation = CenteredNavigation}) {
-  const {crashReporter, splashScreen} = useServices();
+  const {crashReporter, setNativeAppearance, splashScreen} = useServices();
   const session = useSession();
   const sessionStatus = useSessionStatus();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -31,6 +31,11 @@ export function AppShell({Navigation = CenteredNavigation}) {
     (areFontsLoaded || Boolean(fontError)) &&
     sessionStatus !== 'starting' &&
     !isLoading;
+
+  useEffect(() => {
+    // A browser has no such service.
+    setNativeAppearance?.(appearance);
+  }, [appearance, setNativeAppearance]);
 
   useEffect(() => {
     if (isReady) {

@@ -1,6 +1,7 @@
 import {createBookFonts} from '../bookFonts';
 import {openStorage} from '../storage';
 import {systemClock} from '../systemClock';
+import {setNativeAppearance} from './appearance';
 import {bibleText} from './bibleText';
 import {createBilling} from './billing';
 import {crashReporter} from './crashReporter';
@@ -47,6 +48,7 @@ export function createNativeServices({
     push: createPush(systemClock),
     pdf,
     RegionMap: createRegionMap(mapboxAccessToken),
+    setNativeAppearance,
     splashScreen: createSplashScreen(),
     WebView,
   };
