@@ -53,7 +53,11 @@ export function createFileArea(rootDirectory) {
       // An interrupted download must not be found as the whole file.
       const toFile = createTemporaryPath('part');
       try {
-        await requireSuccess('GET', downloadFile({fromUrl: url, toFile}));
+        await requireSuccess(
+          'GET',
+          // iOS's URL cache would keep a copy after sign-out.
+          downloadFile({fromUrl: url, toFile, cacheable: false}),
+        );
         await importFile(path, toFile);
       } finally {
         await removeIfPresent(toFile);
