@@ -4,7 +4,7 @@ import {deleteApp, getApp} from 'firebase/app';
 import {getAuth} from 'firebase/auth';
 import {getFirestore} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
-import {AppRegistry, Linking} from 'react-native';
+import {Appearance, AppRegistry, Linking} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import notifee from 'react-native-notify-kit';
 
@@ -15,8 +15,16 @@ import {CrashReports} from '../../modules/crash-reports';
 import {openStorage} from '../../services/storage';
 import {saveSession} from '../support/renderApp';
 
-// Only the libraries that load at start are mocked. One that must load on first
-// use, such as Mapbox or the camera, throws here for lack of its native module.
+// Jest calls a mock's factory when its module is first required.
+const mockEvaluateModule = jest.fn(() => ({}));
+jest.mock('@rnmapbox/maps', () => mockEvaluateModule('Mapbox'));
+jest.mock('react-native-vision-camera', () => mockEvaluateModule('camera'));
+jest.mock('docx', () => mockEvaluateModule('docx'));
+jest.mock('bible-passage-reference-parser/esm/bcv_parser.js', () =>
+  mockEvaluateModule('reference parser'),
+);
+
+// These libraries load at start. Any other with native code throws if it does.
 jest.mock('../../modules/billing', () => ({
   Billing: {
     addListener: () => ({remove() {}}),
@@ -56,14 +64,26 @@ function renderRoot() {
   render(<Root />);
 }
 
+async function openToday(user) {
+  await saveSession({
+    auth: getAuth(),
+    openStorage,
+    member: await createMember({user}),
+  });
+  renderRoot();
+  await screen.findByText('Add your first habit');
+}
+
 beforeAll(() => {
   Object.assign(process.env, {
     EXPO_PUBLIC_FIREBASE_API_KEY: 'api-key',
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: PROJECT_ID,
     EXPO_PUBLIC_FIREBASE_APP_ID: 'app-id',
+    EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN: 'pk.token',
     EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
   });
   jest.spyOn(AppRegistry, 'registerComponent');
+  jest.spyOn(AppRegistry, 'registerHeadlessTask');
   Linking.getInitialURL.mockResolvedValue(null);
   notifee.getInitialNotification.mockResolvedValue(null);
   notifee.getTriggerNotifications.mockResolvedValue([]);
@@ -93,6 +113,22 @@ test('index.js registers the headless background task', () => {
   expect(BackgroundFetch.registerHeadlessTask).toHaveBeenCalledTimes(1);
 });
 
+test('index.js registers the task that TimeZoneChangeReceiver.kt names', () => {
+  expect(AppRegistry.registerHeadlessTask).toHaveBeenCalledWith(
+    'TimeZoneChange',
+    expect.any(Function),
+  );
+});
+
+test('rendering the root component starts background fetch', async () => {
+  BackgroundFetch.configure.mockClear();
+
+  renderRoot();
+  await screen.findByTestId('welcome.page');
+
+  expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
+});
+
 test('a first launch replaces the launch screen with Welcome', async () => {
   renderRoot();
 
@@ -101,14 +137,27 @@ test('a first launch replaces the launch screen with Welcome', async () => {
 });
 
 test('a saved account opens on Today without an error report', async () => {
-  await saveSession({
-    auth: getAuth(),
-    openStorage,
-    member: await createMember(),
-  });
+  await openToday();
 
-  renderRoot();
-
-  expect(await screen.findByText('Add your first habit')).toBeOnTheScreen();
   expect(CrashReports.recordError).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])(
+  'appearance %s sets the native color scheme to %s',
+  async (appearance, expectedScheme) => {
+    jest.spyOn(Appearance, 'setColorScheme');
+
+    await openToday({appearance});
+
+    expect(Appearance.setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+  },
+);
+
+test('opening Today does not evaluate Mapbox, the camera, docx or the reference parser', async () => {
+  await openToday();
+
+  expect(mockEvaluateModule).not.toHaveBeenCalled();
 });

@@ -110,3 +110,19 @@ test(
   },
   TEST_TIMEOUT_MS,
 );
+
+test(
+  'every page of a missing record renders without an error',
+  async () => {
+    const member = await createMember({profile: true});
+    const {crashReporter} = await renderWithoutAnimation(member);
+    await screen.findByTestId('today.page');
+
+    await loadPages(
+      listPageRoutes(MAIN_ROUTES).filter(({path}) => path.includes(':')),
+    );
+
+    expect(crashReporter.errors).toEqual([]);
+  },
+  TEST_TIMEOUT_MS,
+);
