@@ -15,6 +15,12 @@ fi
 cd "$SRCROOT/.."
 configuration_json=$("$NODE_BINARY" --no-warnings scripts/printReleaseConfiguration.mjs)
 
+# Without a source map, the release's crash reports cannot be resolved.
+if [[ -z "$SOURCEMAP_FILE" ]]; then
+  echo "error: Environment variable SOURCEMAP_FILE is not set; see docs/release.md" >&2
+  exit 1
+fi
+
 google_services_path="$SRCROOT/GoogleService-Info.plist"
 if [[ ! -f "$google_services_path" ]]; then
   echo "error: $google_services_path does not exist; see docs/release.md" >&2
