@@ -1,4 +1,5 @@
 import {listSchemas} from '@streamside/functions/domain/collections';
+import {UNIQUE_FIELDS} from '@streamside/functions/domain/content';
 
 import {USER_REFERENCES} from '../../functions/accountDeletion/steps/references';
 
@@ -133,10 +134,9 @@ export const QUERIES_BY_FILE = {
   'functions/chat/rebuildConversationSummary.js': [
     describeQuery('messages', {order: NEWEST_FIRST}),
   ],
-  'functions/content/contentHandlers.js': [
-    describeQuery('devotionals', {equal: ['date']}),
-    describeQuery('themes', {equal: ['discipline']}),
-  ],
+  'functions/content/contentHandlers.js': Object.entries(UNIQUE_FIELDS).map(
+    ([collection, field]) => describeQuery(collection, {equal: [field]}),
+  ),
   'functions/feed/handleCommentChange.js': [
     describeGroupQuery('notifications', {equal: ['sourceId']}),
   ],
