@@ -1,13 +1,7 @@
 import isPortReachable from 'is-port-reachable';
 import which from 'which';
 
-// The headless shell comes first because it opens a page in less time.
-const CHROMIUM_COMMANDS = [
-  'chromium-headless-shell',
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-];
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns the path of the first of `commands` that exists, or throws `message`. */
 function findExecutable(commands, message) {
