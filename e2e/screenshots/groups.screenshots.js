@@ -12,6 +12,7 @@ import {
   adminFirestore,
   createFeatureCapture,
   goOffline,
+  signIn,
   test,
 } from '../support';
 import {tapButton} from '../support/account';
@@ -133,6 +134,23 @@ test('subgroups and offline', async ({page}) => {
   await goOffline(page);
   await page.getByTestId('groupHome.tile.GroupMembers').tap();
   await captureWhenVisible(page, 'needs a connection', 'members-offline');
+});
+
+test('empty and unavailable pages', async ({page}) => {
+  const ana = await createNamedMember('Ana Ruiz');
+  const {id} = await createTestGroup({hostId: ana.uid});
+  await signIn(page, ana);
+
+  for (const [path, text, name] of [
+    [`${id}/subgroups`, 'No subgroups yet', 'subgroups-empty'],
+    [`${id}/bans`, 'Nobody is banned', 'bans-empty'],
+    [`${id}/handoff`, 'Nobody to hand off to', 'handoff-empty'],
+    [`${id}/posts/removed`, 'no longer here', 'post-unavailable'],
+    ['closed', 'You are not in this group', 'unavailable'],
+  ]) {
+    await page.goto(`/groups/${path}`);
+    await captureWhenVisible(page, text, name);
+  }
 });
 
 test('a full group with an offer', async ({openDevice}) => {

@@ -16,6 +16,8 @@ test('map and settings', async ({page}) => {
   await captureWhenVisible(page, '8 people in this area', 'map');
   await tapButton(page, 'Nearby settings');
   await captureWhenVisible(page, 'Who can see you', 'settings');
+  await page.getByTestId('nearbySettings.off').tap();
+  await captureWhenVisible(page, 'Turn off Nearby?', 'turn-off');
 });
 
 test('opt-in', async ({page}) => {

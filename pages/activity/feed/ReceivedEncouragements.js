@@ -1,8 +1,10 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '../../../components/buttons/Button';
 import {PagedListCard} from '../../../components/lists/PagedListCard';
 import {translate} from '../../../logic/localization/translate';
+import {SPACING} from '../../../styles/metrics';
 import {MemberRow} from '../../profiles/MemberRow';
 
 /** Renders the count of the encouragements on the member's own `item`, which expands to their senders. */
@@ -31,6 +33,7 @@ export function ReceivedEncouragements({
       {isExpanded && (
         <PagedListCard
           items={encouragerIds}
+          style={styles.senders}
           renderItem={(userId) => (
             <MemberRow
               key={userId}
@@ -46,3 +49,12 @@ export function ReceivedEncouragements({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The rows span the surrounding card instead of forming a second one.
+  senders: {
+    marginHorizontal: -SPACING.lg,
+    marginVertical: -SPACING.sm,
+    boxShadow: 'none',
+  },
+});

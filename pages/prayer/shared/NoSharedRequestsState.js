@@ -17,7 +17,9 @@ export function NoSharedRequestsState() {
           message={translate('sharedPrayer.empty.message')}
           actionLabel={translate('sharedPrayer.empty.action')}
           actionVariant="tonal"
-          onAction={() => navigation.navigate('GroupsTab')}
+          onAction={() =>
+            navigation.navigate('GroupsTab', {screen: 'Groups', pop: true})
+          }
           testID="prayer.empty.shared"
         />
       </FirstPullGate>

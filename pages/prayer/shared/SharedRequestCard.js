@@ -84,17 +84,14 @@ export const SharedRequestCard = memo(({request, groupId, testID}) => {
         )}
         <RequestPendingMarker request={request} />
       </AppPressable>
-      <Row
-        gap={SPACING.sm}
-        justify="space-between"
-        isWrapping
-        style={styles.footer}>
+      <Row gap={SPACING.sm} isWrapping style={styles.footer}>
         <PrayingAvatars request={request} />
         {isOpen && (
           <PrayedButton
             request={request}
             hasPrayedToday={hasPrayedToday}
             isCompact
+            style={styles.prayedButton}
             testID={extendTestID(testID, 'prayedButton')}
           />
         )}
@@ -107,5 +104,7 @@ const styles = StyleSheet.create({
   card: {padding: 0, gap: 0},
   summary: {gap: 6, padding: SPACING.lg, paddingBottom: SPACING.sm},
   byline: {flex: 1},
+  // Keeps the button at the right edge when it wraps.
+  prayedButton: {marginLeft: 'auto'},
   footer: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg},
 });
