@@ -44,7 +44,7 @@ export async function seedTestLogins() {
     userId: SAMPLE_MEMBER_ID,
     email: SAMPLE_MEMBER_EMAIL,
     user: {displayName: 'Ana', timeZone},
-    records: await loadSampleRecords({
+    records: loadSampleRecords({
       userId: SAMPLE_MEMBER_ID,
       now,
       today,
