@@ -25,6 +25,7 @@ export function ConfirmationSheet({
       testID={testID}
       footer={
         <>
+          {Boolean(error) && <Notice tone="error" message={error} />}
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -43,7 +44,6 @@ export function ConfirmationSheet({
       {...sheetProps}>
       <AppText color="onSurfaceVariant">{message}</AppText>
       {children}
-      {Boolean(error) && <Notice tone="error" message={error} />}
     </Sheet>
   );
 }
