@@ -1,6 +1,8 @@
 import {writeContentItem} from '../dev/seed/contentDocuments.mjs';
+import {createEnrollmentRecord} from '../dev/seed/enrollmentRecords.mjs';
 import {SAMPLE_VIDEO} from '../dev/seed/sampleVideo.mjs';
 import {createSampleRecords} from '../dev/seed/snapshot.sample.mjs';
+import {addDays} from '../logic/calendar/dates';
 import {expect, goOffline, goOnline, signIn, test} from './support';
 import {tapButton} from './support/account';
 import {
@@ -9,7 +11,7 @@ import {
   createChallengeRecords,
   getFrame,
 } from './support/content';
-import {NOW, openToday} from './support/habits';
+import {NOW, openToday, TODAY} from './support/habits';
 
 // No other test's clock reaches this date, so no other test shows this devotional.
 const DATED_DEVOTIONAL = {
@@ -148,6 +150,24 @@ test.describe('challenges', () => {
     await page.goto('/');
 
     await expect(page.getByText(CHALLENGE.tasks[0])).toBeVisible();
+  });
+
+  test('a reference in the task on Today opens the verse preview', async ({
+    openDevice,
+  }) => {
+    const challenge = {
+      ...CHALLENGE,
+      tasks: ['Rest.', 'Read Psalm 46:10 slowly.'],
+    };
+    const enrollment = createEnrollmentRecord(challenge, [addDays(TODAY, -1)]);
+    const {page} = await openToday(openDevice, {
+      records: {challengeEnrollments: [enrollment]},
+    });
+    await page.getByText(challenge.tasks[1]).scrollIntoViewIfNeeded();
+
+    await page.getByText('Psalm 46:10', {exact: true}).tap();
+
+    await expect(page.getByTestId('versePreview')).toContainText('Be still');
   });
 
   test('a task completed offline after missed days reaches a second device', async ({

@@ -58,6 +58,19 @@ test('a request added and prayed for offline survives a restart and reaches a se
   ).toBeVisible();
 });
 
+test('a list of several pages scrolls to its oldest request', async ({
+  openDevice,
+}) => {
+  const {page} = await openPrayerList(openDevice, Array(110).fill({}));
+  await page.getByTestId('pray.request.request1').waitFor();
+
+  await expect(async () => {
+    await page.mouse.move(195, 500);
+    await page.mouse.wheel(0, 5000);
+    await expect(page.getByText('Request 110')).toBeVisible({timeout: 500});
+  }).toPass();
+});
+
 test('updates added on two devices, one of them offline, are both kept', async ({
   openDevice,
 }) => {
