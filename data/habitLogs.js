@@ -1,4 +1,3 @@
-import {isLiveRecord} from '@streamside/functions/domain/records';
 import {keepPreviousData} from '@tanstack/react-query';
 
 import {addDays, getYear, listDates} from '../logic/calendar/dates';
@@ -10,6 +9,7 @@ import {
 } from '../logic/habits/habitDays';
 import {containsWholeStreak, summarizeStreak} from '../logic/habits/progress';
 import {useToday} from './localTime';
+import {listLiveRecords} from './sync/listLiveRecords';
 import {useStoreMutation, useStoreQuery} from './sync/storeHooks';
 import {useFirstPullStatus, useIsAwaitingRetry} from './sync/syncHooks';
 
@@ -20,10 +20,12 @@ function getLogId(habitId, datePrefix = '') {
 
 /** Returns a map from date to count, for one `year` or for all years. */
 async function readCounts(store, habitId, year) {
-  const logs = await store.listRecords('habitLogs', getLogId(habitId, year));
-  return Object.fromEntries(
-    logs.filter(isLiveRecord).map(({date, count}) => [date, count]),
+  const logs = await listLiveRecords(
+    store,
+    'habitLogs',
+    getLogId(habitId, year),
   );
+  return Object.fromEntries(logs.map(({date, count}) => [date, count]));
 }
 
 /** Returns the result of `getHabitDay` for `date`, reading one log. */

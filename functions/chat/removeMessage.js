@@ -1,26 +1,8 @@
 import {createRefusal} from '../callable/refusal.js';
 import {MODERATOR_ROLES} from '../domain/groups.js';
-import {listStoragePaths} from '../domain/media.js';
 import {requireRole} from '../groups/requireRole.js';
-import {getMediaReference} from '../media/mediaRecords.js';
+import {markAttachmentsRemoved} from '../media/markAttachmentsRemoved.js';
 import {rebuildConversationSummary} from './rebuildConversationSummary.js';
-
-/** A client wrote the paths, so only files that were uploaded to this conversation are marked. */
-async function markFilesRemoved({
-  firestore,
-  transaction,
-  conversationId,
-  attachment,
-}) {
-  const files = await transaction.getAll(
-    ...listStoragePaths(attachment).map((path) =>
-      getMediaReference(firestore, path),
-    ),
-  );
-  files
-    .filter((file) => file.get('scope.id') === conversationId)
-    .forEach(({ref}) => transaction.update(ref, {status: 'removed'}));
-}
 
 /** Replaces a message with a tombstone, for its author, a moderator of its group or the operator. */
 export async function removeMessage({
@@ -53,11 +35,12 @@ export async function removeMessage({
     }
     const {attachment, removedBy} = message;
     if (attachment) {
-      await markFilesRemoved({
+      await markAttachmentsRemoved({
         firestore,
         transaction,
-        conversationId,
-        attachment,
+        attachments: [attachment],
+        ownerId: message.authorId,
+        scopeId: conversationId,
       });
     }
     transaction.update(reference, {

@@ -1,8 +1,7 @@
 import {GROUP_ROLES, MODERATOR_ROLES} from '../domain/groups.js';
-import {listStoragePaths} from '../domain/media.js';
 import {parsePostAttachments} from '../domain/posts.js';
 import {requireRole} from '../groups/requireRole.js';
-import {getMediaReference, isOwner} from '../media/mediaRecords.js';
+import {markAttachmentsRemoved} from '../media/markAttachmentsRemoved.js';
 import {getCommentReference, getPostReference} from './feedReferences.js';
 
 /** Refuses everyone but the author, moderators and the operator. Any member passes for an absent document, so a retry succeeds. */
@@ -20,17 +19,6 @@ async function readRemovableContent({reference, isOperator, ...request}) {
   return snapshot;
 }
 
-/** A client wrote the paths, so only the author's uploads to this group are returned. */
-async function readPostFiles({firestore, transaction, post}) {
-  const files = await Promise.all(
-    parsePostAttachments(post)
-      .flatMap(listStoragePaths)
-      .filter((path) => isOwner(post.authorId, path))
-      .map((path) => transaction.get(getMediaReference(firestore, path))),
-  );
-  return files.filter((file) => file.get('scope.id') === post.groupId);
-}
-
 /** Deletes a post or resource with its comments and reactions, and marks its files for deletion. */
 export async function removePost({firestore, userId, isOperator, input}) {
   const {groupId} = input;
@@ -46,12 +34,13 @@ export async function removePost({firestore, userId, isOperator, input}) {
       reference,
     });
     if (snapshot.exists) {
-      const files = await readPostFiles({
+      await markAttachmentsRemoved({
         firestore,
         transaction,
-        post: snapshot.data(),
+        attachments: parsePostAttachments(snapshot.data()),
+        ownerId: snapshot.get('authorId'),
+        scopeId: groupId,
       });
-      files.forEach(({ref}) => transaction.update(ref, {status: 'removed'}));
       transaction.delete(reference);
     }
   });

@@ -1,31 +1,33 @@
-import {
-  listAttachments,
-  listStoragePaths,
-  STORAGE_PATH_PATTERN,
-} from '../domain/media.js';
+import {readSnapshots} from '../documents/readSnapshots.js';
+import {listStoragePaths, STORAGE_PATH_PATTERN} from '../domain/media.js';
 import {getMediaReference, isOwner} from './mediaRecords.js';
 
 /**
- * Marks the files attached to `snapshot`, a document below `users/{uid}`, for
- * `deleteUnusedMedia`. Call it before the other writes of `transaction`.
+ * Marks the files of `attachments` for `deleteUnusedMedia`. A client wrote their paths, so
+ * only uploads of `ownerId` to `scopeId` count; a private file has no `scopeId`.
+ * Call it before the other writes of `transaction`.
  */
-export async function markAttachmentsRemoved(transaction, snapshot) {
-  const {firestore, parent: collection} = snapshot.ref;
-  // A client wrote these paths, so they may be malformed or someone else's.
-  const storagePaths = listAttachments(snapshot.get('attachments'))
+export async function markAttachmentsRemoved({
+  firestore,
+  transaction,
+  attachments,
+  ownerId,
+  scopeId,
+}) {
+  const storagePaths = attachments
     .flatMap(listStoragePaths)
     .filter(
       (path) =>
         typeof path === 'string' &&
         STORAGE_PATH_PATTERN.test(path) &&
-        isOwner(collection.parent.id, path),
+        isOwner(ownerId, path),
     );
-  const mediaSnapshots = await Promise.all(
-    storagePaths.map((path) =>
-      transaction.get(getMediaReference(firestore, path)),
-    ),
+  const files = await readSnapshots(transaction, storagePaths, (path) =>
+    getMediaReference(firestore, path),
   );
-  mediaSnapshots
-    .filter(({exists}) => exists)
-    .forEach(({ref}) => transaction.update(ref, {status: 'removed'}));
+  for (const file of files.values()) {
+    if (file.exists && file.get('scope.id') === scopeId) {
+      transaction.update(file.ref, {status: 'removed'});
+    }
+  }
 }

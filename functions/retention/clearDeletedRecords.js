@@ -2,6 +2,7 @@ import {processQueries} from '../documents/processDocuments.js';
 import {createTombstone} from '../documents/syncedFields.js';
 import {getSchema, listOwnedSchemas} from '../domain/collections.js';
 import {DAY_MS} from '../domain/durations.js';
+import {listAttachments} from '../domain/media.js';
 import {DELETED_RETENTION_DAYS} from '../domain/records.js';
 import {markAttachmentsRemoved} from '../media/markAttachmentsRemoved.js';
 
@@ -19,7 +20,12 @@ function clearDocument(firestore, snapshot) {
     const current = await transaction.get(snapshot.ref);
     if (current.updateTime?.isEqual(snapshot.updateTime)) {
       const lineage = current.get('lineage');
-      await markAttachmentsRemoved(transaction, current);
+      await markAttachmentsRemoved({
+        firestore,
+        transaction,
+        attachments: listAttachments(current.get('attachments')),
+        ownerId: current.ref.parent.parent.id,
+      });
       transaction.set(snapshot.ref, {
         versions: current.get('versions'),
         ...(lineage && {lineage}),

@@ -1,5 +1,7 @@
 import {MAX_ACTIVITY_TEXT_LENGTH} from '@streamside/functions/domain/activities';
 
+import {EditorPage} from '../../../components/forms/EditorPage';
+import {useEditorForm} from '../../../components/forms/useEditorForm';
 import {FormTextField} from '../../../components/inputs/FormTextField';
 import {Card} from '../../../components/layout/Card';
 import {useSnackbar} from '../../../components/popups/useSnackbar';
@@ -8,8 +10,6 @@ import {RefusalNotice} from '../../../components/states/RefusalNotice';
 import {useShareActivity} from '../../../data/activities';
 import {createActivitySchema} from '../../../logic/activity/activities';
 import {translate} from '../../../logic/localization/translate';
-import {EditorPage} from '../../prayer/editor/EditorPage';
-import {useEditorForm} from '../../prayer/editor/useEditorForm';
 import {ActivitySubject} from '../ActivitySubject';
 
 /** Shows `activity` as friends will see it, and shares it with the member's text. */

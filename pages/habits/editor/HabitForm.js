@@ -1,11 +1,6 @@
-import {StyleSheet} from 'react-native';
-
-import {Button} from '../../../components/buttons/Button';
-import {Page} from '../../../components/layout/Page';
-import {DiscardGuard} from '../../../components/popups/DiscardGuard';
+import {EditorPage} from '../../../components/forms/EditorPage';
 import {AppText} from '../../../components/text/AppText';
 import {translate} from '../../../logic/localization/translate';
-import {SPACING} from '../../../styles/metrics';
 import {DisciplineField} from './DisciplineField';
 import {LifeAreaField} from './LifeAreaField';
 import {NameField} from './NameField';
@@ -15,38 +10,23 @@ import {TargetField} from './TargetField';
 import {useHabitForm} from './useHabitForm';
 
 export function HabitForm({habitId, defaultValues}) {
-  const {
-    control,
-    guardRef,
-    scrollRef,
-    isDirty,
-    isSaving,
-    applySuggestion,
-    submitForm,
-  } = useHabitForm({habitId, defaultValues});
+  const form = useHabitForm({habitId, defaultValues});
+  const {control} = form;
   const isNew = !habitId;
 
   return (
-    <Page
+    <EditorPage
+      form={form}
       title={translate(
         isNew ? 'habits.editor.newTitle' : 'habits.editor.editTitle',
       )}
-      leading="close"
-      scrollRef={scrollRef}
-      contentStyle={styles.content}
-      footer={
-        <Button
-          label={translate(isNew ? 'habits.editor.create' : 'common.save')}
-          isLoading={isSaving}
-          onPress={submitForm}
-          testID="habitEditor.saveButton"
-        />
-      }
-      testID="habitEditor.page">
+      saveLabel={translate(isNew ? 'habits.editor.create' : 'common.save')}
+      scrollRef={form.scrollRef}
+      testID="habitEditor">
       <NameField
         control={control}
         hasSuggestions={isNew}
-        onSuggestion={applySuggestion}
+        onSuggestion={form.applySuggestion}
       />
       <DisciplineField control={control} />
       <LifeAreaField control={control} />
@@ -58,11 +38,6 @@ export function HabitForm({habitId, defaultValues}) {
           {translate('habits.editor.historyNote')}
         </AppText>
       )}
-      <DiscardGuard ref={guardRef} hasUnsavedChanges={isDirty} />
-    </Page>
+    </EditorPage>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: SPACING.lg},
-});

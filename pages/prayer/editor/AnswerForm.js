@@ -1,11 +1,11 @@
 import {useState} from 'react';
 
+import {EditorPage} from '../../../components/forms/EditorPage';
+import {useEditorForm} from '../../../components/forms/useEditorForm';
 import {useAnswerPrayerRequest} from '../../../data/prayerRequests';
 import {translate} from '../../../logic/localization/translate';
 import {answerSchema} from '../../../logic/prayer/requestForm';
-import {EditorPage} from './EditorPage';
 import {NoteFields} from './NoteFields';
-import {useEditorForm} from './useEditorForm';
 
 export function AnswerForm({request}) {
   // Fixed at opening, so that the labels do not change during the exit transition.

@@ -1,5 +1,7 @@
 import {useRef} from 'react';
 
+import {EditorPage} from '../../../components/forms/EditorPage';
+import {useEditorForm} from '../../../components/forms/useEditorForm';
 import {FormTextField} from '../../../components/inputs/FormTextField';
 import {useSnackbar} from '../../../components/popups/useSnackbar';
 import {useSavePrayerRequest} from '../../../data/prayerRequests';
@@ -12,9 +14,7 @@ import {
 } from '../../../logic/prayer/requestForm';
 import {AudienceField} from './AudienceField';
 import {PrayerHelpButton} from '../../assistant/PrayerHelpButton';
-import {EditorPage} from './EditorPage';
 import {PassageField} from './PassageField';
-import {useEditorForm} from './useEditorForm';
 
 export function RequestForm({requestId, defaultValues}) {
   const {showSnackbar} = useSnackbar();

@@ -1,6 +1,8 @@
 import {MAX_UPDATE_COUNT} from '@streamside/functions/domain/prayerRequests';
 import {useState} from 'react';
 
+import {EditorPage} from '../../../components/forms/EditorPage';
+import {useEditorForm} from '../../../components/forms/useEditorForm';
 import {Page} from '../../../components/layout/Page';
 import {LimitReachedState} from '../../../components/states/LimitReachedState';
 import {useSavePrayerUpdate} from '../../../data/prayerRequests';
@@ -8,9 +10,7 @@ import {translate} from '../../../logic/localization/translate';
 import {updateSchema} from '../../../logic/prayer/requestForm';
 import {listUpdates} from '../../../logic/prayer/requestUpdates';
 import {DeleteUpdateButton} from './DeleteUpdateButton';
-import {EditorPage} from './EditorPage';
 import {NoteFields} from './NoteFields';
-import {useEditorForm} from './useEditorForm';
 
 export function UpdateForm({request, updateId}) {
   // Fixed at opening, so that saving or deleting does not replace the form.

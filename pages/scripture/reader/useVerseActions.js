@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {setStringAsync} from 'expo-clipboard';
-import {Share} from 'react-native';
 
 import {useSnackbar} from '../../../components/popups/useSnackbar';
+import {useShareMessage} from '../../../components/useShareMessage';
 import {usePassage} from '../../../data/bible';
 import {translate} from '../../../logic/localization/translate';
 import {useOpenInBibleApp} from '../useOpenInBibleApp';
@@ -12,6 +12,7 @@ export function useVerseActions(osis) {
   const navigation = useNavigation();
   const {showSnackbar} = useSnackbar();
   const openInBibleApp = useOpenInBibleApp();
+  const shareMessage = useShareMessage();
   const {text, label, translation} = usePassage(osis);
   const quotation = translate('scripture.selection.quotation', {
     text,
@@ -30,15 +31,11 @@ export function useVerseActions(osis) {
     });
   }
 
-  async function shareQuotation() {
-    try {
-      await Share.share({message: quotation});
-    } catch (error) {
-      // AbortError means that the member dismissed the share sheet.
-      if (error.name !== 'AbortError') {
-        showSnackbar({message: translate('scripture.selection.shareFailed')});
-      }
-    }
+  function shareQuotation() {
+    shareMessage({
+      message: quotation,
+      copiedMessage: translate('scripture.selection.copied', {label}),
+    });
   }
 
   return [

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../../../components/buttons/Button';
 import {DateTimeField} from '../../../../components/inputs/DateTimeField';
 import {Row} from '../../../../components/layout/Row';
+import {translateFieldError} from '../../../../logic/forms/translateFieldError';
 import {translate} from '../../../../logic/localization/translate';
 import {SPACING} from '../../../../styles/metrics';
 
@@ -17,7 +18,7 @@ export function DevotionalDateField({control, name, ...fieldProps}) {
         onChange={field.onChange}
         maximumDate="9999-12-31"
         placeholder={translate('editor.date.placeholder')}
-        error={fieldState.error && translate(fieldState.error.message)}
+        error={translateFieldError(fieldState)}
         style={styles.field}
         {...fieldProps}
       />

@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
 
-import {Button} from '../../../components/buttons/Button';
-import {extendTestID} from '../../../components/extendTestID';
-import {Page} from '../../../components/layout/Page';
-import {DiscardGuard} from '../../../components/popups/DiscardGuard';
-import {translate} from '../../../logic/localization/translate';
-import {SPACING} from '../../../styles/metrics';
+import {Button} from '../buttons/Button';
+import {extendTestID} from '../extendTestID';
+import {Page} from '../layout/Page';
+import {DiscardGuard} from '../popups/DiscardGuard';
+import {translate} from '../../logic/localization/translate';
+import {SPACING} from '../../styles/metrics';
 
 /** Lays out the fields of `form`, from `useEditorForm`, with its save button and discard guard. */
 export function EditorPage({

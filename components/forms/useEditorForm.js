@@ -5,7 +5,7 @@ import {useForm} from 'react-hook-form';
 
 /**
  * Holds a form that closes its page after `mutation` succeeds. The mutation's
- * variables are `getVariables({values, initialValues})`.
+ * variables are `getVariables({values, initialValues})`, and `onSaved` receives its result.
  */
 export function useEditorForm({
   schema,
@@ -13,12 +13,13 @@ export function useEditorForm({
   mutation,
   getVariables,
   onSaved,
+  onInvalid,
 }) {
   const navigation = useNavigation();
   const guardRef = useRef(null);
   // Fixed at opening: an edit that arrives from another device is not this form's change.
   const [initialValues] = useState(defaultValues);
-  const {control, formState, handleSubmit} = useForm({
+  const {control, formState, handleSubmit, setValue} = useForm({
     defaultValues: initialValues,
     resolver: zodResolver(schema),
   });
@@ -30,9 +31,9 @@ export function useEditorForm({
 
   function saveValues(values) {
     mutation.mutate(getVariables({values, initialValues}), {
-      onSuccess() {
+      onSuccess(result) {
         exitEditor();
-        onSaved?.();
+        onSaved?.(result);
       },
     });
   }
@@ -44,7 +45,8 @@ export function useEditorForm({
     // Stays set during the exit transition, so a second tap saves no duplicate.
     isSaving:
       formState.isSubmitting || mutation.isPending || mutation.isSuccess,
-    submitForm: handleSubmit(saveValues),
+    submitForm: handleSubmit(saveValues, onInvalid),
+    setValue,
     exitEditor,
   };
 }
