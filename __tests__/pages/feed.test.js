@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createTestPost} from '../../dev/seed/feed.mjs';
 import {createTestGroup} from '../../dev/seed/groups.mjs';
@@ -82,7 +82,7 @@ test('an edit of a removed post is refused and keeps its text', async () => {
   const {member, groupId, post} = await createFeed();
   await renderApp({member, path: `groups/${groupId}/write?postId=${post.id}`});
   fireEvent.changeText(await screen.findByDisplayValue('Own post'), 'Edited');
-  await post.delete();
+  await act(() => post.delete());
 
   fireEvent.press(screen.getByRole('button', {name: 'Save'}));
 

@@ -1,17 +1,12 @@
-import {DELETED_RETENTION_DAYS} from '@streamside/functions/domain/records';
-
 import {Button} from '../../../components/buttons/Button';
-import {useTimeZone} from '../../../data/localTime';
-import {addDays} from '../../../logic/calendar/dates';
-import {getLocalDate} from '../../../logic/calendar/timeZones';
 import {translate} from '../../../logic/localization/translate';
 import {useFormatters} from '../../../services/useFormatters';
+import {useRetentionEndDate} from '../../sync/useRetentionEndDate';
 import {HabitRow} from '../HabitRow';
 
 export function DeletedHabitRow({habit, onRestore}) {
   const {formatDate} = useFormatters();
-  const deletionDate = getLocalDate(habit.deletedAt, useTimeZone());
-  const expiryDate = addDays(deletionDate, DELETED_RETENTION_DAYS);
+  const expiryDate = useRetentionEndDate(habit);
   const testID = `habits.habit.${habit.id}`;
 
   return (

@@ -1,19 +1,14 @@
-import {DELETED_RETENTION_DAYS} from '@streamside/functions/domain/records';
-
 import {Button} from '../../../components/buttons/Button';
 import {ListCard} from '../../../components/lists/ListCard';
 import {ListRow} from '../../../components/lists/ListRow';
-import {useTimeZone} from '../../../data/localTime';
-import {addDays} from '../../../logic/calendar/dates';
-import {getLocalDate} from '../../../logic/calendar/timeZones';
 import {translate} from '../../../logic/localization/translate';
 import {useFormatters} from '../../../services/useFormatters';
+import {useRetentionEndDate} from '../../sync/useRetentionEndDate';
 import {RequestPendingMarker} from '../RequestPendingMarker';
 
 export function DeletedRequestRow({request, onRestore}) {
   const {formatDate} = useFormatters();
-  const deletionDate = getLocalDate(request.deletedAt, useTimeZone());
-  const expiryDate = addDays(deletionDate, DELETED_RETENTION_DAYS);
+  const expiryDate = useRetentionEndDate(request);
 
   return (
     <ListCard>

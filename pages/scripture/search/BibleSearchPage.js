@@ -1,4 +1,5 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
+import {useDebounce} from 'use-debounce';
 
 import {SearchField} from '../../../components/inputs/SearchField';
 import {Page} from '../../../components/layout/Page';
@@ -12,12 +13,7 @@ const DEBOUNCE_MS = 250;
 /** A keystroke renders only the field; the search runs once typing pauses. */
 export function BibleSearchPage() {
   const [text, setText] = useState('');
-  const [query, setQuery] = useState('');
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setQuery(text.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [text]);
+  const [query] = useDebounce(text.trim(), DEBOUNCE_MS);
 
   return (
     <Page

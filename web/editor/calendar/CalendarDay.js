@@ -5,6 +5,7 @@ import {AppPressable} from '../../../components/buttons/AppPressable';
 import {Row} from '../../../components/layout/Row';
 import {AppIcon} from '../../../components/media/AppIcon';
 import {AppText} from '../../../components/text/AppText';
+import {getDayOfMonth} from '../../../logic/calendar/dates';
 import {translate} from '../../../logic/localization/translate';
 import {useFormatters} from '../../../services/useFormatters';
 import {RADIUS, SPACING} from '../../../styles/metrics';
@@ -47,7 +48,7 @@ export function CalendarDay({
   const kindLabel = translate(`editor.calendar.kinds.${kind}`);
   const dayNumber = (
     <AppText variant="label" color={content} style={styles.number}>
-      {isRow ? formatDate(date, 'full') : Number(date.slice(-2))}
+      {isRow ? formatDate(date, 'full') : getDayOfMonth(date)}
     </AppText>
   );
 
