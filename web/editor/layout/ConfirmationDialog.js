@@ -1,8 +1,8 @@
 import {Button} from '../../../components/buttons/Button';
 import {useSnackbar} from '../../../components/popups/useSnackbar';
+import {RefusalNotice} from '../../../components/states/RefusalNotice';
 import {translate} from '../../../logic/localization/translate';
 import {Dialog} from './Dialog';
-import {RefusalNotice} from './RefusalNotice';
 
 /**
  * Confirms, then runs `mutation` with `input`. Its `title`, `message`, `confirm`
@@ -46,7 +46,7 @@ export function ConfirmationDialog({
           onPress={() => mutation.mutate(input, {onSuccess: handleSuccess})}
         />
       }>
-      <RefusalNotice error={mutation.error} />
+      <RefusalNotice error={mutation.error} feature="editor" />
     </Dialog>
   );
 }

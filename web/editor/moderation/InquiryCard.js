@@ -1,10 +1,10 @@
 import {Button} from '../../../components/buttons/Button';
 import {Chip} from '../../../components/buttons/Chip';
 import {IconTile} from '../../../components/media/IconTile';
+import {RefusalNotice} from '../../../components/states/RefusalNotice';
 import {AppText} from '../../../components/text/AppText';
 import {useModerationMutation} from '../../../data/editor/moderationQueues';
 import {translate} from '../../../logic/localization/translate';
-import {RefusalNotice} from '../layout/RefusalNotice';
 import {QueueCard} from './QueueCard';
 
 export function InquiryCard({inquiry}) {
@@ -66,7 +66,7 @@ export function InquiryCard({inquiry}) {
           {translate('editor.inquiries.account', {accountEmail})}
         </AppText>
       )}
-      <RefusalNotice error={mutation.error} />
+      <RefusalNotice error={mutation.error} feature="editor" />
     </QueueCard>
   );
 }

@@ -10,10 +10,10 @@ import {SegmentedControl} from '../../../../components/inputs/SegmentedControl';
 import {Card} from '../../../../components/layout/Card';
 import {Notice} from '../../../../components/states/Notice';
 import {OfflineBanner} from '../../../../components/states/OfflineBanner';
+import {RefusalNotice} from '../../../../components/states/RefusalNotice';
 import {translate} from '../../../../logic/localization/translate';
 import {SPACING} from '../../../../styles/metrics';
 import {EditorPage} from '../../layout/EditorPage';
-import {RefusalNotice} from '../../layout/RefusalNotice';
 import {useIsNarrow} from '../../layout/useIsNarrow';
 import {findCollidingDocument} from '../contentItems';
 import {CONTENT_KINDS} from '../contentKinds';
@@ -102,7 +102,7 @@ export function ContentEditor({item, items}) {
           {hasConflict ? (
             <ConflictNotice item={item} editor={editor} />
           ) : (
-            <RefusalNotice error={actions.error} />
+            <RefusalNotice error={actions.error} feature="editor" />
           )}
           {collidingDocument && (
             <Notice
