@@ -9,7 +9,7 @@ const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
 
 /**
  * Renders a stack whose first route is its root. A route holds the props of a
- * React Navigation screen, plus the `path` of its deep link.
+ * React Navigation screen, plus the `path` and `privateParams` of its deep link.
  */
 export function RouteStack({routes}) {
   const {screenOptions, screenLayout} = useServices().stackConfiguration ?? {};

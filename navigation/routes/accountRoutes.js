@@ -17,6 +17,7 @@ export const SIGNED_OUT_ROUTES = [
   {
     name: 'PasswordReset',
     path: 'reset-password',
+    privateParams: ['email'],
     getComponent: () =>
       require('../../pages/account/PasswordResetPage').PasswordResetPage,
   },

@@ -2,6 +2,7 @@ export const PRAYER_ROUTES = [
   {
     name: 'PrayerEditor',
     path: 'prayer/edit',
+    privateParams: ['title', 'details', 'addedDetails'],
     getComponent: () =>
       require('../../pages/prayer/editor/PrayerEditorPage').PrayerEditorPage,
   },
