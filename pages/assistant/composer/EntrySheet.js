@@ -35,12 +35,14 @@ export function EntrySheet({onSelect, onClose}) {
                 subtitle={formatDate(entry.date)}
                 hasChevron={false}
                 onPress={() => onSelect(entry.id)}>
-                <AppText
-                  variant="writing"
-                  color="onSurfaceVariant"
-                  numberOfLines={2}>
-                  {entry.excerpt}
-                </AppText>
+                {entry.title.trim() !== '' && (
+                  <AppText
+                    variant="writing"
+                    color="onSurfaceVariant"
+                    numberOfLines={2}>
+                    {entry.excerpt}
+                  </AppText>
+                )}
               </ListRow>
             </CardSegment>
           )}
