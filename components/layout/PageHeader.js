@@ -40,7 +40,7 @@ export function PageHeader({
                 variant={isTabRoot ? 'display' : 'title'}
                 role="heading"
                 style={styles.title}
-                numberOfLines={2}
+                numberOfLines={isTabRoot ? 3 : 2}
                 maxFontSizeMultiplier={BAR_FONT_SCALE}
                 testID={extendTestID(testID, 'title')}>
                 {title}

@@ -7,7 +7,7 @@ import {translate} from '../../logic/localization/translate';
 import {getDayPeriod, getFirstName} from '../../logic/today/greeting';
 import {useClockValue} from '../../services/useClockValue';
 
-/** At a font scale of 1. A longer name would not fit the title's two lines. */
+/** At a font scale of 1. A longer name would not fit one line of the title. */
 const MAX_NAME_LENGTH = 11;
 
 /** Returns a welcome on the day of onboarding, and later the greeting for the time of day. */

@@ -17,7 +17,7 @@ import {
   getStatementPosition,
   STATEMENTS,
 } from '../../../logic/snapshot/statements';
-import {SPACING} from '../../../styles/metrics';
+import {BAR_FONT_SCALE, SPACING} from '../../../styles/metrics';
 import {AnswerOption} from './AnswerOption';
 import {QuestionnaireFooter} from './QuestionnaireFooter';
 import {useQuestionnaire} from './useQuestionnaire';
@@ -50,7 +50,10 @@ export function Questionnaire({draft}) {
       title={translate('snapshot.title')}
       leading="close"
       actions={
-        <AppText variant="caption" style={styles.position}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
+          style={styles.position}>
           {translate('snapshot.position', position)}
         </AppText>
       }
