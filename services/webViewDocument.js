@@ -24,7 +24,7 @@ const TEXT_LINK_SCRIPT = `
   });
   // Android dispatches a message to the document, and it does not bubble.
   addEventListener('message', (event) => {
-    const {index, links} = JSON.parse(event.data);
+    const {index, links = []} = JSON.parse(event.data);
     for (const {href, startIndex, endIndex} of links.reverse()) {
       const range = new Range();
       range.setStart(textNodes[index], startIndex);
@@ -79,7 +79,7 @@ export function dispatchMessage(
     onOpenLink(href);
   } else if (type === 'text') {
     postReply(JSON.stringify({index, links: findLinks?.(text) ?? []}));
-  } else {
+  } else if (type === 'error') {
     onError();
   }
 }

@@ -57,6 +57,6 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  label: {flexGrow: 1, flexBasis: '35%'},
+  label: {flexGrow: 1, flexBasis: '20%'},
   value: {minWidth: 32},
 });

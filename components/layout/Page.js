@@ -18,6 +18,7 @@ export function Page({
   isTabRoot = false,
   hasTabBar = isTabRoot,
   isScrollable = true,
+  isBodyFocusable = false,
   footer,
   floatingButton,
   contentStyle,
@@ -48,6 +49,7 @@ export function Page({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
+          tabIndex={isBodyFocusable ? 0 : undefined}
           {...viewport.scrollProps}
           bottomOffset={keyboardOffset + SPACING.xxxl}
           keyboardShouldPersistTaps="handled"

@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     flexShrink: 1,
     maxWidth: '100%',
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
   },
 });

@@ -25,9 +25,9 @@ const styles = StyleSheet.create({
   box: {flex: 1, minHeight: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2},
   // fieldSizing gives a browser's textarea the growth that a native input has.
   input: {
-    minHeight: 0,
+    minHeight: TOUCH_TARGET,
     maxHeight: 130,
-    paddingVertical: 10,
+    paddingVertical: 11,
     fieldSizing: 'content',
   },
 });

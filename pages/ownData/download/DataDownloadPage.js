@@ -34,6 +34,7 @@ export function DataDownloadPage() {
   return (
     <Page
       title={translate('ownData.download.title')}
+      isBodyFocusable
       footer={
         <Button
           label={translate('ownData.download.start')}
