@@ -93,13 +93,17 @@ export function useSortedByName(people) {
   const {userId: ownId} = useSession();
   const ownProfile = useOwnProfile();
   const getProfileQuery = useGetProfileQuery();
-  // Each fetch updates the device's copy, which is read below.
+  const {data: cachedProfiles = [], isSuccess} = useRecords('cachedProfiles');
+  const cachedIds = new Set(cachedProfiles.map(({id}) => id));
+  const uncachedPeople = isSuccess
+    ? people.filter(({userId}) => !cachedIds.has(userId))
+    : [];
+  // Each fetch updates the device's copy. A visible row refreshes its own profile.
   useQueries({
-    queries: people.map(({userId}) => ({
+    queries: uncachedPeople.map(({userId}) => ({
       ...getProfileQuery(userId),
       notifyOnChangeProps: [],
     })),
   });
-  const {data: cachedProfiles = []} = useRecords('cachedProfiles');
   return sortByName(people, [...cachedProfiles, {...ownProfile, id: ownId}]);
 }
