@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import {createEntryRecord} from '../../../dev/seed/journalRecords.mjs';
+import {buildBook} from '../../../logic/journalExport/book';
 import {
   getPhotoDimension,
   layOutPhotos,
@@ -37,6 +39,17 @@ test.each([
   });
 
   expect(chapters[0].entries[0].notes).toEqual([expected]);
+});
+
+test('a volume of one entry has a title page with its number', () => {
+  const book = buildBook({
+    entries: [createEntryRecord()],
+    photosByPath: new Map(),
+    volumeNumber: 2,
+    formatDate: String,
+  });
+
+  expect(book).toMatchObject({subtitle: 'Volume 2', isSingleEntry: false});
 });
 
 test('layOutPhotos keeps each aspect ratio', () => {

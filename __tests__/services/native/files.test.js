@@ -105,6 +105,20 @@ test('a written file is shared from the cache under its name', async () => {
   });
 });
 
+test('shareFiles opens one share sheet for every file', async () => {
+  const urls = ['file:///Caches/1.pdf', 'file:///Caches/2.pdf'];
+
+  await files.shareFiles({
+    files: urls.map((uri) => ({uri})),
+    contentType: 'application/pdf',
+  });
+
+  expect(Share.open.mock.lastCall[0]).toMatchObject({
+    urls,
+    type: 'application/pdf',
+  });
+});
+
 test('openTemporaryFile appends each chunk to a file in the cache', async () => {
   fileSystem.exists.mockResolvedValue(true);
   const file = await files.openTemporaryFile({name: 'data.zip'});

@@ -43,6 +43,8 @@ export function MediaViewer({attachments, initialIndex, onClose}) {
         data={attachments}
         horizontal
         pagingEnabled
+        // A keyboard can scroll only a list that takes focus.
+        tabIndex={0}
         scrollEnabled={!isZoomed}
         showsHorizontalScrollIndicator={false}
         initialScrollIndex={initialIndex}
