@@ -6,14 +6,30 @@ import {globSync} from 'tinyglobby';
 import {fieldOverrides, indexes} from '../../firestore.indexes.json';
 import {QUERIES_BY_FILE} from '../support/firestoreQueries';
 
+/** The start of a call that affects which index a query needs, up to its operator or direction. */
+const CLAUSE_PATTERN =
+  /\b((?:where|orderBy|collectionGroup|limitToLast|AggregateField\.\w+)\([^,()]*(?:,\s*'[^']*')?)/g;
+const VARIABLE_NAME_PATTERN =
+  /\b(?:where|orderBy|collectionGroup)\(\s*(?!FieldPath\.documentId)[^'\s]/;
+
 const QUERY_FILES = globSync('{data,functions,scripts,web}/**/*.{js,mjs}', {
   ignore: ['**/node_modules', '**/dist'],
-}).filter((file) => /\b(where|orderBy)\(/.test(readFileSync(file, 'utf8')));
+}).filter((file) => listCaptures(file, CLAUSE_PATTERN).length > 0);
 
 function listCaptures(file, pattern) {
   return [...readFileSync(file, 'utf8').matchAll(pattern)].map(
     ([, capture]) => capture,
   );
+}
+
+/** Where a clause takes its field or collection from a variable, any string in the file may be its value. */
+function listQuerySyntax(file) {
+  const clauses = listCaptures(file, CLAUSE_PATTERN).map(
+    (clause) => `${clause.replace(/\s/g, '')})`,
+  );
+  return VARIABLE_NAME_PATTERN.test(readFileSync(file, 'utf8'))
+    ? [...clauses, ...listCaptures(file, /(?<!from )'([\w.]+)'/g)]
+    : clauses;
 }
 
 function listIndexFields({contains, equal, order}) {
@@ -73,6 +89,14 @@ function isIndexed(query) {
 
 test('QUERIES_BY_FILE has an entry for each file that filters or sorts', () => {
   expect(Object.keys(QUERIES_BY_FILE).sort()).toEqual([...QUERY_FILES].sort());
+});
+
+test('the queries are unchanged; otherwise update QUERIES_BY_FILE, then this snapshot', () => {
+  const syntaxByFile = Object.fromEntries(
+    QUERY_FILES.map((file) => [file, listQuerySyntax(file).join(' ')]),
+  );
+
+  expect(syntaxByFile).toMatchSnapshot();
 });
 
 describe.each(Object.entries(QUERIES_BY_FILE))('%s', (file, queries) => {
