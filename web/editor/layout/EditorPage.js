@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   widePadding: {paddingHorizontal: SPACING.xxxl, paddingVertical: SPACING.xxl},
   narrowPadding: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
   header: {paddingBottom: SPACING.lg},
-  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 280},
+  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 220},
   // numberOfLines clips to the line box, which Literata's descenders exceed.
   title: {paddingBottom: SPACING.xs},
   content: {gap: SPACING.md, paddingTop: 0},

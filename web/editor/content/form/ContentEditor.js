@@ -8,6 +8,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../../../components/buttons/Button';
 import {SegmentedControl} from '../../../../components/inputs/SegmentedControl';
 import {Card} from '../../../../components/layout/Card';
+import {Row} from '../../../../components/layout/Row';
 import {Notice} from '../../../../components/states/Notice';
 import {OfflineBanner} from '../../../../components/states/OfflineBanner';
 import {RefusalNotice} from '../../../../components/states/RefusalNotice';
@@ -64,25 +65,27 @@ export function ContentEditor({item, items}) {
             actions={actions}
             isDisabled={isBlocked}
           />
-          <Button
-            label={translate('editor.form.saveDraft')}
-            variant="tonal"
-            isCompact
-            isLoading={actions.isSavingDraft}
-            isDisabled={isBlocked || !isDirty}
-            onPress={() => runInForm(actions.saveDraft)}
-          />
-          <Button
-            label={translate('editor.form.publish')}
-            isCompact
-            isLoading={actions.isPublishing}
-            isDisabled={
-              isBlocked ||
-              Boolean(collidingDocument) ||
-              (item.status === 'published' && !isDirty)
-            }
-            onPress={() => runInForm(actions.publishItem)}
-          />
+          <Row gap={SPACING.sm}>
+            <Button
+              label={translate('editor.form.saveDraft')}
+              variant="tonal"
+              isCompact
+              isLoading={actions.isSavingDraft}
+              isDisabled={isBlocked || !isDirty}
+              onPress={() => runInForm(actions.saveDraft)}
+            />
+            <Button
+              label={translate('editor.form.publish')}
+              isCompact
+              isLoading={actions.isPublishing}
+              isDisabled={
+                isBlocked ||
+                Boolean(collidingDocument) ||
+                (item.status === 'published' && !isDirty)
+              }
+              onPress={() => runInForm(actions.publishItem)}
+            />
+          </Row>
         </>
       }>
       {isNarrow && (
