@@ -25,17 +25,28 @@ const transformIgnorePatterns = [
   `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
 ];
 
+/** Returns a `transform` that replaces the one in jest-expo's presets. */
+function createTransform(platform) {
+  const babelTransformer = [
+    'babel-jest',
+    {
+      configFile: require.resolve('./jest/babel.config.js'),
+      caller: {name: 'metro', bundler: 'jest', platform},
+    },
+  ];
+  return {'\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer};
+}
+
 const NODE_PROJECT = {
   testEnvironment: 'node',
   sandboxInjectedGlobals: ['Math'],
-  transform: {'\\.m?js$': 'babel-jest'},
+  transform: createTransform(),
   transformIgnorePatterns,
   setupFiles: ['<rootDir>/jest/setUpEmulators.js'],
 };
 
 const PHONE_PROJECT = {
   resolver: '<rootDir>/jest/resolver.js',
-  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
@@ -69,6 +80,7 @@ module.exports = {
       ...PHONE_PROJECT,
       displayName: 'phone',
       preset: 'jest-expo/ios',
+      transform: createTransform('ios'),
       testMatch: [
         '<rootDir>/__tests__/{components,pages,navigation,platforms,services}/**/*.test.js',
         // An entity module's hooks import React Native.
@@ -79,6 +91,7 @@ module.exports = {
       ...PHONE_PROJECT,
       displayName: 'android',
       preset: 'jest-expo/android',
+      transform: createTransform('android'),
       testMatch: ['<rootDir>/__tests__/platforms/*.test.js'],
     },
   ],

@@ -1,9 +1,13 @@
 import {notifyManager} from '@tanstack/react-query';
-import {act, configure} from '@testing-library/react-native';
+import {act, cleanupAsync, configure} from '@testing-library/react-native/pure';
 
 // findBy* and waitFor include round trips to the emulators and, with an empty
 // cache, the compilation of each page that is opened for the first time.
 configure({asyncUtilTimeout: 45_000});
+
+// The automatic cleanup yields to due timers first, which would update the tree
+// outside act.
+afterEach(() => cleanupAsync());
 
 // react-query notifies components from a timer, outside any test's act scope.
 notifyManager.setNotifyFunction((notify) => {
