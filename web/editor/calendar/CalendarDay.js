@@ -85,7 +85,7 @@ export function CalendarDay({
         {dayNumber}
         <AppIcon name={icon} size={14} color={content} />
         {kind !== 'rotation' && (
-          <AppText variant="badge" color={content}>
+          <AppText variant="badge" color={content} numberOfLines={1}>
             {kindLabel}
           </AppText>
         )}

@@ -2,13 +2,14 @@ import {useState} from 'react';
 
 import {Button} from '../../../components/buttons/Button';
 import {IconButton} from '../../../components/buttons/IconButton';
+import {Row} from '../../../components/layout/Row';
 import {Skeleton} from '../../../components/states/Skeleton';
 import {useToday} from '../../../data/localTime';
 import {getMonthStart} from '../../../logic/calendar/dates';
 import {translate} from '../../../logic/localization/translate';
 import {LiveQueryGate} from '../../../pages/sync/LiveQueryGate';
 import {useFormatters} from '../../../services/useFormatters';
-import {RADIUS} from '../../../styles/metrics';
+import {RADIUS, SPACING} from '../../../styles/metrics';
 import {useContentItems} from '../content/useContentItems';
 import {EditorPage} from '../layout/EditorPage';
 import {CalendarMonth} from './CalendarMonth';
@@ -26,7 +27,7 @@ export function CalendarPage() {
       title={formatDate(monthStart, 'monthYear')}
       subtitle={translate('editor.sections.Calendar.subtitle')}
       actions={
-        <>
+        <Row gap={SPACING.sm}>
           <IconButton
             icon="chevron-left"
             label={translate('editor.calendar.previous')}
@@ -43,7 +44,7 @@ export function CalendarPage() {
             label={translate('editor.calendar.next')}
             onPress={() => setMonthOffset(monthOffset + 1)}
           />
-        </>
+        </Row>
       }>
       <LiveQueryGate
         query={query}
