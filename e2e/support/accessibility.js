@@ -18,9 +18,11 @@ async function injectAxe(frame) {
 /** Returns one line for each element of `page` or its frames with a serious or critical axe violation. */
 export async function listSeriousViolations(page) {
   await Promise.all(page.frames().map(injectAxe));
+  // Preloading waits for media, and no serious rule that is on by default needs it.
   const violations = await page.evaluate(
     async () =>
-      (await window.axe.run({resultTypes: ['violations']})).violations,
+      (await window.axe.run({resultTypes: ['violations'], preload: false}))
+        .violations,
   );
   return violations
     .filter(({impact}) => SERIOUS_IMPACTS.includes(impact))

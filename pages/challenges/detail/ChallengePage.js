@@ -24,6 +24,7 @@ export function ChallengePage({route}) {
       title={translate('challenges.detail.title')}
       actions={challenge.enrollment && <ChallengeMenu challenge={challenge} />}
       footer={<ChallengeFooter challenge={challenge} />}
+      isBodyFocusable
       testID="challenge.page">
       <ChallengeContent challenge={challenge} />
     </Page>
