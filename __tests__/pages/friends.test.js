@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Share} from 'react-native';
 
+import {createNamedMember} from '../../dev/seed/groupMembers.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
 import {
   createTestBlock,
@@ -13,10 +14,6 @@ import {
 } from '../support/accountActions';
 import {renderApp} from '../support/renderApp';
 
-function createPerson(displayName) {
-  return createMember({user: {displayName}, profile: true});
-}
-
 async function turnOnFindable() {
   fireEvent(await screen.findByTestId('findableSwitch'), 'valueChange', true);
 }
@@ -28,7 +25,7 @@ test('the handle field starts empty', async () => {
 });
 
 test('a taken handle is reported beside its field', async () => {
-  const {handle} = await createPerson('José');
+  const {handle} = await createNamedMember('José');
   await renderApp({member: await createMember(), path: 'friends'});
 
   await fillField('Handle', handle);
@@ -54,7 +51,7 @@ test('onboarding saves the findable choice', async () => {
 
 test('a findable choice made offline is published after reconnecting', async () => {
   const services = await renderApp({
-    member: await createPerson('Ana'),
+    member: await createNamedMember('Ana'),
     path: 'friends',
   });
   await screen.findByTestId('friends.empty');
@@ -69,7 +66,7 @@ test('a findable choice made offline is published after reconnecting', async () 
 
 test('the shared link has the member’s handle', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
-  const member = await createPerson('Ana');
+  const member = await createNamedMember('Ana');
   await renderApp({member, path: 'friends'});
 
   await pressButton('Share my link');
@@ -86,8 +83,8 @@ test.each([
   'a member who %s a friend no longer sees them in Friends',
   async (_direction, getPair) => {
     const [member, friend] = await Promise.all([
-      createPerson('Ana'),
-      createPerson('José'),
+      createNamedMember('Ana'),
+      createNamedMember('José'),
     ]);
     const pair = getPair(member.uid, friend.uid);
     await createTestFriendship(pair);
@@ -103,7 +100,7 @@ test.each([
 );
 
 test('Settings explains a name that the profanity filter withheld', async () => {
-  await renderApp({member: await createPerson('Ana'), path: 'settings'});
+  await renderApp({member: await createNamedMember('Ana'), path: 'settings'});
   fireEvent.press(await screen.findByTestId('settings.name'));
 
   await fillField('Name', 'Shit');

@@ -5,7 +5,7 @@ import {createFormatters} from '../../logic/localization/formatters';
 export const UNICODE_TEXT = '🙏🏽 祷告 صلاة <&>';
 export const ACTIVE_HTML =
   '<p onclick="alert(1)">Kept</p><script>alert(2)</script><img src="https://example.invalid/a.png" onerror="alert(3)">';
-export const PHOTO = {
+const PHOTO = {
   kind: 'image',
   storagePath: 'ana/photo.jpg',
   createdAt: 1,

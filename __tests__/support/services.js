@@ -13,6 +13,7 @@ import {createFakePush} from '../../dev/fakes/push';
 import {createFakePdf} from '../../dev/fakes/pdf';
 import {createFakeStorageOpener} from '../../dev/fakes/storage';
 import {DEFAULT_TIME_ZONE} from '../../dev/seed/members.mjs';
+import {screenReader} from '../../services/native/screenReader';
 import {createTestBackend} from './backend';
 import {createTestBibleText} from './bibleText';
 
@@ -48,6 +49,7 @@ export function createTestServices(overrides) {
     push: createFakePush(),
     pdf: createFakePdf(files),
     RegionMap: null,
+    screenReader,
     splashScreen: {hide: jest.fn()},
     supportEmail: 'support@example.com',
     WebView: (props) => <View aria-label={props.title} {...props} />,

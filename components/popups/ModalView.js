@@ -1,21 +1,19 @@
 import {useEffect, useRef} from 'react';
-import {AccessibilityInfo, Platform} from 'react-native';
+import {useServices} from '../../services/ServicesContext';
 import {ModalLayer} from './ModalLayer';
 import {useModalId} from './modalStack';
 import {useAndroidBack} from './useAndroidBack';
 
 /** Fills a `Portal` with a dialog that Android Back and VoiceOver's escape gesture close. */
 export function ModalView({label, onClose, ...viewProps}) {
+  const {screenReader} = useServices();
   const modalId = useModalId();
   const viewRef = useRef(null);
   useAndroidBack(onClose);
 
-  // In a browser, web/keyboard/dialogFocus.js moves the focus.
   useEffect(() => {
-    if (Platform.OS !== 'web') {
-      AccessibilityInfo.sendAccessibilityEvent(viewRef.current, 'focus');
-    }
-  }, []);
+    screenReader.focusDialog(viewRef.current);
+  }, [screenReader]);
 
   return (
     <ModalLayer

@@ -16,6 +16,7 @@ import {network} from './network';
 import {readAssetBase64} from './readAssetBase64';
 import {createPush} from './push';
 import {pdf} from './pdf';
+import {screenReader} from './screenReader';
 import {splashScreen} from './splashScreen';
 import {stackConfiguration} from './stackConfiguration';
 import {createTabCoordinator} from './tabCoordinator';
@@ -34,6 +35,7 @@ export function createBrowserServices({googleWebClientId} = {}) {
     files,
     googleSignIn: createGoogleSignIn(googleWebClientId),
     haptics,
+    screenReader,
     launchLink: createLaunchLink(),
     locale,
     location,

@@ -17,6 +17,7 @@ import {createNetwork} from './network';
 import {readAssetBase64} from './readAssetBase64';
 import {createPush} from './push';
 import {pdf} from './pdf';
+import {screenReader} from './screenReader';
 import {createSplashScreen} from './splashScreen';
 import {WebView} from './WebView';
 
@@ -39,6 +40,7 @@ export function createNativeServices({
       iosClientId: googleIosClientId,
     }),
     haptics,
+    screenReader,
     locale,
     location,
     media,

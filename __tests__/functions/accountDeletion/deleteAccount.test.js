@@ -25,7 +25,7 @@ import {
   NOW,
   objects,
 } from '../../support/activeMember';
-import {listNotificationTypes} from '../../support/handlers';
+import {listNotificationTypes, readDocument} from '../../support/handlers';
 
 let userId;
 let otherId;
@@ -37,10 +37,6 @@ beforeEach(async () => {
 afterEach(() =>
   firestore.recursiveDelete(firestore.collection('accountDeletions')),
 );
-
-async function readDocument(path) {
-  return (await firestore.doc(path).get()).data();
-}
 
 async function signUpload() {
   const storagePath = `${userId}/photo.jpg`;

@@ -1,0 +1,4 @@
+export const screenReader = {
+  /** Does nothing, because web/keyboard/dialogFocus.js moves the focus into every dialog. */
+  focusDialog() {},
+};

@@ -1,0 +1,6 @@
+import {AccessibilityInfo} from 'react-native';
+
+export const screenReader = {
+  focusDialog: (view) =>
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+};
