@@ -5,12 +5,14 @@ import {ModalLayer} from '../../components/popups/ModalLayer';
 import {ModalView} from '../../components/popups/ModalView';
 import {Notice} from '../../components/states/Notice';
 import {AppText} from '../../components/text/AppText';
+import {screenReader} from '../../services/native/screenReader';
+import {ServicesContext} from '../../services/ServicesContext';
 
 const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
 
 function Layers({modalLabels}) {
   return (
-    <>
+    <ServicesContext value={{screenReader}}>
       <ModalLayer>
         <AppText>Page</AppText>
       </ModalLayer>
@@ -20,11 +22,11 @@ function Layers({modalLabels}) {
           <AppText>{label}</AppText>
         </ModalView>
       ))}
-    </>
+    </ServicesContext>
   );
 }
 
-beforeEach(() => announce.mockClear());
+beforeEach(() => jest.clearAllMocks());
 
 test('an error is announced with its title when it mounts', () => {
   render(<Notice tone="error" title="Not saved." message="Try again." />);
@@ -67,4 +69,13 @@ test('the page is accessible again after the last modal closes', () => {
   screen.rerender(<Layers modalLabels={[]} />);
 
   expect(screen.getByText('Page')).toBeOnTheScreen();
+});
+
+test('a modal takes the focus when it opens', () => {
+  render(<Layers modalLabels={['Sheet']} />);
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenLastCalledWith(
+    expect.anything(),
+    'focus',
+  );
 });

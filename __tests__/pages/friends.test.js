@@ -44,7 +44,7 @@ test('onboarding saves the findable choice', async () => {
   await turnOnFindable();
   await pressButton('Continue');
   await pressButton('Continue');
-  await pressButton('Skip for now');
+  fireEvent.press(await screen.findByRole('button', {name: 'Skip for now'}));
 
   await expectServerUser(services, {isFindable: true});
 });

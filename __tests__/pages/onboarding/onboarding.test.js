@@ -27,7 +27,7 @@ test('onboarding saves the name, the detected time zone and the reminder time', 
   await pressButton('Continue');
   fireEvent(await screen.findByTestId('reminderTime'), 'change', '06:30');
   await pressButton('Continue');
-  await pressButton('Skip for now');
+  fireEvent.press(await screen.findByRole('button', {name: 'Skip for now'}));
 
   await expectServerUser(services, {
     displayName: 'Ana Ruiz',
