@@ -6,12 +6,12 @@ const IDLE_DURATION_MS = 200;
 /** Runs in the page, and resolves once no node has been added or removed for `durationMs`. */
 function waitForIdleDocument(durationMs) {
   return new Promise((resolve) => {
-    let timer = setTimeout(finish, durationMs);
+    let timer = setTimeout(stopObserving, durationMs);
     const observer = new MutationObserver(() => {
       clearTimeout(timer);
-      timer = setTimeout(finish, durationMs);
+      timer = setTimeout(stopObserving, durationMs);
     });
-    function finish() {
+    function stopObserving() {
       observer.disconnect();
       resolve();
     }

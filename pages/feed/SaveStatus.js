@@ -1,6 +1,5 @@
-import {Notice} from '../../components/states/Notice';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
-import {getRefusalMessage} from '../../logic/localization/refusalMessage';
+import {RefusalNotice} from '../../components/states/RefusalNotice';
 import {translate} from '../../logic/localization/translate';
 import {useIsOnline} from '../../services/useIsOnline';
 
@@ -8,7 +7,7 @@ import {useIsOnline} from '../../services/useIsOnline';
 export function SaveStatus({error}) {
   const isOnline = useIsOnline();
   return isOnline && error ? (
-    <Notice tone="error" message={getRefusalMessage(error, 'feed')} />
+    <RefusalNotice error={error} feature="feed" />
   ) : (
     <OfflineBanner message={translate('feed.offlineForm')} />
   );

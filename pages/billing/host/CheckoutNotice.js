@@ -1,5 +1,5 @@
 import {Notice} from '../../../components/states/Notice';
-import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
+import {RefusalNotice} from '../../../components/states/RefusalNotice';
 import {translate} from '../../../logic/localization/translate';
 
 const OUTCOME_STYLES = {
@@ -16,9 +16,7 @@ const OUTCOME_STYLES = {
 /** Explains a purchase or restore that did not result in the Host plan. */
 export function CheckoutNotice({checkout: {outcome, error, startRestore}}) {
   if (error) {
-    return (
-      <Notice tone="error" message={getRefusalMessage(error, 'billing')} />
-    );
+    return <RefusalNotice error={error} feature="billing" />;
   }
   if (!OUTCOME_STYLES[outcome]) {
     return null;

@@ -5,9 +5,8 @@ import {useForm} from 'react-hook-form';
 import {Button} from '../../../components/buttons/Button';
 import {FormTextField} from '../../../components/inputs/FormTextField';
 import {Page} from '../../../components/layout/Page';
-import {Notice} from '../../../components/states/Notice';
+import {RefusalNotice} from '../../../components/states/RefusalNotice';
 import {useFetchGroupPreview} from '../../../data/groups';
-import {getRefusalMessage} from '../../../logic/localization/refusalMessage';
 import {translate} from '../../../logic/localization/translate';
 import {FormHeading} from '../../account/FormHeading';
 
@@ -50,8 +49,8 @@ export function JoinGroupPage({navigation}) {
         onSubmitEditing={submitForm}
         testID="joinGroup.code"
       />
-      {!formState.errors.inviteCode && error && (
-        <Notice tone="error" message={getRefusalMessage(error, 'groups')} />
+      {!formState.errors.inviteCode && (
+        <RefusalNotice error={error} feature="groups" />
       )}
     </Page>
   );
