@@ -171,6 +171,25 @@ test('a draft written offline survives a restart', async ({page}) => {
   await expect(getBubble(page, 'We can')).toBeVisible();
 });
 
+test('the latest message stays in view when the list gets shorter', async ({
+  page,
+}) => {
+  const {ana, miriam, conversationId} = await createGroupChat();
+  await writeMessages({
+    conversationId,
+    messages: [
+      {authorId: miriam.uid, text: 'word '.repeat(300)},
+      {authorId: miriam.uid, text: 'Latest'},
+    ],
+  });
+  await openChat(page, ana, conversationId);
+  await expect(getBubble(page, 'Latest')).toBeInViewport();
+
+  await page.setViewportSize({width: 390, height: 500});
+
+  await expect(getBubble(page, 'Latest')).toBeInViewport();
+});
+
 test('scrolling up loads older pages', async ({page}) => {
   const {ana, miriam, conversationId} = await createGroupChat();
   await writeMessages({

@@ -44,6 +44,13 @@ export function MessageList({
     }
   }, [sendingId]);
 
+  // The keyboard and a growing composer shorten the list from below.
+  function keepEndVisible() {
+    if (isAtEnd) {
+      listRef.current?.scrollToEnd({animated: false});
+    }
+  }
+
   const renderRow = useCallback(
     ({item: {type, createdAt, count, message, isRunStart, isRunEnd}}) => {
       if (type === 'day') {
@@ -67,7 +74,7 @@ export function MessageList({
   );
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onLayout={keepEndVisible}>
       <VirtualList
         ref={listRef}
         data={rows}
