@@ -47,14 +47,20 @@ export function Notice({
       testID={testID}>
       <AppIcon name={icon ?? defaultIcon} size={20} color={content} />
       <View style={styles.content}>
-        <AppText variant="note" color={content} role={role} aria-live="polite">
-          {Boolean(title) && (
-            <AppText
-              variant="noteStrong"
-              color={content}>{`${title} `}</AppText>
-          )}
-          {message}
-        </AppText>
+        {Boolean(title || message) && (
+          <AppText
+            variant="note"
+            color={content}
+            role={role}
+            aria-live="polite">
+            {Boolean(title) && (
+              <AppText
+                variant="noteStrong"
+                color={content}>{`${title} `}</AppText>
+            )}
+            {message}
+          </AppText>
+        )}
         {children}
         {onAction && (
           <AppPressable

@@ -18,7 +18,7 @@ const records = {
       recordId: 'entry4',
       writtenAt: NOW,
       bodyHtml:
-        '<p>The man at the garage would not let me pay. I keep thinking about <i>why</i> that was hard to accept.</p>',
+        '<p>The man at the garage would not let me pay. I keep thinking about <i>why</i> that was hard to accept. See Matthew 10:8.</p>',
     },
   ],
 };

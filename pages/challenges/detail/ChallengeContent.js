@@ -21,11 +21,11 @@ export function ChallengeContent({challenge}) {
         <ProgressCard enrollment={enrollment} progress={progress} />
       )}
       {Boolean(caution) && (
-        <Notice
-          icon="heart-pulse"
-          message={caution}
-          testID="challenge.caution"
-        />
+        <Notice icon="heart-pulse" testID="challenge.caution">
+          <LinkedText variant="note" color="accent" linkColor="accent">
+            {caution}
+          </LinkedText>
+        </Notice>
       )}
       {Boolean(summary) && (
         <LinkedText variant="writing" style={styles.summary}>

@@ -1,5 +1,4 @@
 import {StyleSheet} from 'react-native';
-import {EnrichedText} from 'react-native-enriched-html';
 
 import {Button} from '../../../components/buttons/Button';
 import {IconButton} from '../../../components/buttons/IconButton';
@@ -8,16 +7,14 @@ import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
 import {useTimeZone} from '../../../data/localTime';
 import {getLocalDate, getLocalTime} from '../../../logic/calendar/timeZones';
-import {createEditorHtml} from '../../../logic/journal/editorHtml';
 import {translate} from '../../../logic/localization/translate';
 import {useFormatters} from '../../../services/useFormatters';
 import {SPACING} from '../../../styles/metrics';
-import {useRichTextStyles} from '../useRichTextStyles';
+import {RevisionText} from './RevisionText';
 
 export function RevisionCard({revision, onRestore, onDelete}) {
   const {formatDate, formatTime} = useFormatters();
   const timeZone = useTimeZone();
-  const richTextStyles = useRichTextStyles();
 
   return (
     <Card testID="journalRevisions.revision">
@@ -35,9 +32,7 @@ export function RevisionCard({revision, onRestore, onDelete}) {
           onPress={onDelete}
         />
       </Row>
-      <EnrichedText selectable {...richTextStyles}>
-        {createEditorHtml(revision.bodyHtml)}
-      </EnrichedText>
+      <RevisionText bodyHtml={revision.bodyHtml} />
       <Button
         label={translate('journal.revisions.restore')}
         icon="history"
