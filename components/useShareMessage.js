@@ -1,11 +1,10 @@
-import {setStringAsync} from 'expo-clipboard';
 import {Share} from 'react-native';
 
-import {useSnackbar} from './popups/useSnackbar';
+import {useCopyMessage} from './useCopyMessage';
 
 /** Returns a function that opens the share sheet, or without one copies `message` and shows `copiedMessage`. */
 export function useShareMessage() {
-  const {showSnackbar} = useSnackbar();
+  const copyMessage = useCopyMessage();
 
   return async function shareMessage({message, copiedMessage}) {
     try {
@@ -13,8 +12,7 @@ export function useShareMessage() {
     } catch (error) {
       // AbortError means that the member dismissed the share sheet.
       if (error.name !== 'AbortError') {
-        await setStringAsync(message);
-        showSnackbar({message: copiedMessage});
+        await copyMessage({message, copiedMessage});
       }
     }
   };

@@ -1,18 +1,19 @@
-import {setStringAsync} from 'expo-clipboard';
 import {Linking} from 'react-native';
 
 import {ListRow} from '../../components/lists/ListRow';
-import {useSnackbar} from '../../components/popups/useSnackbar';
+import {useCopyMessage} from '../../components/useCopyMessage';
 import {translate} from '../../logic/localization/translate';
 import {useServices} from '../../services/ServicesContext';
 
 export function ContactRow() {
   const {supportEmail} = useServices();
-  const {showSnackbar} = useSnackbar();
+  const copyMessage = useCopyMessage();
 
-  async function copyAddress() {
-    await setStringAsync(supportEmail);
-    showSnackbar({message: translate('about.addressCopied')});
+  function copyAddress() {
+    copyMessage({
+      message: supportEmail,
+      copiedMessage: translate('about.addressCopied'),
+    });
   }
 
   return (

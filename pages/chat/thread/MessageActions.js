@@ -1,11 +1,10 @@
-import {setStringAsync} from 'expo-clipboard';
 import {isModerator} from '@streamside/functions/domain/groups';
 import {useContext} from 'react';
 
 import {ActionSheet} from '../../../components/popups/ActionSheet';
 import {usePopup} from '../../../components/popups/usePopup';
-import {useSnackbar} from '../../../components/popups/useSnackbar';
 import {OpenVersePreviewContext} from '../../../components/text/VersePreviewContext';
+import {useCopyMessage} from '../../../components/useCopyMessage';
 import {useSession} from '../../../data/session/SessionContext';
 import {translate} from '../../../logic/localization/translate';
 import {formatReference} from '../../../logic/scripture/osis';
@@ -17,14 +16,16 @@ import {RemoveMessageSheet} from './RemoveMessageSheet';
 /** Renders the actions of `menu.value`, a message, and the confirmations that they open. */
 export function MessageActions({conversationId, groupRole, menu, onReply}) {
   const {userId} = useSession();
-  const {showSnackbar} = useSnackbar();
+  const copyMessage = useCopyMessage();
   const openVersePreview = useContext(OpenVersePreviewContext);
   const removal = usePopup();
   const safety = useSafetyActions();
 
-  async function copyText(text) {
-    await setStringAsync(text);
-    showSnackbar({message: translate('chat.actions.copied')});
+  function copyText(text) {
+    copyMessage({
+      message: text,
+      copiedMessage: translate('chat.actions.copied'),
+    });
   }
 
   /** A screen reader cannot focus the links inside a bubble, which is one button. */

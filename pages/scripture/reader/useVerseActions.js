@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {setStringAsync} from 'expo-clipboard';
 
-import {useSnackbar} from '../../../components/popups/useSnackbar';
+import {useCopyMessage} from '../../../components/useCopyMessage';
 import {useShareMessage} from '../../../components/useShareMessage';
 import {usePassage} from '../../../data/bible';
 import {translate} from '../../../logic/localization/translate';
@@ -10,7 +9,7 @@ import {useOpenInBibleApp} from '../useOpenInBibleApp';
 /** Returns the selection bar's actions for `osis`. `name` is a key under `scripture.selection`. */
 export function useVerseActions(osis) {
   const navigation = useNavigation();
-  const {showSnackbar} = useSnackbar();
+  const copyMessage = useCopyMessage();
   const openInBibleApp = useOpenInBibleApp();
   const shareMessage = useShareMessage();
   const {text, label, translation} = usePassage(osis);
@@ -21,22 +20,10 @@ export function useVerseActions(osis) {
       `scripture.bibleTranslation.${translation}.abbreviation`,
     ),
   });
-
-  async function copyQuotation() {
-    const isCopied = await setStringAsync(quotation);
-    showSnackbar({
-      message: isCopied
-        ? translate('scripture.selection.copied', {label})
-        : translate('scripture.selection.copyFailed'),
-    });
-  }
-
-  function shareQuotation() {
-    shareMessage({
-      message: quotation,
-      copiedMessage: translate('scripture.selection.copied', {label}),
-    });
-  }
+  const content = {
+    message: quotation,
+    copiedMessage: translate('scripture.selection.copied', {label}),
+  };
 
   return [
     {
@@ -54,8 +41,12 @@ export function useVerseActions(osis) {
       icon: 'creation-outline',
       onPress: () => navigation.push('Assistant', {osis}),
     },
-    {name: 'copy', icon: 'content-copy', onPress: copyQuotation},
-    {name: 'share', icon: 'share-variant-outline', onPress: shareQuotation},
+    {name: 'copy', icon: 'content-copy', onPress: () => copyMessage(content)},
+    {
+      name: 'share',
+      icon: 'share-variant-outline',
+      onPress: () => shareMessage(content),
+    },
     {
       name: 'bibleApp',
       icon: 'open-in-new',
