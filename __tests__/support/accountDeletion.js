@@ -1,5 +1,16 @@
+import {createAccountDeletionFunctions} from '../../functions/accountDeletion/createAccountDeletionFunctions';
+import {getDeletionReference} from '../../functions/accountDeletion/deletionRecords';
 import {continueAccountDeletions} from '../../functions/accountDeletion/continueDeletion';
 import {dependencies, firestore, NOW, objects} from './activeMember';
+
+/** Runs the trigger of the deletion record of `userId`. */
+export async function runDeletionTrigger(userId) {
+  const {hideDeletedAccount} = createAccountDeletionFunctions(dependencies);
+  await hideDeletedAccount.run({
+    params: {userId},
+    data: await getDeletionReference(firestore, userId).get(),
+  });
+}
 
 /** Runs the scheduled function `elapsedMs` after the requests. */
 export function runScheduledDeletion(elapsedMs, overrides) {

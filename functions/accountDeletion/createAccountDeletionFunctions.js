@@ -1,3 +1,4 @@
+import {onDocumentCreated} from 'firebase-functions/firestore';
 import {onSchedule} from 'firebase-functions/scheduler';
 import {z} from 'zod';
 
@@ -6,7 +7,7 @@ import {
   createPublicCallable,
 } from '../callable/createCallable.js';
 import {documentIdSchema} from '../domain/ids.js';
-import {continueAccountDeletions} from './continueDeletion.js';
+import {continueAccountDeletions, hideAccount} from './continueDeletion.js';
 import {deleteAccount} from './deleteAccount.js';
 import {getAccountStatus} from './getAccountStatus.js';
 
@@ -23,8 +24,17 @@ export function createAccountDeletionFunctions({
       handler: deleteAccount,
       dependencies,
       allowsSuspended: true,
-      timeoutSeconds: 540,
     }),
+    hideDeletedAccount: onDocumentCreated(
+      {document: 'accountDeletions/{userId}', retry: true, timeoutSeconds: 540},
+      ({params, data}) =>
+        hideAccount({
+          ...dependencies,
+          userId: params.userId,
+          requestedAt: data.get('requestedAt'),
+          now: Date.now(),
+        }),
+    ),
     getAccountStatus: createPublicCallable({
       schema: z.object({userId: documentIdSchema}),
       handler: getAccountStatus,

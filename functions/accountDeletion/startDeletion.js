@@ -1,10 +1,14 @@
 import {FieldValue} from 'firebase-admin/firestore';
 
 import {getSuspensionCollection} from '../moderation/suspensionRecords.js';
-import {hideAccount} from './continueDeletion.js';
+import {disableSignIn} from './authUsers.js';
 import {getDeletionReference} from './deletionRecords.js';
+import {deletePublicProfile} from './steps/people.js';
 
-/** Records the request and hides `userId` from other members. `continueDeletion` does the rest. */
+/**
+ * Records the request, removes the public profile and disables sign-in. The steps
+ * that grow with the account run in the record's trigger and in `continueDeletion`.
+ */
 export async function startDeletion({firestore, auth, userId, now}) {
   const batch = firestore.batch();
   batch.set(getDeletionReference(firestore, userId), {requestedAt: now});
@@ -16,5 +20,6 @@ export async function startDeletion({firestore, auth, userId, now}) {
     {merge: true},
   );
   await batch.commit();
-  await hideAccount({firestore, auth, userId, requestedAt: now, now});
+  await deletePublicProfile({firestore, userId});
+  await disableSignIn({auth, userId});
 }

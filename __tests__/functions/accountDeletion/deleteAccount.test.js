@@ -15,6 +15,7 @@ import {signMediaUpload} from '../../../functions/media/signMediaUpload';
 import {searchPeople} from '../../../functions/profiles/searchPeople';
 import {
   findPathsContaining,
+  runDeletionTrigger,
   runScheduledDeletion,
 } from '../../support/accountDeletion';
 import {
@@ -63,22 +64,53 @@ describe('deleteAccount', () => {
     expect(await isDeletionPending(firestore, userId)).toBe(false);
   });
 
-  test('removes the member from search, the map and friends before it returns', async () => {
+  test('removes the member from search and the map before it returns', async () => {
     const {handle} = await readDocument(`profiles/${userId}`);
     await writePresence({firestore, userId});
-    await createTestFriendship({firestore, userId, otherId});
 
     await callAs(userId, deleteAccount);
 
     expect(await callAs(otherId, searchPeople, {text: handle})).toEqual([]);
     expect(await readDocument(`mapPresence/${userId}`)).toBeUndefined();
-    expect(await listFriendIds({firestore, userId: otherId})).toEqual([]);
+  });
+
+  test('returns without waiting for friendships to end', async () => {
+    await createTestFriendship({firestore, userId, otherId});
+
+    await callAs(userId, deleteAccount);
+
+    expect(await listFriendIds({firestore, userId: otherId})).toEqual([userId]);
   });
 
   test('disables sign-in', async () => {
     await callAs(userId, deleteAccount);
 
     expect((await dependencies.auth.getUser(userId)).disabled).toBe(true);
+  });
+});
+
+describe('hideDeletedAccount', () => {
+  beforeEach(async () => {
+    await createTestFriendship({firestore, userId, otherId});
+    await callAs(userId, deleteAccount);
+  });
+
+  test("ends the member's friendships", async () => {
+    await runDeletionTrigger(userId);
+
+    expect(await listFriendIds({firestore, userId: otherId})).toEqual([]);
+  });
+
+  test('resumes when it is retried after a failure', async () => {
+    const runTransaction = jest
+      .spyOn(firestore, 'runTransaction')
+      .mockRejectedValue(new Error('Simulated interruption'));
+    await expect(runDeletionTrigger(userId)).rejects.toThrow('interruption');
+    runTransaction.mockRestore();
+
+    await runDeletionTrigger(userId);
+
+    expect(await listFriendIds({firestore, userId: otherId})).toEqual([]);
   });
 });
 
@@ -157,6 +189,7 @@ describe('a hosted group', () => {
     const {id} = await createTestGroup({firestore, hostId: userId});
 
     await callAs(userId, deleteAccount);
+    await runDeletionTrigger(userId);
 
     expect(await readDocument(`groups/${id}`)).toBeUndefined();
   });
