@@ -17,33 +17,52 @@ async function readQueuedRecords(store, section) {
   return new Map(records.map((record) => [record.id, record]));
 }
 
+/** Resolves `{section, queuedRecords, firstPage}` for every section, with one call. */
+async function readSectionStarts({services, session}) {
+  // The queue is read first, so that a record pushed meanwhile is in one of the two.
+  const queuedRecordMaps = await Promise.all(
+    EXPORT_SECTIONS.map((section) => readQueuedRecords(session.store, section)),
+  );
+  const firstPages = await callFunction(
+    services.backend,
+    'readFirstExportPages',
+  );
+  return EXPORT_SECTIONS.map((section, index) => ({
+    section,
+    queuedRecords: queuedRecordMaps[index],
+    firstPage: firstPages[section],
+  }));
+}
+
+function reportSection({onProgress}, section) {
+  onProgress({
+    stage: 'records',
+    index: EXPORT_SECTIONS.indexOf(section),
+    total: EXPORT_SECTIONS.length,
+  });
+}
+
 /** Awaits `onRecords` for each page of the server's records, with this device's queued changes applied. */
 async function readSection(
-  {services, session, onProgress},
-  section,
+  request,
+  {section, queuedRecords, firstPage},
   onRecords,
 ) {
-  const queuedRecords = await readQueuedRecords(session.store, section);
-  let cursor = null;
-  do {
-    onProgress({
-      stage: 'records',
-      index: EXPORT_SECTIONS.indexOf(section),
-      total: EXPORT_SECTIONS.length,
-    });
-    const page = await callFunction(services.backend, 'readExportPage', {
-      section,
-      cursor,
-    });
+  let page = firstPage;
+  while (page) {
+    reportSection(request, section);
+    const {records, cursor} = page;
     await onRecords(
-      page.records.map((record) => ({
-        ...record,
-        ...queuedRecords.get(record.id),
-      })),
+      records.map((record) => ({...record, ...queuedRecords.get(record.id)})),
     );
-    page.records.forEach(({id}) => queuedRecords.delete(id));
-    cursor = page.cursor;
-  } while (cursor);
+    records.forEach(({id}) => queuedRecords.delete(id));
+    page =
+      cursor &&
+      (await callFunction(request.services.backend, 'readExportPage', {
+        section,
+        cursor,
+      }));
+  }
   await onRecords([...queuedRecords.values()]);
 }
 
@@ -68,9 +87,11 @@ function writeJsonArray(archive, name, readRecords) {
 /** Writes one JSON file per section, and the device's drafts. Resolves the paths of the uploaded files. */
 export async function writeRecords(archive, request) {
   const storagePaths = [];
-  for (const section of EXPORT_SECTIONS) {
+  reportSection(request, EXPORT_SECTIONS[0]);
+  for (const sectionStart of await readSectionStarts(request)) {
+    const {section} = sectionStart;
     await writeJsonArray(archive, section, (appendRecords) =>
-      readSection(request, section, (records) => {
+      readSection(request, sectionStart, (records) => {
         if (section === 'media') {
           storagePaths.push(...records.map(({storagePath}) => storagePath));
         }

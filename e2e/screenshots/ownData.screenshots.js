@@ -26,7 +26,7 @@ test('download', async ({page, consoleMonitor}) => {
   await page.goto('/settings/download');
   await captureWhenVisible(page, 'Your practice', 'download');
   const heldRoute = new Promise((resolve) =>
-    page.route(/readExportPage/, resolve, {times: 1}),
+    page.route(/readFirstExportPages/, resolve, {times: 1}),
   );
   await tapButton(page, 'Prepare my download');
   await captureWhenVisible(page, 'Gathering', 'download-running');

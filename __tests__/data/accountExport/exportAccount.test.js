@@ -1,5 +1,6 @@
 import {randomBytes} from 'node:crypto';
 
+import {EXPORT_SECTIONS} from '@streamside/functions/domain/accountExport';
 import {strFromU8, unzipSync} from 'fflate';
 
 import {exportAccount} from '../../../data/accountExport/exportAccount';
@@ -31,18 +32,26 @@ beforeEach(async () => {
   uploads = [];
   pagesBySection = {};
   controller = new AbortController();
-  callFunction.mockImplementation(async (_backend, name, {section, cursor}) => {
-    if (name !== 'readExportPage') {
-      throw new Error(`${name} is unreachable`);
+  callFunction.mockReset().mockImplementation(async (_backend, name, input) => {
+    if (name === 'readFirstExportPages') {
+      return Object.fromEntries(
+        EXPORT_SECTIONS.map((section) => [section, getPage(section, 0)]),
+      );
     }
-    const pages = pagesBySection[section] ?? [[]];
-    const index = cursor ?? 0;
-    return {
-      records: pages[index],
-      cursor: index + 1 < pages.length ? index + 1 : null,
-    };
+    if (name === 'readExportPage') {
+      return getPage(input.section, input.cursor);
+    }
+    throw new Error(`${name} is unreachable`);
   });
 });
+
+function getPage(section, index) {
+  const pages = pagesBySection[section] ?? [[]];
+  return {
+    records: pages[index],
+    cursor: index + 1 < pages.length ? index + 1 : null,
+  };
+}
 
 function runExport(onProgress = () => {}) {
   return exportAccount({
@@ -76,6 +85,12 @@ test('the pages of a section become one JSON array', async () => {
   pagesBySection.habits = [[records[0]], [], [records[1]]];
 
   expect(await exportRecords('habits')).toEqual(records);
+});
+
+test('sections of one page each take one call in total', async () => {
+  await runExport();
+
+  expect(callFunction).toHaveBeenCalledTimes(1);
 });
 
 test('changes that the server lacks are included', async () => {

@@ -1,7 +1,9 @@
 import {
+  FIRST_PAGE_LIMITS,
   MAX_PAGE_DOCUMENT_COUNT,
   MAX_PAGE_JSON_LENGTH,
   readExportPage,
+  readFirstExportPages,
 } from '../../../functions/accountExport/readExportPage';
 import {EXPORT_SECTIONS} from '../../../functions/domain/accountExport';
 import {
@@ -41,6 +43,17 @@ describe('the export of a member who used every feature', () => {
 
   test.each(EXPORT_SECTIONS)('has records in %s', (section) => {
     expect(recordsBySection[section]).not.toEqual([]);
+  });
+
+  test('is whole in the result of readFirstExportPages', async () => {
+    const pages = await callAs(member.userId, readFirstExportPages);
+
+    expect(EXPORT_SECTIONS.map((section) => pages[section])).toEqual(
+      EXPORT_SECTIONS.map((section) => ({
+        records: recordsBySection[section],
+        cursor: null,
+      })),
+    );
   });
 
   test('includes their post in a group that banned them', () => {
@@ -84,6 +97,18 @@ test('a page ends at the size limit', async () => {
   const pages = await readPages('ana', 'journalEntries');
 
   expect(pages.map(({length}) => length)).toEqual([4, 1]);
+});
+
+test('readExportPage continues from the cursor of readFirstExportPages', async () => {
+  await writeDocuments('users/ben/journalEntries', 5, {
+    bodyHtml: 'a'.repeat(FIRST_PAGE_LIMITS.maxJsonLength / 2),
+  });
+
+  const {records, cursor} = (await callAs('ben', readFirstExportPages))
+    .journalEntries;
+  const laterPages = await readPages('ben', 'journalEntries', cursor);
+
+  expect([records, ...laterPages].map(({length}) => length)).toEqual([2, 3]);
 });
 
 test('a tombstone is omitted', async () => {

@@ -65,6 +65,14 @@ describe('a suspended member', () => {
     expect(records).toMatchObject([{id: userId}]);
   });
 
+  test('can read the first pages of their export', async () => {
+    await suspendMember();
+
+    const {account} = await callFunction('readFirstExportPages');
+
+    expect(account.records).toMatchObject([{id: userId}]);
+  });
+
   test('can download their own media', async () => {
     const storagePath = await writeMedia(userId, {type: 'private'});
     await suspendMember();
