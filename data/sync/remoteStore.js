@@ -38,6 +38,17 @@ function convertGroupSnapshot(snapshot, groupId) {
   };
 }
 
+function listChangedRecords(snapshot, groupId) {
+  return snapshot
+    .docChanges()
+    .filter((change) => change.type !== 'removed')
+    .map((change) =>
+      groupId
+        ? convertGroupSnapshot(change.doc, groupId)
+        : convertSnapshot(change.doc),
+    );
+}
+
 /** Returns the Firestore side of sync for the account `userId`. */
 export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
   // Snapshots arrive in order, so every later one was read after this time.
@@ -88,7 +99,7 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
     function handleSnapshot(snapshot) {
       const isFromServer = !snapshot.metadata.fromCache;
       const records = snapshot.exists() ? [convertSnapshot(snapshot)] : [];
-      userUpdateTime = records[0]?.updatedAt ?? 0;
+      userUpdateTime = Math.max(userUpdateTime, records[0]?.updatedAt ?? 0);
       const position = {time: 0, isComplete: true};
       onRecords(records, isFromServer ? position : null);
     }
@@ -96,9 +107,13 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
     return onSnapshot(reference, LISTEN_OPTIONS, handleSnapshot, onError);
   }
 
-  /** One bounded listener serves paging and live changes: a full page starts the next. */
+  /**
+   * One bounded listener serves paging and live changes: a full page starts the
+   * next. The latest full page stays watched, since a late write can sort into it.
+   */
   function watchPages({collection, groupId, startTime, onRecords, onError}) {
     let unsubscribe;
+    let unsubscribeFromFullPage;
 
     function watchPage(startPosition) {
       const pageQuery = query(
@@ -107,6 +122,28 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
         startAfter(startPosition),
         limit(pageSize),
       );
+      let hasNextPage = false;
+
+      function handleSnapshot(snapshot) {
+        const records = listChangedRecords(snapshot, groupId);
+        if (snapshot.metadata.fromCache || hasNextPage) {
+          onRecords(records, null);
+          return;
+        }
+        const lastDocument = snapshot.docs[snapshot.size - 1];
+        hasNextPage = snapshot.size === pageSize;
+        onRecords(records, {
+          time: lastDocument?.get('updatedAt').toMillis() ?? 0,
+          isComplete: !hasNextPage,
+          minReadTime: userUpdateTime,
+        });
+        if (hasNextPage) {
+          unsubscribeFromFullPage?.();
+          unsubscribeFromFullPage = unsubscribe;
+          watchPage(lastDocument);
+        }
+      }
+
       unsubscribe = onSnapshot(
         pageQuery,
         LISTEN_OPTIONS,
@@ -115,41 +152,18 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
       );
     }
 
-    function handleSnapshot(snapshot) {
-      const records = snapshot
-        .docChanges()
-        .filter((change) => change.type !== 'removed')
-        .map((change) =>
-          groupId
-            ? convertGroupSnapshot(change.doc, groupId)
-            : convertSnapshot(change.doc),
-        );
-      if (snapshot.metadata.fromCache) {
-        onRecords(records, null);
-        return;
-      }
-      const lastDocument = snapshot.docs[snapshot.size - 1];
-      const isPageFull = snapshot.size === pageSize;
-      onRecords(records, {
-        time: lastDocument?.get('updatedAt').toMillis() ?? 0,
-        isComplete: !isPageFull,
-        minReadTime: userUpdateTime,
-      });
-      if (isPageFull) {
-        unsubscribe();
-        watchPage(lastDocument);
-      }
-    }
-
     watchPage(Timestamp.fromMillis(startTime));
-    return () => unsubscribe();
+    return () => {
+      unsubscribe();
+      unsubscribeFromFullPage?.();
+    };
   }
 
   /**
    * Calls `onRecords(records, position)` with the records updated after
    * `startTime`. `position` is `{time, isComplete, minReadTime}` for a snapshot
-   * from the server, which read it no earlier than `minReadTime`, and null for a
-   * cached one. Returns the function that stops watching.
+   * from the server, which read it no earlier than `minReadTime`, and null for one
+   * that must not move the cursor. Returns the function that stops watching.
    */
   function watchRecords(options) {
     return getSchema(options.collection).scope === 'user'

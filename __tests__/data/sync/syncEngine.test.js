@@ -191,6 +191,21 @@ describe('pull', () => {
     );
   });
 
+  test('finds a record that committed late, inside a full page', async () => {
+    const habits = [...'abcd'].map((id) => createHabit(id));
+    const member = await createMember({records: {habits}});
+    const phone = await createSyncDevice(member, {pageSize: 3});
+    await phone.waitForFirstPull('habits');
+
+    await writeRecords(member.uid, {
+      habits: [createHabit('late', {updatedAt: Date.now() - 4 * MINUTE_MS})],
+    });
+
+    expect(await phone.waitForRecord('habits', 'late')).toMatchObject(
+      HABIT_FIELDS,
+    );
+  });
+
   test('settles the cursor in a first pull of records older than the user document', async () => {
     const member = await createMember({
       records: {habits: [createHabit('old', {updatedAt})]},
