@@ -1,15 +1,78 @@
-import {filterByTestament, listStems} from './search';
+import {
+  filterByStem,
+  filterByTestament,
+  listStems,
+  searchVerses,
+} from './search.js';
 
 const MIN_STEM_LENGTH = 3;
 const MIN_STEM_COUNT = 3;
 const MAX_STEM_COUNT = 10;
-const MIN_WEIGHT_FRACTION = 0.5;
+const MAX_MISSING_FRACTION = 0.5;
 const MAX_VERSE_COUNT = 10;
+const SAMPLE_INTERVAL = 32;
+const MAX_SCAN_COUNT = 3;
+const SUFFICIENT_CANDIDATE_COUNT = 500;
+
+function sumValues(values) {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+/** Returns `{stem, matchCount}` for each of `stems`, rarest first, estimated from a sample of the verses. */
+function estimateFrequencies(books, stems) {
+  const sample = [];
+  for (const {verses} of books) {
+    for (let index = 0; index < verses.length; index += SAMPLE_INTERVAL) {
+      sample.push(verses[index].searchText);
+    }
+  }
+  return stems
+    .map((stem) => ({
+      stem,
+      matchCount:
+        sample.filter((text) => text.includes(stem)).length * SAMPLE_INTERVAL,
+    }))
+    .sort((first, second) => first.matchCount - second.matchCount);
+}
+
+/** Returns the `candidates` that contain one of the rarest stems, and `frequencies` with those stems counted exactly. */
+function findCandidates(books, estimates) {
+  const candidates = new Set();
+  const frequencies = estimates.map(({stem, matchCount}, index) => {
+    if (
+      index >= MAX_SCAN_COUNT ||
+      candidates.size >= SUFFICIENT_CANDIDATE_COUNT
+    ) {
+      // A stem that the sample lacks can still occur between its verses.
+      return {stem, matchCount: Math.max(matchCount, SAMPLE_INTERVAL / 2)};
+    }
+    const matches = books.flatMap((book) => filterByStem(book, stem));
+    matches.forEach((verse) => candidates.add(verse));
+    return {stem, matchCount: matches.length};
+  });
+  return {candidates: [...candidates], frequencies};
+}
+
+/** Returns the weight of the `terms` that `verse` lacks, or any part of it that exceeds `maxWeight`. */
+function sumMissingWeight({searchText}, terms, maxWeight) {
+  let missingWeight = 0;
+  for (
+    let index = 0;
+    index < terms.length && missingWeight <= maxWeight;
+    index += 1
+  ) {
+    if (!searchText.includes(terms[index].stem)) {
+      missingWeight += terms[index].weight;
+    }
+  }
+  return missingWeight;
+}
 
 /**
  * Returns the verses of the prepared `books` that contain most of the words of
  * `query`, best first, for a sentence that is quoted from another translation.
- * A word weighs its inverse document frequency.
+ * A word weighs its inverse document frequency. Only the rarest words are
+ * searched for in the whole text, so a result contains one of them.
  */
 export function findClosestVerses(books, {query, testament = 'all'}) {
   const stems = listStems(query)
@@ -18,22 +81,37 @@ export function findClosestVerses(books, {query, testament = 'all'}) {
   if (stems.length < MIN_STEM_COUNT) {
     return [];
   }
-  const verses = filterByTestament(books, testament).flatMap(
-    (book) => book.verses,
+  const searchedBooks = filterByTestament(books, testament);
+  const verseCount = sumValues(searchedBooks.map(({verses}) => verses.length));
+  const {candidates, frequencies} = findCandidates(
+    searchedBooks,
+    estimateFrequencies(searchedBooks, stems),
   );
-  const weightsByVerse = new Map();
-  let totalWeight = 0;
-  for (const stem of stems) {
-    const matches = verses.filter((verse) => verse.searchText.includes(stem));
-    const weight = Math.log(verses.length / (matches.length + 1));
-    totalWeight += weight;
-    for (const verse of matches) {
-      weightsByVerse.set(verse, (weightsByVerse.get(verse) ?? 0) + weight);
-    }
-  }
-  return [...weightsByVerse]
-    .filter(([, weight]) => weight >= totalWeight * MIN_WEIGHT_FRACTION)
-    .sort(([, firstWeight], [, secondWeight]) => secondWeight - firstWeight)
+  const terms = frequencies.map(({stem, matchCount}) => ({
+    stem,
+    weight: Math.log(verseCount / (matchCount + 1)),
+  }));
+  const maxMissingWeight =
+    sumValues(terms.map(({weight}) => weight)) * MAX_MISSING_FRACTION;
+  return candidates
+    .map((verse) => ({
+      verse,
+      missingWeight: sumMissingWeight(verse, terms, maxMissingWeight),
+    }))
+    .filter(({missingWeight}) => missingWeight <= maxMissingWeight)
+    .sort((first, second) => first.missingWeight - second.missingWeight)
     .slice(0, MAX_VERSE_COUNT)
-    .map(([verse]) => verse);
+    .map(({verse}) => verse);
+}
+
+/** Returns the result of `searchVerses`, or if it is empty the closest verses with `isApproximate`. */
+export function findMatches(books, options) {
+  const matches = searchVerses(books, options);
+  return matches.verses.length > 0
+    ? matches
+    : {
+        verses: findClosestVerses(books, options),
+        hasMore: false,
+        isApproximate: true,
+      };
 }

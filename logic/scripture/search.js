@@ -17,7 +17,7 @@ function createSearchText(text) {
 
 /** Returns one book in the form that `searchVerses` scans. */
 export function prepareBook({id: bookId, testament}, chapters) {
-  const verses = chapters.flatMap((chapterVerses, chapterIndex) =>
+  const versesByChapter = chapters.map((chapterVerses, chapterIndex) =>
     chapterVerses.map(({text}, verseIndex) => ({
       bookId,
       chapter: chapterIndex + 1,
@@ -26,7 +26,14 @@ export function prepareBook({id: bookId, testament}, chapters) {
       searchText: createSearchText(text),
     })),
   );
-  return {testament, verses};
+  return {
+    testament,
+    verses: versesByChapter.flat(),
+    chapters: versesByChapter.map((verses) => ({
+      verses,
+      searchText: verses.map(({searchText}) => searchText).join('\n'),
+    })),
+  };
 }
 
 /** Returns a word's regular expression `source`, and a `stem` that every match contains. */
@@ -72,12 +79,21 @@ function getPhraseSource(terms) {
   return `\\b${terms.map(({source}) => source).join('\\W+')}\\b`;
 }
 
+/** Returns the verses of a prepared book that contain `stem`. One `includes` discards a whole chapter. */
+export function filterByStem({chapters}, stem) {
+  const hasStem = ({searchText}) => searchText.includes(stem);
+  // `concat` copies a list in one step, and `flatMap` one element at a time.
+  return [].concat(
+    ...chapters.filter(hasStem).map(({verses}) => verses.filter(hasStem)),
+  );
+}
+
 /** Discards most verses with `includes`, which is far faster than an interpreted pattern. */
-function filterByStems(verses, stems) {
-  return stems.reduce(
+function filterByStems(book, [firstStem, ...otherStems]) {
+  return otherStems.reduce(
     (candidates, stem) =>
       candidates.filter((verse) => verse.searchText.includes(stem)),
-    verses,
+    firstStem ? filterByStem(book, firstStem) : book.verses,
   );
 }
 
@@ -121,7 +137,7 @@ export function searchVerses(books, {query, testament = 'all', limit}) {
 
   for (const book of filterByTestament(books, testament)) {
     if (phraseMatches.length <= limit) {
-      filterByStems(book.verses, stems).forEach(rankVerse);
+      filterByStems(book, stems).forEach(rankVerse);
     }
   }
   const matches = [...phraseMatches, ...wordMatches, ...prefixMatches];

@@ -1,5 +1,8 @@
 import {BOOKS} from '../../../logic/scripture/books';
-import {findClosestVerses} from '../../../logic/scripture/closestVerses';
+import {
+  findClosestVerses,
+  findMatches,
+} from '../../../logic/scripture/closestVerses';
 import {serializePosition} from '../../../logic/scripture/osis';
 import {prepareBook} from '../../../logic/scripture/search';
 import {readBookFile} from '../../support/bibleText';
@@ -28,6 +31,15 @@ test.each(['still telephone', 'telephone and the'])(
     expect(findClosest(query)).toEqual([]);
   },
 );
+
+test.each([
+  ['wings like eagles', undefined],
+  ['they will soar on wings like eagles', true],
+])('findMatches gives %j isApproximate %s', (query, expected) => {
+  expect(findMatches(WEB_BOOKS, {query, limit: 10}).isApproximate).toBe(
+    expected,
+  );
+});
 
 test('a verse outside the testament is excluded', () => {
   expect(

@@ -1,21 +1,9 @@
 import {useMemo, useState} from 'react';
 
 import {useSearchableBooks} from '../../../data/bible';
-import {findClosestVerses} from '../../../logic/scripture/closestVerses';
+import {findMatches} from '../../../logic/scripture/closestVerses';
 import {parseUnvalidatedReferences} from '../../../logic/scripture/references';
-import {searchVerses, SEARCH_PAGE_SIZE} from '../../../logic/scripture/search';
-
-/** Returns the result of `searchVerses`, or if it is empty the closest verses with `isApproximate`. */
-function findMatches(books, options) {
-  const matches = searchVerses(books, options);
-  return matches.verses.length > 0
-    ? matches
-    : {
-        verses: findClosestVerses(books, options),
-        hasMore: false,
-        isApproximate: true,
-      };
-}
+import {SEARCH_PAGE_SIZE} from '../../../logic/scripture/search';
 
 /** Returns the `references` and the `matches` of `query`. A book's name, such as "Job", has both. */
 export function useBibleSearch({query, testament}) {
