@@ -25,7 +25,7 @@ export function useAssistant(routeParams) {
   const [mode, setMode] = useState(initialQuestion.mode);
   const [text, setText] = useState(initialQuestion.text);
   const [entryId, setEntryId] = useState(initialQuestion.entryId);
-  const {data: entry} = useEntry(
+  const {data: entry, isLoading: isEntryLoading} = useEntry(
     mode === 'journal' && entryId ? entryId : undefined,
   );
   const entryText = useMemo(() => (entry ? getEntryText(entry) : ''), [entry]);
@@ -90,6 +90,7 @@ export function useAssistant(routeParams) {
     canSend:
       isOnline &&
       isEditable &&
+      !isEntryLoading &&
       Boolean(status?.isAvailable && text.trim()) &&
       excessLength === 0,
     setMode,
