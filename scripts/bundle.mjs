@@ -7,6 +7,7 @@ import {createRequire} from 'node:module';
 import path from 'node:path';
 
 import {listDevModules} from './support/devModules.mjs';
+import {runScript, TOOL_ENVIRONMENT} from './support/processes.mjs';
 
 const PLATFORMS = ['ios', 'android'];
 const RELEASE_ENTRY = 'index.js';
@@ -39,7 +40,7 @@ function exportBundle({entryFile, platform, outputDirectory}) {
     ],
     {
       stdio: 'inherit',
-      env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
+      env: {...process.env, ...TOOL_ENVIRONMENT},
     },
   );
   return {bundlePath, sourceMapPath};
@@ -103,13 +104,10 @@ function checkDebugEntry(platform) {
   console.log(`${DEBUG_ENTRY} bundles for ${platform}`);
 }
 
-try {
+await runScript(() => {
   PLATFORMS.forEach(buildReleaseBundle);
   // A release checkout may omit dev/.
   if (existsSync('dev')) {
     PLATFORMS.forEach(checkDebugEntry);
   }
-} catch (error) {
-  console.error(error.message);
-  process.exitCode = 1;
-}
+});
