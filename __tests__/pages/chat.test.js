@@ -86,6 +86,7 @@ describe('PushService.onMessage', () => {
   test('receives a new message without its text', async () => {
     const chat = await createDirectChat();
     const {push} = await renderApp({member: chat.ana});
+    await screen.findByTestId('today.page');
     const listener = jest.fn();
     push.onMessage(listener);
 

@@ -11,6 +11,7 @@ import {createTestBlock} from '../../dev/seed/profiles.mjs';
 import {createInviteLink} from '../../functions/domain/inviteCodes';
 import {fillField, pressButton} from '../support/accountActions';
 import {renderApp} from '../support/renderApp';
+import {createTestServices} from '../support/services';
 
 async function pressConfirmButton(testID) {
   await userEvent.press(await screen.findByTestId(`${testID}.confirmButton`));
@@ -22,8 +23,10 @@ async function openGroupsTab() {
 
 async function renderOffer(options) {
   const {miriam, group} = await createHostedGroup(options);
-  const {clock} = await renderApp({member: miriam, path: `groups/${group.id}`});
-  await createTestHandoff({group, toId: miriam.uid, now: clock.getNow()});
+  const services = createTestServices();
+  const now = services.clock.getNow();
+  await createTestHandoff({group, toId: miriam.uid, now});
+  await renderApp({member: miriam, path: `groups/${group.id}`, services});
 }
 
 test('a blank group name shows its error', async () => {

@@ -163,7 +163,7 @@ test('onboarding asks for permission when the morning time is confirmed', async 
   expect(push.calls).not.toContainEqual({method: 'register'});
 
   await pressButton('Continue');
-  await pressButton('Skip for now');
+  fireEvent.press(await screen.findByRole('button', {name: 'Skip for now'}));
 
   await expectNextTime(push, 'morning', '2027-01-23T07:00-06:00');
 });
