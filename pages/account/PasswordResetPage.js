@@ -1,12 +1,12 @@
 import {Button} from '../../components/buttons/Button';
 import {Page} from '../../components/layout/Page';
 import {EmptyState} from '../../components/states/EmptyState';
+import {FormHeading} from '../../components/text/FormHeading';
 import {useRequestPasswordReset} from '../../data/account';
 import {passwordResetSchema} from '../../logic/account/schemas';
 import {translate} from '../../logic/localization/translate';
 import {AuthFooter} from './AuthFooter';
 import {EmailField} from './EmailField';
-import {FormHeading} from './FormHeading';
 import {useAuthForm} from './useAuthForm';
 
 export function PasswordResetPage({navigation, route}) {

@@ -3,13 +3,13 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/buttons/Button';
 import {FormTextField} from '../../components/inputs/FormTextField';
 import {Page} from '../../components/layout/Page';
+import {FormHeading} from '../../components/text/FormHeading';
 import {useSignIn} from '../../data/account';
 import {signInSchema} from '../../logic/account/schemas';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/metrics';
 import {AuthFooter} from './AuthFooter';
 import {EmailField} from './EmailField';
-import {FormHeading} from './FormHeading';
 import {GoogleButton} from './GoogleButton';
 import {useAuthForm} from './useAuthForm';
 

@@ -3,6 +3,7 @@ import {Keyboard} from 'react-native';
 
 import {FormTextField} from '../../components/inputs/FormTextField';
 import {Page} from '../../components/layout/Page';
+import {FormHeading} from '../../components/text/FormHeading';
 import {useSignUp} from '../../data/account';
 import {DEFAULT_CONSENT_VALUES} from '../../logic/account/consent';
 import {MIN_PASSWORD_LENGTH, signUpSchema} from '../../logic/account/schemas';
@@ -10,7 +11,6 @@ import {translate} from '../../logic/localization/translate';
 import {AuthFooter} from './AuthFooter';
 import {ConsentFields} from './ConsentFields';
 import {EmailField} from './EmailField';
-import {FormHeading} from './FormHeading';
 import {useAuthForm} from './useAuthForm';
 
 export function SignUpPage() {

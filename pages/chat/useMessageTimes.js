@@ -1,9 +1,9 @@
 import {useTimeZone, useToday} from '../../data/localTime';
+import {useFormatInstant} from '../../data/useFormatInstant';
 import {addDays} from '../../logic/calendar/dates';
 import {getLocalDate, getLocalTime} from '../../logic/calendar/timeZones';
 import {translate} from '../../logic/localization/translate';
 import {useFormatters} from '../../services/useFormatters';
-import {useFormatInstant} from '../prayer/useFormatInstant';
 
 /** Returns formatters of an instant in the member's time zone. */
 export function useMessageTimes() {

@@ -1,4 +1,5 @@
 import {Page} from '../../components/layout/Page';
+import {FormHeading} from '../../components/text/FormHeading';
 import {useRequestEmailChange} from '../../data/credentials';
 import {useSession} from '../../data/session/SessionContext';
 import {getReauthenticationErrorReason} from '../../logic/account/authErrors';
@@ -6,7 +7,6 @@ import {createEmailChangeSchema} from '../../logic/account/schemas';
 import {translate} from '../../logic/localization/translate';
 import {AuthFooter} from '../account/AuthFooter';
 import {EmailField} from '../account/EmailField';
-import {FormHeading} from '../account/FormHeading';
 import {useAuthForm} from '../account/useAuthForm';
 import {ChangeResultPage} from './ChangeResultPage';
 import {CurrentPasswordField} from './CurrentPasswordField';

@@ -1,5 +1,6 @@
 import {FormTextField} from '../../components/inputs/FormTextField';
 import {Page} from '../../components/layout/Page';
+import {FormHeading} from '../../components/text/FormHeading';
 import {useChangePassword} from '../../data/credentials';
 import {getReauthenticationErrorReason} from '../../logic/account/authErrors';
 import {
@@ -8,7 +9,6 @@ import {
 } from '../../logic/account/schemas';
 import {translate} from '../../logic/localization/translate';
 import {AuthFooter} from '../account/AuthFooter';
-import {FormHeading} from '../account/FormHeading';
 import {useAuthForm} from '../account/useAuthForm';
 import {ChangeResultPage} from './ChangeResultPage';
 import {CurrentPasswordField} from './CurrentPasswordField';

@@ -4,9 +4,9 @@ import {
   MINUTE_MS,
 } from '@streamside/functions/domain/durations';
 
+import {useFormatInstant} from '../../data/useFormatInstant';
 import {translate} from '../../logic/localization/translate';
 import {useClockValue} from '../../services/useClockValue';
-import {useFormatInstant} from '../prayer/useFormatInstant';
 
 function formatAge(ageMs) {
   if (ageMs < MINUTE_MS) {

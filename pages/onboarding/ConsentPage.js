@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import {Button} from '../../components/buttons/Button';
 import {Page} from '../../components/layout/Page';
+import {FormHeading} from '../../components/text/FormHeading';
 import {useSaveConsent} from '../../data/account';
 import {useSession} from '../../data/session/SessionContext';
 import {DEFAULT_CONSENT_VALUES} from '../../logic/account/consent';
@@ -11,7 +12,6 @@ import {consentSchema} from '../../logic/account/schemas';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/metrics';
 import {ConsentFields} from '../account/ConsentFields';
-import {FormHeading} from '../account/FormHeading';
 import {SignOutButton} from '../account/SignOutButton';
 import {DeleteAccountButton} from '../ownData/deletion/DeleteAccountButton';
 

@@ -1,5 +1,5 @@
+import {FormHeading} from '../../components/text/FormHeading';
 import {translate} from '../../logic/localization/translate';
-import {FormHeading} from '../account/FormHeading';
 import {NameField} from '../account/NameField';
 import {FindableField} from '../profiles/FindableField';
 import {StepIllustration} from './StepIllustration';

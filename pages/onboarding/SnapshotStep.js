@@ -5,9 +5,9 @@ import {Card} from '../../components/layout/Card';
 import {IconTile} from '../../components/media/IconTile';
 import {Notice} from '../../components/states/Notice';
 import {AppText} from '../../components/text/AppText';
+import {FormHeading} from '../../components/text/FormHeading';
 import {translate} from '../../logic/localization/translate';
 import {FIXED_SHAPE_FONT_SCALE, SPACING} from '../../styles/metrics';
-import {FormHeading} from '../account/FormHeading';
 
 export function SnapshotStep() {
   return (

@@ -1,8 +1,8 @@
 import {useController} from 'react-hook-form';
 
 import {ListCard} from '../../components/lists/ListCard';
+import {FormHeading} from '../../components/text/FormHeading';
 import {translate} from '../../logic/localization/translate';
-import {FormHeading} from '../account/FormHeading';
 import {MorningPermissionHint} from '../notifications/MorningPermissionHint';
 import {ReminderTimeRow} from '../settings/ReminderTimeRow';
 import {TimeZoneRow} from '../settings/TimeZoneRow';

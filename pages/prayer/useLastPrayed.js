@@ -1,11 +1,11 @@
 import {useTimeZone, useToday} from '../../data/localTime';
 import {usePrayerCommit} from '../../data/prayerCommits';
+import {useFormatInstant} from '../../data/useFormatInstant';
 import {countDaysBetween} from '../../logic/calendar/dates';
 import {getLocalDate, getLocalTime} from '../../logic/calendar/timeZones';
 import {translate} from '../../logic/localization/translate';
 import {isActiveCommit} from '../../logic/prayer/sharedRequests';
 import {useFormatters} from '../../services/useFormatters';
-import {useFormatInstant} from './useFormatInstant';
 
 const CAPTION_KEYS_BY_DAY_COUNT = {0: 'today', 1: 'yesterday'};
 

@@ -2,11 +2,11 @@ import {useMemo} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
 import {IconButton} from '../../../components/buttons/IconButton';
+import {MessageInput} from '../../../components/inputs/MessageInput';
 import {Row} from '../../../components/layout/Row';
 import {detectCrisisTopics} from '../../../logic/assistant/crisis';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
-import {MessageInput} from '../../chat/composer/MessageInput';
 import {HelpPrompt} from '../help/HelpPrompt';
 import {ComposerNotice} from './ComposerNotice';
 import {EntryAttachment} from './EntryAttachment';
@@ -49,7 +49,7 @@ export function QuestionComposer({assistant, onSend}) {
       </ScrollView>
       <Row gap={SPACING.sm} style={styles.inputRow}>
         <MessageInput
-          aria-label={translate('assistant.composer.label')}
+          label={translate('assistant.composer.label')}
           aria-disabled={!isEditable}
           readOnly={!isEditable}
           placeholder={translate(

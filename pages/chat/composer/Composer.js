@@ -2,6 +2,7 @@ import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {IconButton} from '../../../components/buttons/IconButton';
+import {MessageInput} from '../../../components/inputs/MessageInput';
 import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
 import {translate} from '../../../logic/localization/translate';
@@ -11,7 +12,6 @@ import {AttachmentComposer} from '../../media/AttachmentComposer';
 import {useAttachmentComposer} from '../../media/useAttachmentComposer';
 import {MessageQuote} from '../MessageQuote';
 import {DraftAttachments} from './DraftAttachments';
-import {MessageInput} from './MessageInput';
 import {useComposer} from './useComposer';
 
 export function Composer({
@@ -79,9 +79,11 @@ export function Composer({
         />
         <MessageInput
           ref={inputRef}
+          label={translate('chat.composer.label')}
           value={draft.text}
           onChangeText={draft.setText}
           isInvalid={isTooLong}
+          testID="chat.input"
         />
         {draft.hasContent ? (
           <IconButton

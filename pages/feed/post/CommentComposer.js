@@ -4,6 +4,7 @@ import {useController, useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 
 import {IconButton} from '../../../components/buttons/IconButton';
+import {MessageInput} from '../../../components/inputs/MessageInput';
 import {Row} from '../../../components/layout/Row';
 import {DiscardGuard} from '../../../components/popups/DiscardGuard';
 import {AppText} from '../../../components/text/AppText';
@@ -13,7 +14,6 @@ import {commentSchema, MAX_COMMENT_LENGTH} from '../../../logic/feed/postForm';
 import {translate} from '../../../logic/localization/translate';
 import {useIsOnline} from '../../../services/useIsOnline';
 import {SPACING} from '../../../styles/metrics';
-import {MessageInput} from '../../chat/composer/MessageInput';
 import {SaveStatus} from '../SaveStatus';
 
 /** Adds comments to `post`, and calls `onSent(commentId)` after each. */
@@ -47,8 +47,7 @@ export function CommentComposer({post, inputRef, onSent}) {
       <Row gap={SPACING.sm} style={styles.inputRow}>
         <MessageInput
           ref={inputRef}
-          aria-label={label}
-          placeholder={label}
+          label={label}
           value={field.value}
           onChangeText={field.onChange}
           readOnly={isPending}

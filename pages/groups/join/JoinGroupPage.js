@@ -6,9 +6,9 @@ import {Button} from '../../../components/buttons/Button';
 import {FormTextField} from '../../../components/inputs/FormTextField';
 import {Page} from '../../../components/layout/Page';
 import {RefusalNotice} from '../../../components/states/RefusalNotice';
+import {FormHeading} from '../../../components/text/FormHeading';
 import {useFetchGroupPreview} from '../../../data/groups';
 import {translate} from '../../../logic/localization/translate';
-import {FormHeading} from '../../account/FormHeading';
 
 export function JoinGroupPage({navigation}) {
   const {mutate: fetchPreview, error, isPending} = useFetchGroupPreview();

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
+import {useFormatInstant} from '../../../data/useFormatInstant';
 import {translate} from '../../../logic/localization/translate';
-import {useFormatInstant} from '../useFormatInstant';
 import {useIsOwnRequest} from '../useIsOwnRequest';
 import {NoteCard} from './NoteCard';
 

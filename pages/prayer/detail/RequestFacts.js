@@ -4,10 +4,10 @@ import {ListCard} from '../../../components/lists/ListCard';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Avatar} from '../../../components/media/Avatar';
 import {IconTile} from '../../../components/media/IconTile';
+import {useFormatInstant} from '../../../data/useFormatInstant';
 import {translate} from '../../../logic/localization/translate';
 import {OwnAvatar} from '../../media/OwnAvatar';
 import {AddedByRow} from '../shared/AddedByRow';
-import {useFormatInstant} from '../useFormatInstant';
 import {useIsOwnRequest} from '../useIsOwnRequest';
 import {useLastPrayed} from '../useLastPrayed';
 

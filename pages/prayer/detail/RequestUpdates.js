@@ -5,9 +5,9 @@ import {Button} from '../../../components/buttons/Button';
 import {Card} from '../../../components/layout/Card';
 import {AppText} from '../../../components/text/AppText';
 import {SectionHeader} from '../../../components/text/SectionHeader';
+import {useFormatInstant} from '../../../data/useFormatInstant';
 import {translate} from '../../../logic/localization/translate';
 import {listUpdates} from '../../../logic/prayer/requestUpdates';
-import {useFormatInstant} from '../useFormatInstant';
 import {useIsOwnRequest} from '../useIsOwnRequest';
 import {NoteCard} from './NoteCard';
 

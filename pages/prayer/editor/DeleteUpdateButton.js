@@ -2,8 +2,8 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {ConfirmationSheet} from '../../../components/popups/ConfirmationSheet';
 import {usePopup} from '../../../components/popups/usePopup';
 import {useDeletePrayerUpdate} from '../../../data/prayerRequests';
+import {useFormatInstant} from '../../../data/useFormatInstant';
 import {translate} from '../../../logic/localization/translate';
-import {useFormatInstant} from '../useFormatInstant';
 
 export function DeleteUpdateButton({requestId, update, onDeleted}) {
   const {mutate: deleteUpdate} = useDeletePrayerUpdate();

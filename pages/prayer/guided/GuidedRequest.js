@@ -3,13 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/text/AppText';
 import {LinkedText} from '../../../components/text/LinkedText';
 import {LinkedParagraphs} from '../../../components/text/LinkedParagraphs';
+import {useFormatInstant} from '../../../data/useFormatInstant';
 import {translate} from '../../../logic/localization/translate';
 import {listUpdates} from '../../../logic/prayer/requestUpdates';
 import {SPACING} from '../../../styles/metrics';
 import {ForNameOverline} from '../ForNameOverline';
 import {RequestPassage} from '../RequestPassage';
 import {GuidedSharing} from '../shared/GuidedSharing';
-import {useFormatInstant} from '../useFormatInstant';
 import {useIsOwnRequest} from '../useIsOwnRequest';
 
 export function GuidedRequest({request}) {

@@ -1,7 +1,7 @@
+import {useFormatInstant} from '../../../data/useFormatInstant';
 import {translate} from '../../../logic/localization/translate';
 import {MemberRow} from '../../profiles/MemberRow';
 import {ProfileAvatar} from '../../profiles/ProfileAvatar';
-import {useFormatInstant} from '../useFormatInstant';
 import {useAddedByLabel} from './useAddedByLabel';
 import {useGroupNames} from './useGroupNames';
 

@@ -1,12 +1,10 @@
 import {StyleSheet} from 'react-native';
 
-import {BoxedTextInput} from '../../../components/inputs/BoxedTextInput';
-import {translate} from '../../../logic/localization/translate';
-import {TOUCH_TARGET} from '../../../styles/metrics';
+import {TOUCH_TARGET} from '../../styles/metrics';
+import {BoxedTextInput} from './BoxedTextInput';
 
 /** Renders an input that grows from one line to about five, then scrolls. */
-export function MessageInput(inputProps) {
-  const label = translate('chat.composer.label');
+export function MessageInput({label, ...inputProps}) {
   return (
     <BoxedTextInput
       multiline
@@ -15,7 +13,6 @@ export function MessageInput(inputProps) {
       autoComplete="off"
       boxStyle={styles.box}
       inputStyle={styles.input}
-      testID="chat.input"
       {...inputProps}
     />
   );

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../components/text/AppText';
 import {SPACING} from '../../styles/metrics';
+import {AppText} from './AppText';
 
 export function FormHeading({title, message}) {
   return (

@@ -1,7 +1,7 @@
-import {useTimeZone, useToday} from '../../data/localTime';
-import {getLocalDate} from '../../logic/calendar/timeZones';
-import {getDateStyle} from '../../logic/localization/formatters';
-import {useFormatters} from '../../services/useFormatters';
+import {getLocalDate} from '../logic/calendar/timeZones';
+import {getDateStyle} from '../logic/localization/formatters';
+import {useFormatters} from '../services/useFormatters';
+import {useTimeZone, useToday} from './localTime';
 
 /** Returns a function from an instant to its local date, with the year unless it is the current one. */
 export function useFormatInstant() {
