@@ -70,12 +70,12 @@ export function useFetchGroupPreview() {
   });
 }
 
-/** Stores the new membership before the mutation succeeds, since its pull can arrive later. */
-function useNewMembershipMutation(functionName) {
+/** Returns a mutation that stores the server's membership of a group ID, since its pull can arrive later. */
+export function useRefreshMembership() {
   const {backend} = useServices();
   const {store, userId} = useSession();
-  return useFunctionMutation(functionName, {
-    async onSuccess({groupId}) {
+  return useMutation({
+    async mutationFn(groupId) {
       const snapshot = await getDocFromServer(
         doc(backend.firestore, 'users', userId, 'groupMemberships', groupId),
       );
@@ -84,6 +84,14 @@ function useNewMembershipMutation(functionName) {
         {...snapshot.data(), id: groupId, updatedAt},
       ]);
     },
+  });
+}
+
+/** Stores the new membership before the mutation succeeds. */
+function useNewMembershipMutation(functionName) {
+  const {mutateAsync: refreshMembership} = useRefreshMembership();
+  return useFunctionMutation(functionName, {
+    onSuccess: ({groupId}) => refreshMembership(groupId),
   });
 }
 

@@ -1,6 +1,9 @@
+import {useRefreshMembership} from '../../data/groups';
 import {FunctionConfirmationSheet} from '../sync/FunctionConfirmationSheet';
 
 export function LeaveGroupSheet({group, onClose}) {
+  const {mutate: refreshMembership} = useRefreshMembership();
+
   return (
     <FunctionConfirmationSheet
       feature="groups"
@@ -10,6 +13,7 @@ export function LeaveGroupSheet({group, onClose}) {
       values={{groupName: group.name}}
       isDestructive
       onClose={onClose}
+      onSuccess={() => refreshMembership(group.id)}
     />
   );
 }

@@ -6,7 +6,7 @@ import {usePopup} from '../../../components/popups/usePopup';
 import {SectionHeader} from '../../../components/text/SectionHeader';
 import {useOpenHandoff} from '../../../data/groupMembers';
 import {translate} from '../../../logic/localization/translate';
-import {FunctionConfirmationSheet} from '../../sync/FunctionConfirmationSheet';
+import {CloseGroupSheet} from '../CloseGroupSheet';
 import {SentOfferNotice} from '../handoff/SentOfferNotice';
 
 export function HostingSection({group}) {
@@ -38,14 +38,7 @@ export function HostingSection({group}) {
         />
       </ListCard>
       {closurePopup.isOpen && (
-        <FunctionConfirmationSheet
-          feature="groups"
-          functionName="closeGroup"
-          input={{groupId: group.id}}
-          values={{groupName: group.name}}
-          isDestructive
-          onClose={closurePopup.close}
-        />
+        <CloseGroupSheet group={group} onClose={closurePopup.close} />
       )}
     </>
   );

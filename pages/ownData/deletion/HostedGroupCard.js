@@ -12,10 +12,11 @@ import {useOpenHandoff} from '../../../data/groupMembers';
 import {useGroup} from '../../../data/groups';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
-import {FunctionConfirmationSheet} from '../../sync/FunctionConfirmationSheet';
+import {CloseGroupSheet} from '../../groups/CloseGroupSheet';
 import {OfferCaption} from './OfferCaption';
 
-export function HostedGroupCard({group: {id: groupId, name}}) {
+export function HostedGroupCard({group}) {
+  const {id: groupId, name} = group;
   const navigation = useNavigation();
   const handoff = useOpenHandoff(groupId);
   const isOnlyMember = useGroup(groupId).data?.memberCount === 1;
@@ -58,14 +59,7 @@ export function HostedGroupCard({group: {id: groupId, name}}) {
         </Row>
       )}
       {closure.isOpen && (
-        <FunctionConfirmationSheet
-          feature="groups"
-          functionName="closeGroup"
-          input={{groupId}}
-          values={{groupName: name}}
-          isDestructive
-          onClose={closure.close}
-        />
+        <CloseGroupSheet group={group} onClose={closure.close} />
       )}
     </Card>
   );
