@@ -7,8 +7,8 @@ import {useDisplayName} from '../../data/profiles';
 import {TOUCH_TARGET} from '../../styles/metrics';
 import {TYPOGRAPHY} from '../../styles/typography';
 
-/** Renders a member's name, which opens their profile card. Other props go to its `AppText`. */
-export function MemberName({userId, variant = 'title', ...textProps}) {
+/** Renders a member's name, which opens their profile card. `style` applies to the link, and other props to its `AppText`. */
+export function MemberName({userId, variant = 'title', style, ...textProps}) {
   const navigation = useNavigation();
   const name = useDisplayName(userId);
   // The touch target extends beyond the line without moving its neighbors.
@@ -18,7 +18,11 @@ export function MemberName({userId, variant = 'title', ...textProps}) {
     <AppPressable
       role="link"
       onPress={() => navigation.navigate('Profile', {userId})}
-      style={[styles.link, {paddingVertical: inset, marginVertical: -inset}]}>
+      style={[
+        styles.link,
+        {paddingVertical: inset, marginVertical: -inset},
+        style,
+      ]}>
       <AppText variant={variant} numberOfLines={1} {...textProps}>
         {name}
       </AppText>

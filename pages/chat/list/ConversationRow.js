@@ -9,7 +9,7 @@ import {LinkedText} from '../../../components/text/LinkedText';
 import {useDisplayName} from '../../../data/profiles';
 import {describeMessage} from '../../../logic/chat/messageText';
 import {translate} from '../../../logic/localization/translate';
-import {SPACING} from '../../../styles/metrics';
+import {FIXED_SHAPE_FONT_SCALE, SPACING} from '../../../styles/metrics';
 import {ProfileAvatar} from '../../profiles/ProfileAvatar';
 import {UnreadBadge} from '../UnreadBadge';
 import {useMessageTimes} from '../useMessageTimes';
@@ -43,7 +43,9 @@ export function ConversationRow({summary}) {
             {peerName}
           </AppText>
           {lastMessage && (
-            <AppText variant="caption">
+            <AppText
+              variant="caption"
+              maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
               {formatTimeOrDay(lastMessage.createdAt)}
             </AppText>
           )}

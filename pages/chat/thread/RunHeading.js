@@ -12,7 +12,11 @@ export function RunHeading({message, showsAuthor}) {
   return (
     <Row gap={SPACING.xs} style={styles.heading}>
       {showsAuthor && (
-        <MemberName userId={message.authorId} variant="caption" />
+        <MemberName
+          userId={message.authorId}
+          variant="caption"
+          style={styles.name}
+        />
       )}
       <AppText variant="caption" style={styles.time}>
         {showsAuthor ? `· ${time}` : time}
@@ -28,5 +32,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: 2,
   },
+  // The touch target of a short name extends beyond it without moving the time.
+  name: {paddingHorizontal: SPACING.md, marginHorizontal: -SPACING.md},
   time: {flexShrink: 0},
 });
