@@ -55,13 +55,13 @@ export function RequestFooter({request}) {
         onPress={() =>
           navigation.navigate('PrayerAnswerEditor', {requestId: request.id})
         }
-        style={styles.button}
+        style={styles.answerButton}
         testID="prayerDetail.answerButton"
       />
       <PrayedButton
         request={request}
         hasPrayedToday={hasPrayedToday}
-        style={styles.button}
+        style={styles.prayedButton}
         testID="prayerDetail.prayedButton"
       />
     </Row>
@@ -69,6 +69,7 @@ export function RequestFooter({request}) {
 }
 
 const styles = StyleSheet.create({
+  answerButton: {flexGrow: 1},
   // The basis fits the longest label, so a press does not change the wrapping.
-  button: {flexGrow: 1, flexBasis: 160},
+  prayedButton: {flexGrow: 1, flexBasis: 160},
 });
