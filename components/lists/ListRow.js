@@ -34,7 +34,11 @@ export function ListRow({
     <Row gap={0} isWrapping>
       <Content
         {...contentProps}
-        style={[styles.content, trailing && styles.beforeTrailing]}>
+        style={[
+          styles.content,
+          leading && styles.withLeading,
+          trailing && styles.beforeTrailing,
+        ]}>
         {leading}
         {icon && (
           <AppIcon name={icon} color={isDestructive ? 'error' : 'primary'} />
@@ -85,6 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
+  withLeading: {flexBasis: '64%'},
   beforeTrailing: {paddingRight: SPACING.sm},
   titles: {flex: 1},
   value: {maxWidth: '45%'},

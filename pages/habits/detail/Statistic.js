@@ -17,6 +17,7 @@ export function Statistic({label, value, testID}) {
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
         testID={testID}>
         {value}
       </AppText>
