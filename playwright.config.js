@@ -2,7 +2,8 @@ const {defineConfig} = require('@playwright/test');
 const {findChromium} = require('./scripts/support/prerequisites.mjs');
 
 // Chromium reads only the last --disable-features, so this repeats those of
-// Playwright's that matter here. The omnibox pages cost two processes per device.
+// Playwright's that matter here. The omnibox pages and the spare renderer
+// cost three processes per device.
 const DISABLED_FEATURES = [
   'AimEnabled',
   'AvoidCorsURLLoaderRestartOnRedirect',
@@ -16,10 +17,32 @@ const DISABLED_FEATURES = [
   'OptimizationHints',
   'PaintHolding',
   'PreconnectToSearch',
+  'SpareRendererForSitePerProcess',
   'ThirdPartyStoragePartitioning',
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
 ];
+
+const LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    '--disable-quic',
+    '--disable-sync',
+    '--use-fake-device-for-media-stream',
+  ],
+};
+
+// A journey's page closes before V8's optimizing compilers repay their time.
+const JOURNEY_LAUNCH_OPTIONS = {
+  ...LAUNCH_OPTIONS,
+  args: [
+    ...LAUNCH_OPTIONS.args,
+    '--js-flags=--no-opt --no-maglev --no-enable-lazy-source-positions',
+  ],
+};
 
 module.exports = defineConfig({
   forbidOnly: Boolean(process.env.CI),
@@ -36,20 +59,15 @@ module.exports = defineConfig({
     locale: 'en-US',
     contextOptions: {reducedMotion: 'reduce'},
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        `--disable-features=${DISABLED_FEATURES.join(',')}`,
-        '--disable-quic',
-        '--disable-sync',
-        '--use-fake-device-for-media-stream',
-      ],
-    },
+    launchOptions: LAUNCH_OPTIONS,
   },
   projects: [
-    {name: 'journeys', testDir: 'e2e', testMatch: '*.e2e.js'},
+    {
+      name: 'journeys',
+      testDir: 'e2e',
+      testMatch: '*.e2e.js',
+      use: {launchOptions: JOURNEY_LAUNCH_OPTIONS},
+    },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -14,6 +14,7 @@ import {
   expect,
   goOffline,
   signIn,
+  signInAt,
   test,
 } from './support';
 import {
@@ -226,15 +227,13 @@ test('a group passes to the member whom its Host chose before deleting the accou
 }) => {
   const host = await createMember({profile: true});
   const {group, successor} = await createHostedGroup(host);
-  await signIn(page, host);
-  await page.goto('/delete-account');
+  await signInAt(page, host, '/delete-account');
   await offerHosting(page);
   await confirmDeletion(page, host.password);
   await page.getByText('Your account is deleted').waitFor();
 
   const successorPage = await openDevice();
-  await signIn(successorPage, successor);
-  await successorPage.goto(`/groups/${group.id}`);
+  await signInAt(successorPage, successor, `/groups/${group.id}`);
   await tapButton(successorPage.getByTestId('receivedOffer'), /Accept/);
 
   await expect
@@ -247,8 +246,7 @@ test('a group passes to the member whom its Host chose before deleting the accou
 test('a changed password signs in', async ({page, openDevice}) => {
   const member = await createMember();
   const newPassword = member.password.toUpperCase();
-  await signIn(page, member);
-  await page.goto('/settings/password');
+  await signInAt(page, member, '/settings/password');
 
   await fillField(page, 'Current password', member.password);
   await fillField(page, 'New password', newPassword);

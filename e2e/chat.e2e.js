@@ -10,6 +10,7 @@ import {
   goOffline,
   goOnline,
   signIn,
+  signInAt,
   test,
   waitForStoredText,
 } from './support';
@@ -83,8 +84,7 @@ test('an older unread conversation stays in the inbox after a restart', async ({
     conversationId: group.id,
     messages: createMessages('Recent'),
   });
-  await signIn(page, ana);
-  await page.goto('/inbox');
+  await signInAt(page, ana, '/inbox');
   await page.getByText('Older words').waitFor();
 
   await page.reload();

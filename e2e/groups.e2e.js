@@ -8,7 +8,7 @@ import {
   createMember,
   expect,
   goOffline,
-  signIn,
+  signInAt,
   test,
 } from './support';
 import {tapButton} from './support/account';
@@ -50,8 +50,11 @@ test('acceptance 5: the 31st member of a Personal group is refused with a limit 
   openDevice,
 }) => {
   const {ana, group} = await createHostedGroup({memberCount: 30});
-  await signIn(page, await createNamedMember('Noah'));
-  await page.goto(`/join/${group.inviteCode}`);
+  await signInAt(
+    page,
+    await createNamedMember('Noah'),
+    `/join/${group.inviteCode}`,
+  );
 
   await tapButton(page, 'Join group');
 

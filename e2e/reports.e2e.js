@@ -2,7 +2,7 @@ import {createTestPost} from '../dev/seed/feed.mjs';
 import {writeMessages} from '../dev/seed/messages.mjs';
 import {createTestFriendship} from '../dev/seed/profiles.mjs';
 import {writeActivity, writeRequest} from '../dev/seed/sharing.mjs';
-import {expect, signIn, test} from './support';
+import {expect, signIn, signInAt, test} from './support';
 import {tapButton} from './support/account';
 import {selectMessageAction} from './support/chat';
 import {createReportGroup} from './support/reports';
@@ -54,8 +54,7 @@ test('a member reports from each surface of a group, and the Host removes the po
   await reportFromMenu(page, page.getByTestId(`groupMembers.row.${authorId}`));
 
   const hostPage = await openDevice();
-  await signIn(hostPage, host);
-  await hostPage.goto(`/groups/${groupId}/settings`);
+  await signInAt(hostPage, host, `/groups/${groupId}/settings`);
   await hostPage.getByText('5 to review').tap();
   const postReport = hostPage
     .getByTestId('reportQueue.report')
@@ -71,8 +70,7 @@ test('a report of a friend’s activity goes to the operator', async ({page}) =>
   const {reporter, author} = await createReportGroup();
   await createTestFriendship({userId: reporter.uid, otherId: author.uid});
   await writeActivity({ownerId: author.uid, text: 'Buy my course'});
-  await signIn(page, reporter);
-  await page.goto('/activity');
+  await signInAt(page, reporter, '/activity');
 
   await reportFromMenu(page, page.getByLabel('More actions'));
 

@@ -1,5 +1,5 @@
 import {createSampleRecords} from '../dev/seed/snapshot.sample.mjs';
-import {createMember, expect, goOnline, signIn, test} from './support';
+import {createMember, expect, goOnline, signInAt, test} from './support';
 import {getBodyInput} from './support/journal';
 import {
   getVerse,
@@ -11,8 +11,7 @@ import {
 
 async function openPath(page, path, memberOptions) {
   const member = await createMember(memberOptions);
-  await signIn(page, member);
-  await page.goto(path);
+  await signInAt(page, member, path);
   return member;
 }
 
@@ -73,8 +72,7 @@ test('an offline highlight reaches a second device', async ({
   await goOnline(page);
 
   const secondPage = await openDevice();
-  await signIn(secondPage, member);
-  await secondPage.goto('/bible/highlights');
+  await signInAt(secondPage, member, '/bible/highlights');
   await expect(
     secondPage.getByRole('button', {name: 'Highlighted in blue John 3:16–17'}),
   ).toBeVisible();

@@ -1,6 +1,6 @@
 import {createAssistantMember} from '../../dev/seed/assistant.mjs';
 import {tapButton} from './account';
-import {signIn} from './signIn';
+import {signInAt} from './signIn';
 
 export const ASK_URL_PATTERN = '**/askAssistant';
 
@@ -10,8 +10,7 @@ export async function openAssistant(
   {path = '/assistant', ...options} = {},
 ) {
   const member = await createAssistantMember(options);
-  await signIn(page, member);
-  await page.goto(path);
+  await signInAt(page, member, path);
   return member;
 }
 

@@ -1,9 +1,8 @@
 import {tapButton} from './account';
-import {signIn} from './signIn';
+import {signInAt} from './signIn';
 
 export async function openChat(page, member, conversationId) {
-  await signIn(page, member);
-  await page.goto(`/messages/${conversationId}`);
+  await signInAt(page, member, `/messages/${conversationId}`);
 }
 
 export function getMessageInput(page) {

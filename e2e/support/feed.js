@@ -1,7 +1,7 @@
 import {createTestGroup} from '../../dev/seed/groups.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
 import {tapButton} from './account';
-import {signIn} from './signIn';
+import {signInAt} from './signIn';
 
 /** Creates a group with the Host Ana, the Co-host Daniel and the members Joy and Miriam. */
 export async function createFeedGroup() {
@@ -19,8 +19,7 @@ export async function createFeedGroup() {
 }
 
 export async function openPathAs(page, member, path) {
-  await signIn(page, member);
-  await page.goto(path);
+  await signInAt(page, member, path);
   return page;
 }
 

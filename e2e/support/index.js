@@ -5,5 +5,5 @@ export {createMember} from '../../dev/seed/members.mjs';
 export {captureScreen, createFeatureCapture} from './captureScreen';
 export {test} from './fixtures';
 export {goOffline, goOnline} from './network';
-export {signIn} from './signIn';
+export {signIn, signInAt} from './signIn';
 export {waitForStoredText} from './storage';

@@ -3,7 +3,7 @@ import {writeRecords} from '../../dev/seed/documents.mjs';
 import {createEntryRecord} from '../../dev/seed/journalRecords.mjs';
 import {storeAttachment} from '../../dev/seed/media.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
-import {signIn} from './signIn';
+import {signInAt} from './signIn';
 
 /** Runs in the page. Returns a JPEG's base64, with grain so that it compresses like a photo. */
 function drawLandscape({width, height, hue = 165}) {
@@ -64,8 +64,7 @@ export async function openExportPage(page, definitions) {
     );
   }
   await writeRecords(member.uid, {journalEntries});
-  await signIn(page, member);
-  await page.goto('/journal/export');
+  await signInAt(page, member, '/journal/export');
 }
 
 export function selectOption(page, name) {

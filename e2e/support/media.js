@@ -3,7 +3,7 @@ import {adminFirestore} from '../../dev/seed/admin.mjs';
 import {mediaBucket} from '../../dev/seed/media.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
 import {tapButton} from './account';
-import {signIn} from './signIn';
+import {signInAt} from './signIn';
 
 /** Signs a new member in, with the given device permissions, and opens `path`. */
 export async function openAsNewMember(
@@ -13,8 +13,7 @@ export async function openAsNewMember(
 ) {
   const member = await createMember();
   await page.context().grantPermissions(permissions);
-  await signIn(page, member);
-  await page.goto(path);
+  await signInAt(page, member, path);
   return member;
 }
 

@@ -3,7 +3,7 @@ import {reserveTestPosition} from '../../dev/seed/mapPresence.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
 import {seedSamplePins} from '../../dev/seed/samplePins.mjs';
 import {tapButton} from './account';
-import {signIn} from './signIn';
+import {signInAt} from './signIn';
 
 /** Opens the map among the sample pins, as a member of a group with the first two people. */
 export async function openSampleMap(page) {
@@ -13,8 +13,7 @@ export async function openSampleMap(page) {
     position: await reserveTestPosition(),
   });
   await createTestGroup({hostId: member.uid, memberIds: userIds.slice(0, 2)});
-  await signIn(page, member);
-  await page.goto('/nearby');
+  await signInAt(page, member, '/nearby');
   await page.getByText('Naomi Adeyemi').waitFor();
   return member;
 }

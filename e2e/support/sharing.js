@@ -3,7 +3,7 @@ import {createMember} from '../../dev/seed/members.mjs';
 import {createTestFriendship} from '../../dev/seed/profiles.mjs';
 import {writeRequest} from '../../dev/seed/sharing.mjs';
 import {openPrayTab, tapOption} from './prayer';
-import {signIn} from './signIn';
+import {signInAt} from './signIn';
 
 export const REQUEST_TITLE = 'Surgery on Monday';
 
@@ -42,8 +42,7 @@ export async function createGroupRequest(fields) {
 /** Signs `member` in on a new device and opens the deep link `path`. */
 export async function openPath(openDevice, member, path) {
   const page = await openDevice();
-  await signIn(page, member);
-  await page.goto(path);
+  await signInAt(page, member, path);
   return page;
 }
 
