@@ -24,7 +24,11 @@ export function PageHeader({
   return (
     <Row
       gap={0}
-      style={[styles.header, !hasLeadingButton && styles.withoutLeadingButton]}>
+      style={[
+        styles.header,
+        isTabRoot && styles.tabRoot,
+        !hasLeadingButton && styles.withoutLeadingButton,
+      ]}>
       {hasLeadingButton && (
         <BackButton
           isClose={leading === 'close'}
@@ -70,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
+  tabRoot: {paddingVertical: SPACING.sm},
   withoutLeadingButton: {paddingLeft: SPACING.xl},
   titles: {flex: 1, paddingRight: SPACING.sm},
   // numberOfLines clips to the line box, which Literata's descenders exceed.

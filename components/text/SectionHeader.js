@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     maxWidth: '50%',
+    paddingVertical: SPACING.md,
     marginVertical: -SPACING.md,
     alignItems: 'flex-end',
     justifyContent: 'center',
