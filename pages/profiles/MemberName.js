@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {AppPressable} from '../../components/buttons/AppPressable';
 import {AppText} from '../../components/text/AppText';
 import {useDisplayName} from '../../data/profiles';
+import {translate} from '../../logic/localization/translate';
 import {TOUCH_TARGET} from '../../styles/metrics';
 import {TYPOGRAPHY} from '../../styles/typography';
 
@@ -17,6 +18,7 @@ export function MemberName({userId, variant = 'title', style, ...textProps}) {
   return (
     <AppPressable
       role="link"
+      aria-label={name === '' ? translate('common.loading') : undefined}
       onPress={() => navigation.navigate('Profile', {userId})}
       style={[
         styles.link,

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import {ListRow} from '../../components/lists/ListRow';
 import {useDisplayName} from '../../data/profiles';
+import {translate} from '../../logic/localization/translate';
 import {ProfileAvatar} from './ProfileAvatar';
 
 /** Renders a `ListRow` with a member's photo and name, which opens their profile card. A report from there goes to `groupId`, if given. */
@@ -13,6 +14,7 @@ export function MemberRow({userId, groupId, ...rowProps}) {
     <ListRow
       leading={<ProfileAvatar userId={userId} />}
       title={name}
+      aria-label={name === '' ? translate('common.loading') : undefined}
       onPress={() => navigation.navigate('Profile', {userId, groupId})}
       {...rowProps}
     />
