@@ -4,20 +4,30 @@ import {findChromium} from './support/prerequisites.mjs';
 import {buildPreview} from './support/preview.mjs';
 import {runCommand, runScript} from './support/processes.mjs';
 
-const WORKER_COUNT = availableParallelism();
+const CORE_COUNT = availableParallelism();
+// Jest's workers often wait for the emulators, so two would leave a core idle.
+const JEST_WORKER_COUNT = Math.max(CORE_COUNT, 3);
 
-await runScript(async () => {
-  findChromium();
-  await Promise.all([runCommand('npm', ['run', 'lint']), buildPreview()]);
-  // Each suite has new emulators, since a query's time grows with all their data.
+async function runLintAndJest() {
+  await runCommand('npm', ['run', 'lint']);
   await runWithEmulators(() =>
-    runCommand('jest', [`--maxWorkers=${WORKER_COUNT}`]),
+    runCommand('jest', [`--maxWorkers=${JEST_WORKER_COUNT}`]),
   );
-  await runWithEmulators(() =>
+}
+
+/** Starts new emulators, since a query's time grows with all their data. */
+function runJourneys() {
+  return runWithEmulators(() =>
     runCommand('playwright', [
       'test',
       '--project=journeys',
-      `--workers=${WORKER_COUNT}`,
+      `--workers=${CORE_COUNT}`,
     ]),
   );
+}
+
+await runScript(async () => {
+  findChromium();
+  await Promise.all([runLintAndJest(), buildPreview()]);
+  await runJourneys();
 });
