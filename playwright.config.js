@@ -72,6 +72,7 @@ module.exports = defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.screenshots.js',
+      timeout: 300_000,
       use: {deviceScaleFactor: 2},
     },
     {
