@@ -61,6 +61,7 @@ const PHONE_PROJECT = {
 
 module.exports = {
   testTimeout: 180_000,
+  testSequencer: '<rootDir>/jest/sequencer.js',
   // A closed Firestore connection leaves a 45 s timer that would delay the exit.
   forceExit: true,
   projects: [
