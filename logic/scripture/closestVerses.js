@@ -13,6 +13,8 @@ const MAX_VERSE_COUNT = 10;
 const SAMPLE_INTERVAL = 32;
 const MAX_SCAN_COUNT = 3;
 const SUFFICIENT_CANDIDATE_COUNT = 500;
+// A query whose every word is in more verses than this identifies no verse.
+const MAX_RAREST_MATCH_COUNT = 1200;
 
 function sumValues(values) {
   return values.reduce((total, value) => total + value, 0);
@@ -68,6 +70,24 @@ function sumMissingWeight({searchText}, terms, maxWeight) {
   return missingWeight;
 }
 
+/** Returns the `candidates` that lack the least weight of `terms`, best first. */
+function selectClosest(candidates, terms) {
+  let closest = [];
+  let maxWeight =
+    sumValues(terms.map(({weight}) => weight)) * MAX_MISSING_FRACTION;
+  for (const verse of candidates) {
+    const missingWeight = sumMissingWeight(verse, terms, maxWeight);
+    if (missingWeight <= maxWeight) {
+      closest = [...closest, {verse, missingWeight}]
+        .sort((first, second) => first.missingWeight - second.missingWeight)
+        .slice(0, MAX_VERSE_COUNT);
+      // Once the list is full, a later verse must be as close as its last one.
+      maxWeight = closest[MAX_VERSE_COUNT - 1]?.missingWeight ?? maxWeight;
+    }
+  }
+  return closest.map(({verse}) => verse);
+}
+
 /**
  * Returns the verses of the prepared `books` that contain most of the words of
  * `query`, best first, for a sentence that is quoted from another translation.
@@ -83,25 +103,16 @@ export function findClosestVerses(books, {query, testament = 'all'}) {
   }
   const searchedBooks = filterByTestament(books, testament);
   const verseCount = sumValues(searchedBooks.map(({verses}) => verses.length));
-  const {candidates, frequencies} = findCandidates(
-    searchedBooks,
-    estimateFrequencies(searchedBooks, stems),
-  );
+  const estimates = estimateFrequencies(searchedBooks, stems);
+  if (estimates[0].matchCount > MAX_RAREST_MATCH_COUNT) {
+    return [];
+  }
+  const {candidates, frequencies} = findCandidates(searchedBooks, estimates);
   const terms = frequencies.map(({stem, matchCount}) => ({
     stem,
     weight: Math.log(verseCount / (matchCount + 1)),
   }));
-  const maxMissingWeight =
-    sumValues(terms.map(({weight}) => weight)) * MAX_MISSING_FRACTION;
-  return candidates
-    .map((verse) => ({
-      verse,
-      missingWeight: sumMissingWeight(verse, terms, maxMissingWeight),
-    }))
-    .filter(({missingWeight}) => missingWeight <= maxMissingWeight)
-    .sort((first, second) => first.missingWeight - second.missingWeight)
-    .slice(0, MAX_VERSE_COUNT)
-    .map(({verse}) => verse);
+  return selectClosest(candidates, terms);
 }
 
 /** Returns the result of `searchVerses`, or if it is empty the closest verses with `isApproximate`. */

@@ -32,6 +32,10 @@ test.each(['still telephone', 'telephone and the'])(
   },
 );
 
+test('a query of only common words has no closest verse', () => {
+  expect(findClosest('they them have were when said from')).toEqual([]);
+});
+
 test.each([
   ['wings like eagles', undefined],
   ['they will soar on wings like eagles', true],
