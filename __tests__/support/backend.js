@@ -23,9 +23,13 @@ export function createTestBackend() {
     firebaseConfig: EMULATOR_FIREBASE_CONFIG,
     persistence: inMemoryPersistence,
     appName: randomUUID(),
-    // xhr2 cannot stream a response. Detecting that takes twice the duration of
-    // the handshake, which is many seconds while Jest compiles a page.
-    firestoreSettings: {experimentalForceLongPolling: true},
+    firestoreSettings: {
+      // xhr2 cannot stream a response. Detecting that takes twice the duration
+      // of the handshake, which is many seconds while Jest compiles a page.
+      experimentalForceLongPolling: true,
+      // Under load, the emulator can hold a change until the poll times out.
+      experimentalLongPollingOptions: {timeoutSeconds: 5},
+    },
   });
   backends.push(backend);
   return connectEmulators(backend);
