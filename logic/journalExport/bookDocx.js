@@ -91,9 +91,9 @@ function createImageRun({base64, width, height}) {
 function createPhotoRow(photos) {
   return new Paragraph({
     style: 'Photos',
-    // Two spaces of the body font are just narrower than PHOTO_GAP.
+    // One space is narrower than PHOTO_GAP in a substituted font too.
     children: photos
-      .flatMap((photo) => [new TextRun('  '), createImageRun(photo)])
+      .flatMap((photo) => [new TextRun(' '), createImageRun(photo)])
       .slice(1),
   });
 }
