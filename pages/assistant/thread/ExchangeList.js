@@ -17,17 +17,19 @@ export function ExchangeList({exchanges, onLoadOlder}) {
   const [isLoaded, setIsLoaded] = useState(false);
   const lastIndex = exchanges.length - 1;
   const lastRequestId = exchanges[lastIndex].requestId;
+  const hasLastReply = Boolean(exchanges[lastIndex].replyText);
   const canScroll = isLoaded && listHeight > 0;
 
   const scrollToLast = useEffectEvent(() => {
     listRef.current.scrollToIndex({index: lastIndex});
   });
 
+  // It scrolls again on the reply, since earlier rows grow as their verses load.
   useEffect(() => {
     if (canScroll) {
       scrollToLast();
     }
-  }, [canScroll, lastRequestId]);
+  }, [canScroll, lastRequestId, hasLastReply]);
 
   return (
     <View
