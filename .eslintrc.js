@@ -133,6 +133,7 @@ module.exports = {
     {
       files: [
         './index.js',
+        './registerApp.js',
         './App.js',
         `{${APP_LAYERS},modules,functions/domain,dev/native}/**`,
       ],
@@ -154,7 +155,9 @@ module.exports = {
         ],
       },
     },
-    restrictImports({files: ['./index.js', './App.js', 'navigation/**']}),
+    restrictImports({
+      files: ['./index.js', './registerApp.js', './App.js', 'navigation/**'],
+    }),
     restrictImports({
       files: ['web/**'],
       restrictions: omitRestriction(SERVICE_IMPLEMENTATION_IMPORTS),

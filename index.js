@@ -1,15 +1,8 @@
-import {registerRootComponent} from 'expo';
-import {useEffect} from 'react';
-
-import {App} from './App';
 import {createNativeBackend} from './data/backend/createNativeBackend';
 import {openMediaStore} from './data/media/mediaStore';
-import {rebuildSavedSchedule} from './data/notifications/rebuildSavedSchedule';
-import {runBackgroundFetch} from './data/notifications/runBackgroundFetch';
+import {registerApp} from './registerApp';
 import {readConfiguration} from './services/configuration';
 import {createNativeServices} from './services/native';
-import {registerBackgroundFetch} from './services/native/backgroundFetch';
-import {registerTimeZoneChangeTask} from './services/native/timeZoneChange';
 import {redactUncaughtErrors} from './services/native/uncaughtErrors';
 
 const {firebaseConfig, supportEmail, ...serviceConfiguration} =
@@ -24,22 +17,4 @@ const services = {
   supportEmail,
 };
 
-const startBackgroundFetch = registerBackgroundFetch({
-  runTask: () => runBackgroundFetch(services),
-  crashReporter: services.crashReporter,
-});
-
-registerTimeZoneChangeTask({
-  runTask: () => rebuildSavedSchedule(services),
-  crashReporter: services.crashReporter,
-});
-
-function Root() {
-  useEffect(() => {
-    startBackgroundFetch();
-  }, []);
-
-  return <App services={services} />;
-}
-
-registerRootComponent(Root);
+registerApp(services);

@@ -1,4 +1,4 @@
-import {keepPreviousData, useMutation} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import {
   createUserWithEmailAndPassword,
   getAdditionalUserInfo,
@@ -10,13 +10,9 @@ import {
 
 import {getAuthErrorReason} from '../logic/account/authErrors';
 import {createConsent} from '../logic/account/consent';
-import {getFirstRunStep} from '../logic/account/firstRun';
 import {nameSchema} from '../logic/account/schemas';
 import {useServices} from '../services/ServicesContext';
-import {useGetTimeZoneFields} from './localTime';
-import {useSession, useSessionManager} from './session/SessionContext';
-import {useStoreMutation, useStoreQuery} from './sync/storeHooks';
-import {useFirstPullStatus} from './sync/syncHooks';
+import {useSessionManager} from './session/SessionContext';
 
 async function signUp({auth, clock, sessionManager}, values) {
   const {user} = await createUserWithEmailAndPassword(
@@ -106,50 +102,4 @@ export function useRequestPasswordReset() {
 
 export function useSignOut() {
   return useAccountMutation(({sessionManager}) => sessionManager.signOut());
-}
-
-export function useSaveConsent() {
-  const {clock} = useServices();
-  const {userId} = useSession();
-  return useStoreMutation((store, values) => {
-    const now = clock.getNow();
-    return store.updateRecord('users', userId, (user) => ({
-      createdAt: user.createdAt ?? now,
-      consent: createConsent(values, now),
-    }));
-  });
-}
-
-/** Returns a mutation whose variables are the values of `onboardingSchema`. */
-export function useSaveOnboarding() {
-  const {clock} = useServices();
-  const {userId} = useSession();
-  const getTimeZoneFields = useGetTimeZoneFields();
-  return useStoreMutation((store, {selectedTimeZone, ...fields}) =>
-    store.saveRecord('users', userId, {
-      ...fields,
-      ...getTimeZoneFields(selectedTimeZone),
-      onboardedAt: clock.getNow(),
-    }),
-  );
-}
-
-/**
- * Returns the result of `getFirstRunStep`. The record is read again after the
- * pull completes, because a cached null would select the consent step.
- */
-export function useFirstRunStep() {
-  const {userId} = useSession();
-  const isPullComplete = useFirstPullStatus('users') === 'complete';
-  const {data: step = 'pull'} = useStoreQuery({
-    collection: 'users',
-    key: ['firstRunStep', isPullComplete],
-    readData: async (store) =>
-      getFirstRunStep({
-        user: await store.getRecord('users', userId),
-        isPullComplete,
-      }),
-    placeholderData: keepPreviousData,
-  });
-  return step;
 }

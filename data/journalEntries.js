@@ -5,15 +5,13 @@ import {isLiveRecord} from '@streamside/functions/domain/records';
 import {buildNewEntry, buildTextFields} from '../logic/journal/entries';
 import {appendText} from '../logic/journal/insertion';
 import {sortNewestFirst} from '../logic/journal/timeline';
-import {useSession} from './session/SessionContext';
-import {listLiveRecords} from './sync/listLiveRecords';
 import {createRecordId} from './sync/recordId';
 import {
   useRecentlyDeletedRecords,
   useRecords,
-  useStoreMutation,
   useStoreQuery,
 } from './sync/storeHooks';
+import {useFlushedMutation} from './useFlushedMutation';
 
 export function readEntries(store, entryIds) {
   return store.getRecords('journalEntries', entryIds);
@@ -38,29 +36,6 @@ export function appendToEntry(store, {entryId, text}) {
       extendLineage(entry),
     );
   });
-}
-
-/** Swaps the entry's text with `revision`: with an empty lineage, the replaced text becomes a revision. */
-export async function restoreRevision(store, {id, recordId, bodyHtml}) {
-  await store.saveRecord(
-    'journalEntries',
-    recordId,
-    buildTextFields(bodyHtml, {}),
-  );
-  await store.deleteRecord('journalRevisions', id);
-}
-
-/** Resolves with the entry's earlier versions, newest first. */
-export async function readRevisions(store, entryId) {
-  const revisions = await listLiveRecords(
-    store,
-    'journalRevisions',
-    `${entryId}_`,
-  );
-  const ids = revisions
-    .sort((first, second) => second.writtenAt - first.writtenAt)
-    .map(({id}) => id);
-  return store.getRecords('journalRevisions', ids);
 }
 
 /** Queries the undeleted entries, newest first. */
@@ -88,24 +63,6 @@ export function useEntry(entryId) {
   });
 }
 
-export function useRevisions(entryId) {
-  return useStoreQuery({
-    collection: 'journalRevisions',
-    idPrefix: `${entryId}_`,
-    key: ['revisions'],
-    readData: (store) => readRevisions(store, entryId),
-  });
-}
-
-/** Returns a mutation whose change is pushed without the delay that batches typing. */
-function useFlushedMutation(writeData) {
-  const {sync} = useSession();
-  return useStoreMutation(async (store, variables) => {
-    await writeData(store, variables);
-    sync.flushQueue();
-  });
-}
-
 /** Returns a mutation whose variable is the entry's ID. */
 export function useDeleteEntry() {
   return useFlushedMutation((store, entryId) =>
@@ -117,17 +74,5 @@ export function useDeleteEntry() {
 export function useRestoreEntry() {
   return useFlushedMutation((store, entryId) =>
     store.restoreRecord('journalEntries', entryId),
-  );
-}
-
-/** Returns a mutation whose variable is the revision. */
-export function useRestoreRevision() {
-  return useFlushedMutation(restoreRevision);
-}
-
-/** Returns a mutation whose variable is the revision. */
-export function useDeleteRevision() {
-  return useStoreMutation((store, {id}) =>
-    store.deleteRecord('journalRevisions', id),
   );
 }

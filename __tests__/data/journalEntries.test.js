@@ -1,9 +1,5 @@
-import {
-  appendToEntry,
-  createEntry,
-  readRevisions,
-  restoreRevision,
-} from '../../data/journalEntries';
+import {appendToEntry, createEntry} from '../../data/journalEntries';
+import {readRevisions, restoreRevision} from '../../data/journalRevisions';
 import {MAX_BODY_LENGTH} from '../../logic/journal/entries';
 import {
   addParagraph,

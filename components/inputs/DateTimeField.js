@@ -1,12 +1,8 @@
-import {StyleSheet} from 'react-native';
 import {translate} from '../../logic/localization/translate';
 import {useServices} from '../../services/ServicesContext';
 import {useFormatters} from '../../services/useFormatters';
-import {SPACING} from '../../styles/metrics';
-import {AppIcon} from '../media/AppIcon';
-import {AppText} from '../text/AppText';
-import {FieldBox} from './FieldBox';
 import {FieldShell} from './FieldShell';
+import {PickerBox} from './PickerBox';
 
 /** Renders a date ('YYYY-MM-DD') or time ('HH:mm') field that opens the system picker. */
 export function DateTimeField({
@@ -42,24 +38,13 @@ export function DateTimeField({
         })}
         testID={testID}
         {...pickerProps}>
-        <FieldBox isInvalid={Boolean(error)} style={styles.box}>
-          <AppText
-            color={value ? 'onSurface' : 'onSurfaceVariant'}
-            style={styles.value}>
-            {valueLabel}
-          </AppText>
-          <AppIcon
-            name={isTime ? 'clock-outline' : 'calendar-outline'}
-            size={22}
-            color="primary"
-          />
-        </FieldBox>
+        <PickerBox
+          text={valueLabel}
+          hasValue={Boolean(value)}
+          icon={isTime ? 'clock-outline' : 'calendar-outline'}
+          isInvalid={Boolean(error)}
+        />
       </DateTimePicker>
     </FieldShell>
   );
 }
-
-const styles = StyleSheet.create({
-  box: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
-  value: {flex: 1},
-});

@@ -1,15 +1,9 @@
-import {registerRootComponent} from 'expo';
-import {useEffect} from 'react';
 import {TurboModuleRegistry} from 'react-native';
 
-import {App} from '../../App';
 import {createNativeBackend} from '../../data/backend/createNativeBackend';
-import {rebuildSavedSchedule} from '../../data/notifications/rebuildSavedSchedule';
-import {runBackgroundFetch} from '../../data/notifications/runBackgroundFetch';
+import {registerApp} from '../../registerApp';
 import {createNativeServices} from '../../services/native';
 import {WebView} from '../../services/native/WebView';
-import {registerBackgroundFetch} from '../../services/native/backgroundFetch';
-import {registerTimeZoneChangeTask} from '../../services/native/timeZoneChange';
 import {openStorage} from '../../services/storage';
 import {connectEmulators, EMULATOR_FIREBASE_CONFIG} from '../connectEmulators';
 import {createFakeBilling} from '../fakes/billing';
@@ -39,22 +33,4 @@ const services = {
   WebView: createFakeWebView(WebView),
 };
 
-const startBackgroundFetch = registerBackgroundFetch({
-  runTask: () => runBackgroundFetch(services),
-  crashReporter: services.crashReporter,
-});
-
-registerTimeZoneChangeTask({
-  runTask: () => rebuildSavedSchedule(services),
-  crashReporter: services.crashReporter,
-});
-
-function Root() {
-  useEffect(() => {
-    startBackgroundFetch();
-  }, []);
-
-  return <App services={services} />;
-}
-
-registerRootComponent(Root);
+registerApp(services);

@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/buttons/Button';
 import {Page} from '../../components/layout/Page';
 import {FormHeading} from '../../components/text/FormHeading';
-import {useSaveConsent} from '../../data/account';
+import {useSaveConsent} from '../../data/firstRun';
 import {useSession} from '../../data/session/SessionContext';
 import {DEFAULT_CONSENT_VALUES} from '../../logic/account/consent';
 import {consentSchema} from '../../logic/account/schemas';

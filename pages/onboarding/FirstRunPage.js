@@ -1,4 +1,4 @@
-import {useFirstRunStep} from '../../data/account';
+import {useFirstRunStep} from '../../data/firstRun';
 import {ConsentPage} from './ConsentPage';
 import {FirstPullPage} from './FirstPullPage';
 import {OnboardingPage} from './OnboardingPage';

@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useContext, useState} from 'react';
 import {useForm} from 'react-hook-form';
 
-import {useSaveOnboarding} from '../../data/account';
+import {useSaveOnboarding} from '../../data/firstRun';
 import {useSelectedTimeZone} from '../../data/localTime';
 import {useRequestNotificationPermission} from '../../data/notifications/permission';
 import {useUserField} from '../../data/users';

@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {IconTile} from '../../../components/media/IconTile';
 import {Notice} from '../../../components/states/Notice';
@@ -9,7 +8,8 @@ import {summarizeSharedHabit} from '../../../logic/activity/sharedHabit';
 import {translate} from '../../../logic/localization/translate';
 import {useServices} from '../../../services/ServicesContext';
 import {useFormatters} from '../../../services/useFormatters';
-import {MIN_WEEK_WIDTH, SPACING} from '../../../styles/metrics';
+import {SPACING} from '../../../styles/metrics';
+import {CalendarCard} from '../../habits/detail/CalendarCard';
 import {CalendarDay} from '../../habits/detail/CalendarDay';
 import {WeekGrid} from '../../habits/detail/WeekGrid';
 import {MemberName} from '../../profiles/MemberName';
@@ -35,7 +35,7 @@ export function SharedHabitWeeks({ownerId, sharedHabit}) {
           <MemberName userId={ownerId} variant="label" color="primary" />
         </View>
       </Row>
-      <Card style={styles.calendar}>
+      <CalendarCard>
         <View style={styles.summary}>
           <AppText variant="title">
             {translate('activity.habit.doneCount', {
@@ -57,7 +57,7 @@ export function SharedHabitWeeks({ownerId, sharedHabit}) {
             <CalendarDay day={day} isToday={day.date === today} />
           )}
         />
-      </Card>
+      </CalendarCard>
       <Notice message={translate('activity.habit.grace')} />
     </>
   );
@@ -65,12 +65,5 @@ export function SharedHabitWeeks({ownerId, sharedHabit}) {
 
 const styles = StyleSheet.create({
   titles: {flex: 1},
-  calendar: {
-    width: '100%',
-    minWidth: MIN_WEEK_WIDTH,
-    alignSelf: 'center',
-    gap: 0,
-    padding: SPACING.sm,
-  },
   summary: {padding: SPACING.sm, paddingBottom: SPACING.md},
 });

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {IconButton} from '../../../components/buttons/IconButton';
-import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
 import {getMonthStart} from '../../../logic/calendar/dates';
@@ -10,7 +9,8 @@ import {buildMonthGrid} from '../../../logic/calendar/monthGrid';
 import {translate} from '../../../logic/localization/translate';
 import {useServices} from '../../../services/ServicesContext';
 import {useFormatters} from '../../../services/useFormatters';
-import {MIN_WEEK_WIDTH, SPACING} from '../../../styles/metrics';
+import {SPACING} from '../../../styles/metrics';
+import {CalendarCard} from './CalendarCard';
 import {CalendarDay} from './CalendarDay';
 import {WeekGrid} from './WeekGrid';
 
@@ -23,7 +23,7 @@ export function HabitCalendar({today, graceDates = [], getDay, onDayPress}) {
   const firstWeekday = locale.getFirstWeekday();
 
   return (
-    <Card style={styles.card} testID="habitDetail.calendar">
+    <CalendarCard testID="habitDetail.calendar">
       <Row gap={0}>
         <AppText
           variant="title"
@@ -60,18 +60,11 @@ export function HabitCalendar({today, graceDates = [], getDay, onDayPress}) {
       <AppText variant="caption" align="center" style={styles.hint}>
         {translate('habits.calendar.hint')}
       </AppText>
-    </Card>
+    </CalendarCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    width: '100%',
-    minWidth: MIN_WEEK_WIDTH,
-    alignSelf: 'center',
-    gap: 0,
-    padding: SPACING.sm,
-  },
   month: {flex: 1, paddingLeft: SPACING.sm},
   hint: {padding: SPACING.sm},
 });

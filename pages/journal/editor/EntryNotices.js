@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {Notice} from '../../../components/states/Notice';
-import {useRestoreEntry, useRevisions} from '../../../data/journalEntries';
+import {useRestoreEntry} from '../../../data/journalEntries';
+import {useRevisions} from '../../../data/journalRevisions';
 import {translate} from '../../../logic/localization/translate';
 
 /** Tells that `entry` is deleted, or has earlier versions. */

@@ -8,7 +8,7 @@ import {
   useDeleteRevision,
   useRestoreRevision,
   useRevisions,
-} from '../../../data/journalEntries';
+} from '../../../data/journalRevisions';
 import {translate} from '../../../logic/localization/translate';
 import {FirstPullGate} from '../../sync/FirstPullGate';
 import {RevisionCard} from './RevisionCard';

@@ -15,6 +15,7 @@ import {translate} from '../../../logic/localization/translate';
 import {useFormatters} from '../../../services/useFormatters';
 import {SPACING} from '../../../styles/metrics';
 import {ForNameOverline} from '../ForNameOverline';
+import {RequestExcerpt} from '../RequestExcerpt';
 import {RequestPendingMarker} from '../RequestPendingMarker';
 import {AddedByText} from '../shared/AddedByText';
 import {useIsOwnRequest} from '../useIsOwnRequest';
@@ -44,9 +45,7 @@ export const AnsweredRow = memo(({request, previousAnsweredAt, testID}) => {
       <TimelineRow date={date}>
         <Card onPress={openRequest} style={styles.card} testID={testID}>
           <ForNameOverline request={request} numberOfLines={1} />
-          <LinkedText variant="subheadline" numberOfLines={3} isInButton>
-            {request.title}
-          </LinkedText>
+          <RequestExcerpt title={request.title} />
           {!isOwn && <AddedByText request={request} variant="caption" />}
           {Boolean(request.answerNote) && (
             <LinkedText variant="writing" numberOfLines={4} isInButton>

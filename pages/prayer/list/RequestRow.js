@@ -8,10 +8,10 @@ import {extendTestID} from '../../../components/extendTestID';
 import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
-import {LinkedText} from '../../../components/text/LinkedText';
 import {SPACING} from '../../../styles/metrics';
 import {ForNameOverline} from '../ForNameOverline';
 import {PrayedButton} from '../PrayedButton';
+import {RequestExcerpt} from '../RequestExcerpt';
 import {RequestPendingMarker} from '../RequestPendingMarker';
 import {AudienceCaption} from '../shared/AudienceCaption';
 import {useLastPrayed} from '../useLastPrayed';
@@ -30,18 +30,7 @@ export const RequestRow = memo(({request, testID}) => {
         style={styles.summary}
         testID={testID}>
         <ForNameOverline request={request} color="primary" numberOfLines={1} />
-        <LinkedText variant="subheadline" numberOfLines={3} isInButton>
-          {request.title}
-        </LinkedText>
-        {Boolean(request.details) && (
-          <LinkedText
-            variant="bodySmall"
-            color="onSurfaceVariant"
-            numberOfLines={2}
-            isInButton>
-            {request.details}
-          </LinkedText>
-        )}
+        <RequestExcerpt title={request.title} details={request.details} />
         {hasAudience(request) && <AudienceCaption request={request} />}
         <RequestPendingMarker request={request} />
       </AppPressable>

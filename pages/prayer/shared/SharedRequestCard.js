@@ -13,6 +13,7 @@ import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
 import {ProfileAvatar} from '../../profiles/ProfileAvatar';
 import {PrayedButton} from '../PrayedButton';
+import {RequestExcerpt} from '../RequestExcerpt';
 import {RequestPendingMarker} from '../RequestPendingMarker';
 import {useLastPrayed} from '../useLastPrayed';
 import {useOpenRequest} from '../useOpenRequest';
@@ -54,18 +55,10 @@ export const SharedRequestCard = memo(({request, groupId, testID}) => {
             </AppText>
           </View>
         </Row>
-        <LinkedText variant="subheadline" numberOfLines={3} isInButton>
-          {request.title}
-        </LinkedText>
-        {isOpen && Boolean(request.details) && (
-          <LinkedText
-            variant="bodySmall"
-            color="onSurfaceVariant"
-            numberOfLines={2}
-            isInButton>
-            {request.details}
-          </LinkedText>
-        )}
+        <RequestExcerpt
+          title={request.title}
+          details={isOpen ? request.details : null}
+        />
         {!isOpen && (
           <Notice
             icon="white-balance-sunny"

@@ -1,18 +1,15 @@
 import {useController} from 'react-hook-form';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import {AppPressable} from '../../../components/buttons/AppPressable';
 import {Button} from '../../../components/buttons/Button';
-import {FieldBox} from '../../../components/inputs/FieldBox';
 import {FieldShell} from '../../../components/inputs/FieldShell';
-import {AppIcon} from '../../../components/media/AppIcon';
+import {PickerBox} from '../../../components/inputs/PickerBox';
 import {Sheet} from '../../../components/popups/Sheet';
 import {usePopup} from '../../../components/popups/usePopup';
-import {AppText} from '../../../components/text/AppText';
 import {translateFieldError} from '../../../logic/forms/translateFieldError';
 import {translate} from '../../../logic/localization/translate';
 import {BOOKS, getBook} from '../../../logic/scripture/books';
-import {SPACING} from '../../../styles/metrics';
 import {TestamentBooks} from './TestamentBooks';
 
 const TESTAMENTS = ['old', 'new'];
@@ -25,6 +22,9 @@ export function BooksField({control, onBeforeChange}) {
   });
   const picker = usePopup();
   const count = field.value.length;
+  const bookNames = field.value
+    .map((bookId) => getBook(bookId).name)
+    .join(', ');
 
   function openPicker() {
     Keyboard.dismiss();
@@ -50,17 +50,15 @@ export function BooksField({control, onBeforeChange}) {
       error={translateFieldError(fieldState)}
       testID="planEditor.books">
       <AppPressable onPress={openPicker} testID="planEditor.books">
-        <FieldBox isInvalid={fieldState.invalid} style={styles.box}>
-          <AppText
-            color={count > 0 ? 'onSurface' : 'onSurfaceVariant'}
-            numberOfLines={2}
-            style={styles.value}>
-            {count > 0
-              ? field.value.map((bookId) => getBook(bookId).name).join(', ')
-              : translate('readingPlans.editor.chooseBooks')}
-          </AppText>
-          <AppIcon name="bookshelf" size={22} color="primary" />
-        </FieldBox>
+        <PickerBox
+          text={
+            count > 0 ? bookNames : translate('readingPlans.editor.chooseBooks')
+          }
+          hasValue={count > 0}
+          icon="bookshelf"
+          isInvalid={fieldState.invalid}
+          numberOfLines={2}
+        />
       </AppPressable>
       <Sheet
         isOpen={picker.isOpen}
@@ -86,8 +84,3 @@ export function BooksField({control, onBeforeChange}) {
     </FieldShell>
   );
 }
-
-const styles = StyleSheet.create({
-  box: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
-  value: {flex: 1},
-});
