@@ -90,7 +90,7 @@ describe('PushService.onMessage', () => {
     const listener = jest.fn();
     push.onMessage(listener);
 
-    await sendGreeting(chat);
+    await act(() => sendGreeting(chat));
 
     await waitFor(() =>
       expect(listener.mock.calls).toMatchObject([
@@ -131,8 +131,8 @@ describe('PushService.onMessage', () => {
     const listener = jest.fn();
     push.onMessage(listener);
 
-    await sendGreeting(chat);
-    await sendGreeting({...chat, conversationId: group.id});
+    await act(() => sendGreeting(chat));
+    await act(() => sendGreeting({...chat, conversationId: group.id}));
 
     await waitFor(() =>
       expect(listener.mock.calls).toMatchObject([

@@ -5,6 +5,7 @@ import {openLocalStore} from '../../data/sync/localStore';
 import {createEnrollmentRecord} from '../../dev/seed/enrollmentRecords.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
 import {SAMPLE_VIDEO} from '../../dev/seed/sampleVideo.mjs';
+import {pressButton} from '../support/accountActions';
 import {CHALLENGE} from '../support/content';
 import {renderApp} from '../support/renderApp';
 import {createTestServices} from '../support/services';
@@ -21,10 +22,6 @@ async function renderWithContent({content = {}, path, ...memberOptions}) {
     await store.mergeRemoteRecords(collection, records);
   }
   return renderApp({member, services, path});
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 describe('challenges', () => {

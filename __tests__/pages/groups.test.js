@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Share} from 'react-native';
 
 import {adminFirestore} from '../../dev/seed/admin.mjs';
@@ -58,11 +58,10 @@ test('the Host creates a subgroup', async () => {
   await userEvent.press(screen.getByTestId('groupEditor.saveButton'));
 
   await screen.findByRole('heading', {name: 'Drivers'});
-  const subgroups = await adminFirestore
+  const subgroups = adminFirestore
     .collection('groups')
-    .where('parentId', '==', group.id)
-    .get();
-  expect(subgroups.size).toBe(1);
+    .where('parentId', '==', group.id);
+  await waitFor(async () => expect((await subgroups.get()).size).toBe(1));
 });
 
 test('the share sheet receives the invite link', async () => {

@@ -4,6 +4,7 @@ import {createLocalMedia} from '../../data/media/localMedia';
 import {createEntryRecord} from '../../dev/seed/journalRecords.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
 import {VOLUME_LIMITS} from '../../logic/journalExport/volumes';
+import {pressButton} from '../support/accountActions';
 import {renderApp} from '../support/renderApp';
 
 async function renderExportPage(definitions = [{}]) {
@@ -11,10 +12,6 @@ async function renderExportPage(definitions = [{}]) {
     records: {journalEntries: definitions.map(createEntryRecord)},
   });
   return renderApp({member, path: 'journal/export'});
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function exportEntry() {

@@ -39,7 +39,7 @@ async function startServer(responses, clientOptions) {
   return {requests, client: createModelClient(environment, clientOptions)};
 }
 
-function expectRefusal(client, reason) {
+function expectCompletionRefusal(client, reason) {
   return expect(client.completeChat(MESSAGES)).rejects.toMatchObject({
     details: {reason},
   });
@@ -100,7 +100,7 @@ test.each([429, 503])('a second %i is model-busy', async (status) => {
   const response = {status, headers: {'Retry-After': '0'}};
   const {client} = await startServer([response, response]);
 
-  await expectRefusal(client, 'model-busy');
+  await expectCompletionRefusal(client, 'model-busy');
 });
 
 test.each(['120', 'Fri, 01 Jan 2100 00:00:00 GMT'])(
@@ -110,7 +110,7 @@ test.each(['120', 'Fri, 01 Jan 2100 00:00:00 GMT'])(
       {status: 429, headers: {'Retry-After': value}},
     ]);
 
-    await expectRefusal(client, 'model-busy');
+    await expectCompletionRefusal(client, 'model-busy');
 
     expect(requests).toHaveLength(1);
   },
@@ -119,7 +119,7 @@ test.each(['120', 'Fri, 01 Jan 2100 00:00:00 GMT'])(
 test('no response within timeoutMs is model-timeout', async () => {
   const {client} = await startServer([], {timeoutMs: 50});
 
-  await expectRefusal(client, 'model-timeout');
+  await expectCompletionRefusal(client, 'model-timeout');
 });
 
 test.each([
@@ -130,12 +130,12 @@ test.each([
 ])('the response %j is model-failed', async (response) => {
   const {client} = await startServer([response]);
 
-  await expectRefusal(client, 'model-failed');
+  await expectCompletionRefusal(client, 'model-failed');
 });
 
 test('a dropped connection is model-failed', async () => {
   const {client} = await startServer([]);
   server.removeAllListeners('request').on('request', stopServer);
 
-  await expectRefusal(client, 'model-failed');
+  await expectCompletionRefusal(client, 'model-failed');
 });

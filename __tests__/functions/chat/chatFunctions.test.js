@@ -26,7 +26,7 @@ async function createConversation(
   return id;
 }
 
-async function readDocument(path) {
+async function readConversationDocument(path) {
   return (await firestore.doc(`conversations/${path}`).get()).data();
 }
 
@@ -40,7 +40,8 @@ describe('rebuildConversationSummary', () => {
       createNumberedMessages({authorIds: ['author'], messageCount: 12}),
     );
 
-    const {lastMessageAt, recentMessages} = await readDocument(conversationId);
+    const {lastMessageAt, recentMessages} =
+      await readConversationDocument(conversationId);
 
     expect(lastMessageAt).toBe(1011);
     expect(recentMessages).toHaveLength(RECENT_MESSAGE_COUNT);
@@ -50,7 +51,7 @@ describe('rebuildConversationSummary', () => {
   test('does not recreate a deleted conversation', async () => {
     await rebuildConversationSummary({firestore, conversationId: 'closed'});
 
-    expect(await readDocument('closed')).toBeUndefined();
+    expect(await readConversationDocument('closed')).toBeUndefined();
   });
 });
 
@@ -67,7 +68,7 @@ describe('removeMessage', () => {
       await removeAs(userId, conversationId);
 
       expect(
-        await readDocument(`${conversationId}/messages/message0`),
+        await readConversationDocument(`${conversationId}/messages/message0`),
       ).toMatchObject({text: '', removedBy});
     },
   );
@@ -77,7 +78,9 @@ describe('removeMessage', () => {
 
     await removeAs('author', conversationId);
 
-    expect((await readDocument(conversationId)).recentMessages).toEqual([]);
+    expect(
+      (await readConversationDocument(conversationId)).recentMessages,
+    ).toEqual([]);
   });
 
   test('keeps removedBy when repeated', async () => {
@@ -87,7 +90,7 @@ describe('removeMessage', () => {
     await removeAs('author', conversationId);
 
     expect(
-      await readDocument(`${conversationId}/messages/message0`),
+      await readConversationDocument(`${conversationId}/messages/message0`),
     ).toMatchObject({removedBy: 'moderator'});
   });
 

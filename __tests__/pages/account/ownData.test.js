@@ -1,15 +1,12 @@
 import {randomUUID} from 'node:crypto';
 
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
-import {
-  EMULATOR_ENVIRONMENT,
-  PROJECT_ID,
-} from '../../../dev/emulatorSettings.mjs';
 import {createFakeGoogleSignIn} from '../../../dev/fakes/googleSignIn';
 import {adminAuth} from '../../../dev/seed/admin.mjs';
 import {createMember} from '../../../dev/seed/members.mjs';
 import {fillField, pressButton} from '../../support/accountActions';
+import {listAuthEmails} from '../../support/authEmails';
 import {renderApp} from '../../support/renderApp';
 import {createTestServices} from '../../support/services';
 
@@ -28,11 +25,14 @@ async function openGoogleDeletion() {
 }
 
 async function openConfirmationLink(newEmail) {
-  const response = await fetch(
-    `http://${EMULATOR_ENVIRONMENT.FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
+  const emails = await listAuthEmails();
+  await fetch(emails.find((email) => email.newEmail === newEmail).oobLink);
+}
+
+function expectAuthUser(userId, expectedFields) {
+  return waitFor(async () =>
+    expect(await adminAuth.getUser(userId)).toMatchObject(expectedFields),
   );
-  const {oobCodes} = await response.json();
-  await fetch(oobCodes.find((code) => code.newEmail === newEmail).oobLink);
 }
 
 test('deletion with Google erases the local records', async () => {
@@ -56,7 +56,7 @@ test('a different Google account deletes nothing', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /different Google account/,
   );
-  expect((await adminAuth.getUser(userId)).disabled).toBe(false);
+  await expectAuthUser(userId, {disabled: false});
 });
 
 test('the email changes when the link sent to the new address is opened', async () => {
@@ -67,9 +67,9 @@ test('the email changes when the link sent to the new address is opened', async 
   await fillField('Current password', member.password);
   await pressButton('Send confirmation link');
   await screen.findByText('Check your email');
-  expect((await adminAuth.getUser(member.uid)).email).toBe(member.email);
+  await expectAuthUser(member.uid, {email: member.email});
 
-  await openConfirmationLink(newEmail);
+  await act(() => openConfirmationLink(newEmail));
 
-  expect((await adminAuth.getUser(member.uid)).email).toBe(newEmail);
+  await expectAuthUser(member.uid, {email: newEmail});
 });

@@ -1,7 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {AppState, Linking} from 'react-native';
+import {Linking} from 'react-native';
 
 import {createMember} from '../../../dev/seed/members.mjs';
+import {setAppState, trackAppStateListeners} from '../../support/appState';
 import {
   createPhotoSource,
   createVideoSource,
@@ -11,43 +12,33 @@ import {renderApp} from '../../support/renderApp';
 
 let files;
 let media;
-let appStateListeners;
+
+beforeAll(() => trackAppStateListeners());
 
 beforeEach(async () => {
-  appStateListeners = new Set();
-  AppState.addEventListener.mockImplementation((_eventName, listener) => {
-    appStateListeners.add(listener);
-    return {remove: () => appStateListeners.delete(listener)};
-  });
   const member = await createMember();
   ({files, media} = await renderApp({member, path: 'journal/edit'}));
 });
 
-async function pressButton(name) {
+async function pressEnabledButton(name) {
   const button = await screen.findByRole('button', {name, disabled: false});
   await act(async () => fireEvent.press(button));
 }
 
-function setAppState(state) {
-  return act(async () =>
-    [...appStateListeners].forEach((listener) => listener(state)),
-  );
-}
-
 async function recordVoice(elapsedSec) {
-  await pressButton('Voice note');
+  await pressEnabledButton('Voice note');
   await waitFor(() => expect(media.recording).not.toBeNull());
   await act(async () => media.recording.onSample({elapsedSec, decibels: -20}));
 }
 
 async function attachVoiceNote(durationSec) {
   await recordVoice(durationSec);
-  await pressButton('Stop and attach');
+  await pressEnabledButton('Stop and attach');
   await screen.findByText(`0:${durationSec}`);
 }
 
 async function selectVideoMode() {
-  await pressButton('Camera');
+  await pressEnabledButton('Camera');
   const option = await screen.findByText('Video');
   await act(async () => fireEvent.press(option));
 }
@@ -56,10 +47,10 @@ test('a refused file names the limit, and the other files are added', async () =
   media.videoDurationSec = 125;
   media.pickedSources = [createVideoSource(files), createPhotoSource(files)];
 
-  await pressButton('Photos');
+  await pressEnabledButton('Photos');
 
   expect(await screen.findByText(/up to 2 minutes long/)).toBeOnTheScreen();
-  await pressButton('OK');
+  await pressEnabledButton('OK');
   expect(screen.getByRole('button', {name: 'Photo'})).toBeOnTheScreen();
 });
 
@@ -81,8 +72,8 @@ test('leaving the app attaches the voice note so far', async () => {
 test('a discarded voice note leaves no file', async () => {
   await recordVoice(42);
 
-  await pressButton('Close');
-  await pressButton('Discard');
+  await pressEnabledButton('Close');
+  await pressEnabledButton('Discard');
 
   expect(media.recording).toBeNull();
   expect(files.contents.size).toBe(0);
@@ -90,7 +81,7 @@ test('a discarded voice note leaves no file', async () => {
 
 test('a screen reader seeks in steps of five seconds', async () => {
   await attachVoiceNote(42);
-  await pressButton('Play voice note');
+  await pressEnabledButton('Play voice note');
 
   fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
     nativeEvent: {actionName: 'increment'},
@@ -101,9 +92,9 @@ test('a screen reader seeks in steps of five seconds', async () => {
 
 test('opening the recorder pauses playback', async () => {
   await attachVoiceNote(42);
-  await pressButton('Play voice note');
+  await pressEnabledButton('Play voice note');
 
-  await pressButton('Voice note');
+  await pressEnabledButton('Voice note');
 
   expect(media.playback).toBeNull();
 });
@@ -111,7 +102,7 @@ test('opening the recorder pauses playback', async () => {
 test('leaving the app attaches the video so far', async () => {
   media.videoBytes = readMediaFixture('located.mp4');
   await selectVideoMode();
-  await pressButton('Start recording');
+  await pressEnabledButton('Start recording');
 
   await setAppState('background');
 
@@ -124,14 +115,14 @@ test('a denied microphone offers Settings in the video mode', async () => {
   media.deniedPermissions = ['microphone'];
   await selectVideoMode();
 
-  await pressButton('Open Settings');
+  await pressEnabledButton('Open Settings');
 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
 test('the camera opens on return from allowing it in Settings', async () => {
   media.deniedPermissions = ['camera'];
-  await pressButton('Camera');
+  await pressEnabledButton('Camera');
   await screen.findByText('Allow the camera');
 
   media.deniedPermissions = [];

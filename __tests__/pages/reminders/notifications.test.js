@@ -5,7 +5,6 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import {AppState} from 'react-native';
 
 import {rebuildSavedSchedule} from '../../../data/notifications/rebuildSavedSchedule';
 import {runBackgroundFetch} from '../../../data/notifications/runBackgroundFetch';
@@ -14,6 +13,7 @@ import {createHabitRecords} from '../../../dev/seed/habitRecords.mjs';
 import {createMember} from '../../../dev/seed/members.mjs';
 import {createReminders} from '../../../dev/seed/reminderRecords.mjs';
 import {pressButton} from '../../support/accountActions';
+import {setAppState, trackAppStateListeners} from '../../support/appState';
 import {TODAY} from '../../support/habits';
 import {renderApp} from '../../support/renderApp';
 import {createTestServices} from '../../support/services';
@@ -22,20 +22,8 @@ const RECORDS = {
   ...createHabitRecords(TODAY, [{reminderTime: '08:00'}]),
   reminders: createReminders([{repeat: 'daily', dueAt: '2027-01-01T07:00'}]),
 };
-const appStateListeners = new Set();
 
-beforeAll(() => {
-  AppState.addEventListener.mockImplementation((_type, listener) => {
-    appStateListeners.add(listener);
-    return {remove: () => appStateListeners.delete(listener)};
-  });
-});
-
-function enterForeground() {
-  return act(async () =>
-    [...appStateListeners].forEach((listener) => listener('active')),
-  );
-}
+beforeAll(() => trackAppStateListeners());
 
 async function launchApp({user, path, ...pushOptions} = {}) {
   return renderApp({
@@ -82,7 +70,7 @@ test('after a flight from Chicago to Paris, a daily reminder fires at 07:00 in P
   await expectNextTime(push, 'reminder', '2027-01-23T07:00-06:00');
 
   locale.getTimeZone = () => 'Europe/Paris';
-  await enterForeground();
+  await setAppState('active');
 
   await expectNextTime(push, 'reminder', '2027-01-23T07:00+01:00');
   await expectNextTime(push, 'morning', '2027-01-23T07:00+01:00');
@@ -145,7 +133,7 @@ test('permission granted in the system settings schedules on return', async () =
   await pressButton('Open Settings');
 
   push.setPermission('granted');
-  await enterForeground();
+  await setAppState('active');
 
   await expectNextTime(push, 'morning', '2027-01-23T07:00-06:00');
 });

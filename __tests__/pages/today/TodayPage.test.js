@@ -1,7 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createFakeClock} from '../../../dev/fakes/clock';
+import {setAppState, trackAppStateListeners} from '../../support/appState';
 import {renderHabits} from '../../support/renderHabits';
 import {createTestServices} from '../../support/services';
 
@@ -9,15 +9,7 @@ function findCheckbox(state) {
   return screen.findByRole('checkbox', {name: 'Morning prayer', ...state});
 }
 
-function returnToForeground() {
-  return act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('active'),
-    ),
-  );
-}
-
-beforeEach(() => AppState.addEventListener.mockClear());
+beforeAll(() => trackAppStateListeners());
 
 test('pressing a checked habit undoes its check-off', async () => {
   await renderHabits([{pattern: 'DDD'}]);
@@ -70,7 +62,7 @@ test('a habit done on January 11 in London is still done that evening in Los Ang
 
   services.clock.setTime('2027-01-11T20:00:00-08:00');
   services.locale.getTimeZone = () => 'America/Los_Angeles';
-  await returnToForeground();
+  await setAppState('active');
 
   expect(await screen.findByText('Good evening, Ana')).toBeOnTheScreen();
   expect(screen.getByText('Monday, January 11')).toBeOnTheScreen();
