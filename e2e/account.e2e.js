@@ -26,6 +26,7 @@ import {
   tapButton,
 } from './support/account';
 import {readServerEntries} from './support/journal';
+import {delayListeners} from './support/network';
 import {
   confirmDeletion,
   createHostedGroup,
@@ -207,6 +208,34 @@ test('deletion from the public address signs out every device, then erases recor
   });
   await tapButton(page, 'Done');
   await expect(page.getByTestId('welcome.signUpButton')).toBeVisible();
+});
+
+test('the public deletion address still opens after a slow first pull', async ({
+  page,
+}) => {
+  const resumeListeners = await delayListeners(page);
+  await page.goto('/delete-account');
+  await fillCredentials(page, await createMember());
+  await tapButton(page, 'Sign in');
+  await page.waitForURL('/');
+
+  resumeListeners();
+
+  await expect(page.getByTestId('deleteAccount.page')).toBeVisible();
+});
+
+test('a sign-in after leaving the public deletion address opens Today', async ({
+  page,
+}) => {
+  await page.goto('/delete-account');
+  await tapButton(page, 'Back');
+  await page.getByTestId('welcome.signInButton').tap();
+
+  await fillCredentials(page, await createMember());
+  await page.getByTestId('signIn.submitButton').tap();
+
+  await expect(page.getByRole('tab', {name: 'Today'})).toBeVisible();
+  await expect(page).toHaveURL('/');
 });
 
 test('a wrong password deletes nothing', async ({page}) => {

@@ -5,7 +5,9 @@ import {useServices} from '../services/ServicesContext';
 import {createLinkConfig} from './linkConfig';
 import {LEGAL_ROUTES, SIGNED_OUT_ROUTES} from './routes/accountRoutes';
 
-const PUBLIC_ROUTES = [...SIGNED_OUT_ROUTES, ...LEGAL_ROUTES];
+const PUBLIC_ROUTES = [...SIGNED_OUT_ROUTES, ...LEGAL_ROUTES].filter(
+  ({continuesAfterSignIn}) => !continuesAfterSignIn,
+);
 
 /** Returns the state of `path` in `routes`, unless it also opens while signed out. */
 function parseMemberLink(path, routes) {

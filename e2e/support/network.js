@@ -48,3 +48,14 @@ export async function goOnline(page) {
   await page.context().unroute(getAppUrlPattern(page), serveAppFile);
   await page.evaluate(restoreOnlineStatus);
 }
+
+/** Delays Firestore's new listeners until the returned function is called. */
+export async function delayListeners(page) {
+  let resumeListeners;
+  const resumption = new Promise((resolve) => (resumeListeners = resolve));
+  await page.route('**/Listen/channel*', async (route) => {
+    await resumption;
+    await route.fallback();
+  });
+  return resumeListeners;
+}

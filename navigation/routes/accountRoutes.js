@@ -25,6 +25,7 @@ export const SIGNED_OUT_ROUTES = [
   {
     name: 'DeletionSignIn',
     path: 'delete-account',
+    continuesAfterSignIn: true,
     getComponent: () =>
       require('../../pages/ownData/deletion/DeletionSignInPage')
         .DeletionSignInPage,
