@@ -16,6 +16,10 @@ function convertSnapshot(snapshot) {
   return snapshot.exists() ? {...snapshot.data(), id: snapshot.id} : null;
 }
 
+export function getLiveQueryKey(key) {
+  return ['live', ...key];
+}
+
 /**
  * Listens to `createSource(firestore)`, a query or a document reference, while
  * mounted. `key` lists every value that the source depends on. Returns
@@ -27,7 +31,7 @@ export function useLiveQuery({key, createSource, enabled = true, ...options}) {
   const {backend} = useServices();
   const queryClient = useQueryClient();
   const [failure, setFailure] = useState(null);
-  const queryKey = ['live', ...key];
+  const queryKey = getLiveQueryKey(key);
   const queryHash = hashKey(queryKey);
   const {data} = useQuery({queryKey, queryFn: skipToken, ...options});
   const error = failure?.queryHash === queryHash ? failure.error : null;

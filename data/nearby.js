@@ -1,5 +1,9 @@
 import {getCellCenter, roundToCell} from '@streamside/functions/domain/mapGrid';
-import {keepPreviousData, useMutation} from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {doc} from 'firebase/firestore';
 
 import {isLocationRequired} from '../logic/nearby/presence';
@@ -8,14 +12,18 @@ import {callFunction} from './backend/callFunction';
 import {useFunctionMutation} from './backend/useFunctionMutation';
 import {useSerialQuery} from './backend/useSerialQuery';
 import {useHiddenUserIds} from './blocks';
-import {useLiveQuery} from './liveQuery';
+import {getLiveQueryKey, useLiveQuery} from './liveQuery';
 import {useSession} from './session/SessionContext';
+
+function getPresenceKey(userId) {
+  return ['mapPresence', userId];
+}
 
 /** Listens to the member's own presence; `data` is null while Nearby is off. */
 export function useMapPresence() {
   const {userId} = useSession();
   return useLiveQuery({
-    key: ['mapPresence', userId],
+    key: getPresenceKey(userId),
     createSource: (firestore) => doc(firestore, 'mapPresence', userId),
   });
 }
@@ -23,6 +31,8 @@ export function useMapPresence() {
 /** Returns a mutation of `{settings, movesPin}`, which reads the device's location only when it must. */
 export function useSaveMapPresence(presence, options) {
   const {backend, location} = useServices();
+  const {userId} = useSession();
+  const queryClient = useQueryClient();
   return useMutation({
     async mutationFn({settings, movesPin}) {
       const {precision} = settings;
@@ -30,7 +40,10 @@ export function useSaveMapPresence(presence, options) {
         movesPin || isLocationRequired(presence, precision)
           ? await location.readCell(precision)
           : roundToCell(getCellCenter(presence), precision);
-      await callFunction(backend, 'saveMapPresence', {...settings, ...cell});
+      const fields = {...settings, ...cell};
+      await callFunction(backend, 'saveMapPresence', fields);
+      // The form closes now, which can be before the listener reports the write.
+      queryClient.setQueryData(getLiveQueryKey(getPresenceKey(userId)), fields);
     },
     ...options,
   });
