@@ -22,14 +22,19 @@ const DEFAULT_SCHEMA = {
   getPartition: (id) => id.slice(0, 1),
 };
 
-/** On the device, IDs are `<groupId>_<document ID>`: one partition per group and first character. */
+/** Returns the partition of an ID `<prefix>_<rest>`: its prefix and the first character of the rest. */
+function getPrefixedIdPartition(id) {
+  return id.slice(0, id.indexOf('_') + 2);
+}
+
+/** On the device, IDs are `<groupId>_<document ID>`. */
 function createGroupSchema(name, remoteName) {
   return {
     name,
     remoteName,
     scope: 'group',
     writer: 'server',
-    getPartition: (id) => id.slice(0, id.indexOf('_') + 2),
+    getPartition: getPrefixedIdPartition,
   };
 }
 
@@ -38,11 +43,8 @@ const SCHEMAS = [
   {name: 'drafts', scope: 'device'},
   {name: 'readingPlans', mapFields: ['readDates']},
   {name: 'prayerRequests', mapFields: ['updates']},
-  // IDs are `<ownerId>_<requestId>`: one partition per owner and first character.
-  {
-    name: 'prayerCommits',
-    getPartition: (id) => id.slice(0, id.indexOf('_') + 2),
-  },
+  // IDs are `<ownerId>_<requestId>`.
+  {name: 'prayerCommits', getPartition: getPrefixedIdPartition},
   {name: 'sharedPrayers', writer: 'server'},
   {name: 'prayerSummaries', writer: 'server'},
   createGroupSchema('groupPrayers', 'prayers'),

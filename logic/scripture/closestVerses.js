@@ -1,9 +1,5 @@
-import {
-  filterByStem,
-  filterByTestament,
-  listStems,
-  searchVerses,
-} from './search.js';
+import {filterByStem, filterByTestament, searchVerses} from './search.js';
+import {listStems} from './searchTerms.js';
 
 const MIN_STEM_LENGTH = 3;
 const MIN_STEM_COUNT = 3;

@@ -10,17 +10,20 @@ function createExchange(text, entryId = null) {
   return ['user', 'model'].map((role) => ({role, text, entryId}));
 }
 
-test('passages precede the question, and a missing one is marked', () => {
-  const passages = [
-    {label: 'John 11:35', text: '35 Jesus wept.'},
-    {label: 'John 22:1', text: ''},
-  ];
+test('passages precede the question', () => {
+  const passages = [{label: 'John 11:35', text: '35 Jesus wept.'}];
 
   const prompt = buildPrompt({input: {...INPUT, passages}, history: []});
 
-  expect(prompt.at(-1).content).toMatch(
-    /Jesus wept.*John 22:1\nNot found.*Why\?$/s,
-  );
+  expect(prompt.at(-1).content).toMatch(/Jesus wept.*Why\?$/s);
+});
+
+test('a passage without text is marked as not found', () => {
+  const passages = [{label: 'John 22:1', text: ''}];
+
+  const prompt = buildPrompt({input: {...INPUT, passages}, history: []});
+
+  expect(prompt.at(-1).content).toContain('John 22:1\nNot found');
 });
 
 test('history over the limit loses its oldest exchange', () => {

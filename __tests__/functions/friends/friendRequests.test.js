@@ -34,7 +34,7 @@ function acceptRequest() {
   return callHandler(acceptFriendship, recipientId, {otherId: senderId});
 }
 
-async function becomeFriends() {
+async function requestAndAcceptFriendship() {
   await sendRequest();
   await acceptRequest();
 }
@@ -67,7 +67,7 @@ describe('requestFriendship', () => {
   });
 
   test('leaves an accepted friendship in place when repeated', async () => {
-    await becomeFriends();
+    await requestAndAcceptFriendship();
 
     await sendRequest();
 
@@ -109,7 +109,7 @@ describe('requestFriendship', () => {
 
 describe('acceptFriendship', () => {
   test('creates the conversation', async () => {
-    await becomeFriends();
+    await requestAndAcceptFriendship();
 
     expect(await readDocument(conversationPath)).toMatchObject({
       kind: 'dm',
@@ -118,7 +118,7 @@ describe('acceptFriendship', () => {
   });
 
   test('notifies the sender once when repeated', async () => {
-    await becomeFriends();
+    await requestAndAcceptFriendship();
 
     await acceptRequest();
 
@@ -128,11 +128,11 @@ describe('acceptFriendship', () => {
   });
 
   test('keeps the conversation of an earlier friendship', async () => {
-    await becomeFriends();
+    await requestAndAcceptFriendship();
     await firestore.doc(conversationPath).update({lastMessageAt: 5});
     await removeAsSender();
 
-    await becomeFriends();
+    await requestAndAcceptFriendship();
 
     expect(await readDocument(conversationPath)).toMatchObject({
       lastMessageAt: 5,
@@ -182,7 +182,7 @@ describe('removeFriendship', () => {
   });
 
   test('removing a friend ends access to the conversation', async () => {
-    await becomeFriends();
+    await requestAndAcceptFriendship();
 
     await removeAsSender();
 

@@ -131,18 +131,23 @@ describe('copies', () => {
 describe('praying', () => {
   beforeEach(() => shareRequest());
 
-  test('each group sees only its own members, and the owner sees all', async () => {
+  test('each group sees only its own members', async () => {
     await saveCommit(hostId, ownerId);
     await saveCommit(otherHostId, ownerId);
 
-    const [summary] = await listLiveDocuments(
-      `users/${ownerId}/prayerSummaries`,
-    );
     expect(await listCopies()).toMatchObject([{prayingIds: [hostId]}]);
     expect(await listCopies(otherGroupId)).toMatchObject([
       {prayingIds: [otherHostId]},
     ]);
-    expect(summary.prayingIds).toEqual([hostId, otherHostId]);
+  });
+
+  test('the owner sees the members of every group', async () => {
+    await saveCommit(hostId, ownerId);
+    await saveCommit(otherHostId, ownerId);
+
+    expect(
+      await listLiveDocuments(`users/${ownerId}/prayerSummaries`),
+    ).toMatchObject([{prayingIds: [hostId, otherHostId]}]);
   });
 
   test('a commit in one group does not rewrite the copy of another', async () => {

@@ -25,18 +25,27 @@ test.each([
   },
 );
 
-test('sortByName ignores case and accents, and puts unknown names last', () => {
-  const people = ['unknown', 'zoe', 'emile', 'ben'].map((userId) => ({userId}));
-  const profiles = [
+describe('sortByName', () => {
+  const PROFILES = [
     {id: 'zoe', displayName: 'Zoe'},
     {id: 'emile', displayName: 'Émile'},
     {id: 'ben', displayName: 'ben'},
   ];
 
-  expect(sortByName(people, profiles).map(({userId}) => userId)).toEqual([
-    'ben',
-    'emile',
-    'zoe',
-    'unknown',
-  ]);
+  function sortUserIds(userIds) {
+    const people = userIds.map((userId) => ({userId}));
+    return sortByName(people, PROFILES).map(({userId}) => userId);
+  }
+
+  test('ignores case and accents', () => {
+    expect(sortUserIds(['zoe', 'emile', 'ben'])).toEqual([
+      'ben',
+      'emile',
+      'zoe',
+    ]);
+  });
+
+  test('puts unknown names last', () => {
+    expect(sortUserIds(['unknown', 'zoe'])).toEqual(['zoe', 'unknown']);
+  });
 });

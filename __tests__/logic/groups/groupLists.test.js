@@ -6,14 +6,20 @@ import {
 const PARENT = {id: 'parent', name: 'Pantry', parentId: null};
 const SUBGROUP = {id: 'subgroup', name: 'Drivers', parentId: 'parent'};
 
-test('sorts names without regard to case, and their numbers by value', () => {
-  const groups = [{name: 'Table 10'}, {name: 'table 2'}, {name: 'Élders'}];
+function sortNames(names) {
+  return sortGroupsByName(names.map((name) => ({name}))).map(({name}) => name);
+}
 
-  expect(sortGroupsByName(groups).map(({name}) => name)).toEqual([
+test('sorts names without regard to case or accents', () => {
+  expect(sortNames(['Table', 'pantry', 'Élders'])).toEqual([
     'Élders',
-    'table 2',
-    'Table 10',
+    'pantry',
+    'Table',
   ]);
+});
+
+test('sorts the numbers in names by value', () => {
+  expect(sortNames(['Table 10', 'Table 2'])).toEqual(['Table 2', 'Table 10']);
 });
 
 test('nests a subgroup in its parent', () => {

@@ -1,10 +1,7 @@
 import {BOOKS} from '../../../logic/scripture/books';
 import {serializePosition} from '../../../logic/scripture/osis';
-import {
-  findMatchSpans,
-  prepareBook,
-  searchVerses,
-} from '../../../logic/scripture/search';
+import {prepareBook, searchVerses} from '../../../logic/scripture/search';
+import {findMatchSpans} from '../../../logic/scripture/searchTerms';
 import {readBookFile} from '../../support/bibleText';
 
 const WEB_BOOKS = BOOKS.map((book) =>

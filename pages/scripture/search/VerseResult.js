@@ -7,7 +7,7 @@ import {
   formatReference,
   serializePosition,
 } from '../../../logic/scripture/osis';
-import {findMatchSpans} from '../../../logic/scripture/search';
+import {findMatchSpans} from '../../../logic/scripture/searchTerms';
 import {splitAtSpans} from '../../../logic/scripture/textSegments';
 import {FONT_FAMILIES} from '../../../styles/fonts';
 
