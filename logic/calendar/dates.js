@@ -22,10 +22,12 @@ export function countDaysBetween(startDate, endDate) {
 
 /** Returns the dates from `startDate` to `endDate`, both included. */
 export function listDates(startDate, endDate) {
-  return Array.from(
-    {length: countDaysBetween(startDate, endDate) + 1},
-    (_, index) => addDays(startDate, index),
-  );
+  const dates = [];
+  const endTime = Date.parse(endDate);
+  for (let time = Date.parse(startDate); time <= endTime; time += DAY_MS) {
+    dates.push(formatUtcDate(time));
+  }
+  return dates;
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */

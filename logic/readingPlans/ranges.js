@@ -42,14 +42,14 @@ export function areOverlapping(range, otherRange) {
 export function joinRanges(ranges) {
   const joinedRanges = [];
   let previous;
-  for (const {bookId, start, end} of ranges) {
+  ranges.forEach(({bookId, start, end}) => {
     if (previous?.bookId === bookId && previous.end === start) {
       previous.end = end;
     } else {
       previous = {bookId, start, end};
       joinedRanges.push(previous);
     }
-  }
+  });
   return joinedRanges;
 }
 

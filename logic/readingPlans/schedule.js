@@ -1,10 +1,11 @@
-import {getWeekday, listDates} from '../calendar/dates';
+import {DAYS_PER_WEEK, getWeekday, listDates} from '../calendar/dates';
 import {encodeReading, joinRanges} from './ranges';
 import {splitSentences} from './splitSentences';
 
 export function listReadingDates({startDate, endDate, weekdays}) {
-  return listDates(startDate, endDate).filter((date) =>
-    weekdays.includes(getWeekday(date)),
+  const startWeekday = getWeekday(startDate);
+  return listDates(startDate, endDate).filter((_, index) =>
+    weekdays.includes((startWeekday + index) % DAYS_PER_WEEK),
   );
 }
 

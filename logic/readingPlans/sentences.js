@@ -1,5 +1,5 @@
 import SENTENCE_INDEX from '../../assets/bible/sentenceIndex.json';
-import {getTextLength} from '../scripture/chapters';
+import {listTextLengths} from '../scripture/chapters';
 import {areOverlapping, encodePosition, joinRanges} from './ranges';
 
 /** By the markers of scripts/bible/encodeSentences.mjs. A higher rank is a better end for a day. */
@@ -8,19 +8,20 @@ const BOOK_END_RANK = 4;
 
 /** Returns a range with `length`, `breakRank` and `chapter` for each chapter. */
 export function listChapters(bookIds) {
-  return bookIds.flatMap((bookId) =>
-    SENTENCE_INDEX[bookId].map((_, index, {length: chapterCount}) => {
+  return bookIds.flatMap((bookId) => {
+    const lengths = listTextLengths({translation: 'web', bookId});
+    return lengths.map((length, index) => {
       const chapter = index + 1;
       return {
         bookId,
         chapter,
         start: encodePosition(chapter, 1),
         end: encodePosition(chapter + 1, 1),
-        length: getTextLength({translation: 'web', bookId, chapter}),
-        breakRank: chapter === chapterCount ? BOOK_END_RANK : BREAK_RANKS.c,
+        length,
+        breakRank: chapter === lengths.length ? BOOK_END_RANK : BREAK_RANKS.c,
       };
-    }),
-  );
+    });
+  });
 }
 
 /** Returns a range with `length` and `breakRank` for each run of verses that ends a sentence. */

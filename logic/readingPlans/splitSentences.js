@@ -6,10 +6,12 @@ export const LENGTH_TOLERANCE = 0.3;
 /** With fewer passages a day than this, most days end inside a chapter. */
 const MIN_DAILY_PASSAGE_COUNT = 2;
 
-/** Returns the text length before each index of `passages`, then the total. */
-function computeOffsets(passages) {
-  const offsets = [0];
-  passages.forEach(({length}, index) => offsets.push(offsets[index] + length));
+/** Returns the offset at which each of `passages` starts, then the one at which the last ends. */
+function computeOffsets(passages, startOffset) {
+  const offsets = [startOffset];
+  for (let index = 0; index < passages.length; index += 1) {
+    offsets.push(offsets[index] + passages[index].length);
+  }
   return offsets;
 }
 
@@ -61,7 +63,7 @@ export function splitSentences(track, maxDayCount) {
       ? track.flatMap(listPassageSentences)
       : [...track];
   const dayCount = Math.min(maxDayCount, passages.length);
-  let offsets = computeOffsets(passages);
+  const offsets = computeOffsets(passages, 0);
   const totalLength = offsets[passages.length];
   const groups = [];
   let startIndex = 0;
@@ -86,7 +88,11 @@ export function splitSentences(track, maxDayCount) {
     if (!end.isWithinBounds && passages[spanningIndex]?.chapter) {
       const sentences = listChapterSentences(passages[spanningIndex]);
       passages.splice(spanningIndex, 1, ...sentences);
-      offsets = computeOffsets(passages);
+      offsets.splice(
+        spanningIndex,
+        2,
+        ...computeOffsets(sentences, offsets[spanningIndex]),
+      );
     } else {
       groups.push(passages.slice(startIndex, end.index));
       startIndex = end.index;

@@ -10,9 +10,9 @@ export function getVerseCount({translation, bookId, chapter}) {
   return CHAPTER_INDEX[translation][bookId].verseCounts[chapter - 1];
 }
 
-/** Returns the length of a chapter's text in characters. */
-export function getTextLength({translation, bookId, chapter}) {
-  return CHAPTER_INDEX[translation][bookId].textLengths[chapter - 1];
+/** Returns the text length, in characters, of each chapter of a book. */
+export function listTextLengths({translation, bookId}) {
+  return CHAPTER_INDEX[translation][bookId].textLengths;
 }
 
 /** Returns `{bookId, chapter}`, or null after the last chapter of Revelation. */

@@ -14,6 +14,7 @@ import {
   splitSentences,
 } from '../../../logic/readingPlans/splitSentences';
 import {BOOKS, getBook, TRANSLATIONS} from '../../../logic/scripture/books';
+import {formatReference} from '../../../logic/scripture/osis';
 import {
   createPlan,
   createPlanValues,
@@ -175,4 +176,23 @@ test.each([
   ['Jude:1001-2001', 'web', 'Jude'],
 ])('formatReading(%s, %s) is %s', (reading, translation, expected) => {
   expect(formatReading(reading, translation)).toBe(expected);
+});
+
+test.each([
+  ['Gen:1001-2001', 'Gen.1'],
+  ['Gen:1005-3008', 'Gen.1.5-Gen.3.7'],
+  ['John:3016-3017', 'John.3.16'],
+  ['Ps:23001-24001', 'Ps.23'],
+  ['Ps:1001-4001', 'Ps.1-Ps.3'],
+  ['Ps:119001-119009', 'Ps.119.1-Ps.119.8'],
+  ['Ps:119169-120004', 'Ps.119.169-Ps.120.3'],
+  ['Jude:1001-1005', 'Jude.1.1-Jude.1.4'],
+])('formatReading(%s) equals formatReference(%s)', (reading, osis) => {
+  expect(formatReading(reading, 'web')).toBe(formatReference(osis));
+});
+
+test('formatReading names every book as formatReference does', () => {
+  expect(BOOKS.map(({id}) => formatReading(`${id}:1001-2001`, 'web'))).toEqual(
+    BOOKS.map(({id}) => formatReference(`${id}.1`)),
+  );
 });
