@@ -1,7 +1,10 @@
 import {listSchemas} from '@streamside/functions/domain/collections';
 import {UNIQUE_FIELDS} from '@streamside/functions/domain/content';
 
-import {USER_REFERENCES} from '../../functions/accountDeletion/steps/references';
+import {
+  ACTIVITY_REFERENCES,
+  USER_REFERENCES,
+} from '../../functions/accountDeletion/steps/references';
 
 const NEWEST_FIRST = {createdAt: 'DESCENDING'};
 const OLDEST_FIRST = {createdAt: 'ASCENDING'};
@@ -81,6 +84,7 @@ export const QUERIES_BY_FILE = {
   'functions/accountDeletion/steps/people.js': [
     describeQuery('handles', {equal: ['userId']}),
     describeQuery('friendships', {contains: ['userIds']}),
+    describeQuery('friendships', {contains: ['userIds'], equal: ['status']}),
   ],
   'functions/accountDeletion/steps/prayers.js': [
     describeQuery('prayerCommits', {order: {requestOwnerId: 'ASCENDING'}}),
@@ -88,11 +92,12 @@ export const QUERIES_BY_FILE = {
   ],
   'functions/accountDeletion/steps/references.js': [
     describeGroupQuery('posts', {equal: ['authorId']}),
-    ...USER_REFERENCES.map(({collection, field, action}) =>
-      describeGroupQuery(
-        collection,
-        action === 'removeElement' ? {contains: [field]} : {equal: [field]},
-      ),
+    ...[...USER_REFERENCES, ...ACTIVITY_REFERENCES].map(
+      ({collection, field, action}) =>
+        describeGroupQuery(
+          collection,
+          action === 'removeElement' ? {contains: [field]} : {equal: [field]},
+        ),
     ),
   ],
   'functions/accountDeletion/steps/reports.js': [

@@ -27,7 +27,11 @@ import {
   withdrawPrayerRequests,
   leavePrayerAudiences,
 } from './steps/prayers.js';
-import {deletePosts, removeReferences} from './steps/references.js';
+import {
+  deletePosts,
+  removeUserReferences,
+  withdrawActivity,
+} from './steps/references.js';
 import {anonymizeSentReports, deleteReportsAboutUser} from './steps/reports.js';
 
 /** Until then, an upload can finish and an ID token can be valid, so the deletion record must stay. */
@@ -37,20 +41,21 @@ export async function hideAccount(deletion) {
   await deletePublicProfile(deletion);
   await disableSignIn(deletion);
   await endFriendships(deletion);
+  await withdrawActivity(deletion);
+  await withdrawPrayerRequests(deletion);
+  await withdrawPrayerCommits(deletion);
+  await leavePrayerAudiences(deletion);
   await settleHostedGroups(deletion);
   await leaveGroups(deletion);
 }
 
 async function eraseContent(deletion) {
-  await withdrawPrayerRequests(deletion);
-  await withdrawPrayerCommits(deletion);
-  await leavePrayerAudiences(deletion);
   await deleteDirectConversations(deletion);
   await deleteGroupMessages(deletion);
   await deletePosts(deletion);
   await deleteReportsAboutUser(deletion);
   await anonymizeSentReports(deletion);
-  await removeReferences(deletion);
+  await removeUserReferences(deletion);
   await deleteOwnRecords(deletion);
   await deleteOwnMedia(deletion);
 }

@@ -1,18 +1,24 @@
 import {createTestGroup} from '../../../dev/seed/groups.mjs';
 import {writePresence} from '../../../dev/seed/mapPresence.mjs';
-import {createTestFriendship} from '../../../dev/seed/profiles.mjs';
+import {
+  createTestBlock,
+  createTestFriendship,
+} from '../../../dev/seed/profiles.mjs';
+import {writeActivity, writeRequest} from '../../../dev/seed/sharing.mjs';
 import {
   deleteAccount,
   MAX_SIGN_IN_AGE_MS,
 } from '../../../functions/accountDeletion/deleteAccount';
 import {isDeletionPending} from '../../../functions/accountDeletion/deletionRecords';
 import {getAccountStatus} from '../../../functions/accountDeletion/getAccountStatus';
+import {rebuildActivity} from '../../../functions/activity/rebuildFeedItems';
 import {DAY_MS} from '../../../functions/domain/durations';
 import {listFriendIds} from '../../../functions/friends/relationships';
 import {acceptHandoff} from '../../../functions/groups/acceptHandoff';
 import {offerHandoff} from '../../../functions/groups/handoffs';
 import {signMediaUpload} from '../../../functions/media/signMediaUpload';
 import {searchPeople} from '../../../functions/profiles/searchPeople';
+import {rebuildSharedPrayer} from '../../../functions/sharedPrayer/rebuildSharedPrayer';
 import {
   findPathsContaining,
   runDeletionTrigger,
@@ -26,7 +32,11 @@ import {
   NOW,
   objects,
 } from '../../support/activeMember';
-import {listNotificationTypes, readDocument} from '../../support/handlers';
+import {
+  listLiveDocuments,
+  listNotificationTypes,
+  readDocument,
+} from '../../support/handlers';
 
 let userId;
 let otherId;
@@ -99,6 +109,44 @@ describe('hideDeletedAccount', () => {
     await runDeletionTrigger(userId);
 
     expect(await listFriendIds({firestore, userId: otherId})).toEqual([]);
+  });
+
+  test('ends a block', async () => {
+    await createTestBlock({firestore, userId: otherId, otherId: userId});
+
+    await runDeletionTrigger(userId);
+
+    expect(await readDocument(`users/${otherId}`)).toMatchObject({
+      blockedUserIds: [],
+      hiddenUserIds: [],
+    });
+  });
+
+  test("removes the member's activity from a former friend's feed", async () => {
+    const source = await writeActivity({firestore, ownerId: userId});
+    await rebuildActivity({firestore, ...source});
+    const feedPath = `users/${otherId}/feedItems`;
+    expect(await listLiveDocuments(feedPath)).toHaveLength(1);
+
+    await runDeletionTrigger(userId);
+
+    expect(await listLiveDocuments(feedPath)).toEqual([]);
+  });
+
+  test("withdraws the member's prayer request from a former friend", async () => {
+    const source = await writeRequest({
+      firestore,
+      ownerId: userId,
+      visibility: 'friends',
+      audienceIds: [otherId],
+    });
+    await rebuildSharedPrayer({firestore, ...source, now: NOW});
+    const copiesPath = `users/${otherId}/sharedPrayers`;
+    expect(await listLiveDocuments(copiesPath)).toHaveLength(1);
+
+    await runDeletionTrigger(userId);
+
+    expect(await listLiveDocuments(copiesPath)).toEqual([]);
   });
 
   test('resumes when it is retried after a failure', async () => {

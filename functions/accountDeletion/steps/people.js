@@ -1,4 +1,4 @@
-import {handleFriendshipChange} from '../../friends/handleFriendshipChange.js';
+import {processQueries} from '../../documents/processDocuments.js';
 import {updateFriendship} from '../../friends/updateFriendship.js';
 import {deleteMapPresence} from '../../nearby/mapPresence.js';
 import {getProfileReference} from '../../profiles/profileRecords.js';
@@ -12,19 +12,20 @@ export async function deletePublicProfile({firestore, userId}) {
   );
 }
 
-/** Ends friendships, requests and blocks. All end before the slower rebuilds start. */
-export async function endFriendships({firestore, userId, now}) {
-  const {docs} = await firestore
+/** Ends friendships, requests and blocks. Other steps withdraw what the pairs shared. */
+export async function endFriendships({firestore, userId}) {
+  function endFriendship(friendship) {
+    const otherId = friendship.get('userIds').find((id) => id !== userId);
+    return updateFriendship({firestore, userId, otherId}, () => null);
+  }
+
+  const query = firestore
     .collection('friendships')
-    .where('userIds', 'array-contains', userId)
-    .get();
-  const otherIds = docs.map((friendship) =>
-    friendship.get('userIds').find((id) => id !== userId),
-  );
-  for (const otherId of otherIds) {
-    await updateFriendship({firestore, userId, otherId}, () => null);
+    .where('userIds', 'array-contains', userId);
+  // Ending a block writes the user document, so concurrent transactions would conflict.
+  for (const block of (await query.where('status', '==', 'blocked').get())
+    .docs) {
+    await endFriendship(block);
   }
-  for (const otherId of otherIds) {
-    await handleFriendshipChange({firestore, userIds: [userId, otherId], now});
-  }
+  await processQueries([query], endFriendship);
 }

@@ -14,7 +14,6 @@ import {
 export const USER_REFERENCES = [
   {collection: 'bans', field: 'userId', action: 'deleteDocument'},
   {collection: 'comments', field: 'authorId', action: 'deleteDocument'},
-  {collection: 'feedItems', field: 'ownerId', action: 'deleteDocument'},
   {collection: 'hostHandoffs', field: 'toId', action: 'deleteDocument'},
   {
     collection: 'organizationInquiries',
@@ -31,6 +30,13 @@ export const USER_REFERENCES = [
   {collection: 'readMarkers', field: 'peerId', action: 'deleteDocument'},
   {collection: 'reminders', field: 'authorId', action: 'clearField'},
   {collection: 'reports', field: 'resolvedById', action: 'clearField'},
+  {collection: 'posts', field: 'commenterIds', action: 'removeElement'},
+  {collection: 'posts', field: 'reactorIds', action: 'removeElement'},
+];
+
+/** Like `USER_REFERENCES`, but removed as soon as the member's friendships end. */
+export const ACTIVITY_REFERENCES = [
+  {collection: 'feedItems', field: 'ownerId', action: 'deleteDocument'},
   {collection: 'activities', field: 'audienceIds', action: 'removeElement'},
   {collection: 'feedItems', field: 'audienceIds', action: 'removeElement'},
   {
@@ -39,8 +45,6 @@ export const USER_REFERENCES = [
     action: 'removeElement',
     mapField: 'phrasesByUserId',
   },
-  {collection: 'posts', field: 'commenterIds', action: 'removeElement'},
-  {collection: 'posts', field: 'reactorIds', action: 'removeElement'},
 ];
 
 const REMOVERS = {
@@ -56,14 +60,24 @@ const REMOVERS = {
     }),
 };
 
-export async function removeReferences({firestore, userId, now}) {
-  for (const {collection, action, ...fields} of USER_REFERENCES) {
+async function removeReferences({firestore, userId}, references) {
+  for (const {collection, action, ...fields} of references) {
     await REMOVERS[action](firestore.collectionGroup(collection), {
       ...fields,
       userId,
     });
   }
+}
+
+/** Removes the member from other members' activity feeds and inboxes. */
+export async function withdrawActivity(deletion) {
+  const {firestore, userId, now} = deletion;
+  await removeReferences(deletion, ACTIVITY_REFERENCES);
   await clearAllNotificationsOfActor({firestore, actorId: userId, now});
+}
+
+export function removeUserReferences(deletion) {
+  return removeReferences(deletion, USER_REFERENCES);
 }
 
 /** Deletes the member's posts and resources, with everyone's comments and reactions on them. */
