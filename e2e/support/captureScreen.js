@@ -3,6 +3,7 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import {expect} from '@playwright/test';
 import {listSeriousViolations} from './accessibility';
 import {runWithFontScale} from './fontScale';
+import {waitForFrames} from './frames';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const MAX_CAPTURE_COUNT = 8;
@@ -15,6 +16,7 @@ async function captureStableImage(page) {
   let previousImage;
   for (let count = 0; count < MAX_CAPTURE_COUNT; count += 1) {
     await page.waitForTimeout(CAPTURE_INTERVAL_MS);
+    await waitForFrames(page);
     const image = await page.screenshot({animations: 'disabled'});
     if (previousImage?.equals(image)) {
       break;

@@ -1,4 +1,5 @@
 /* eslint-env browser */
+import {listFrameBodies} from './frames';
 
 /**
  * Multiplies the size of each text by `fontScale`, as a phone's text size
@@ -50,12 +51,35 @@ function scaleTextElements(fontScale) {
   };
 }
 
+/** Scales the text that inherits its size from a frame's `body`, and returns a function that undoes it. */
+function scaleFrameBody(body, fontScale) {
+  body.style.fontSize = `calc(${getComputedStyle(body).fontSize} * ${fontScale})`;
+  return () => body.style.removeProperty('font-size');
+}
+
+/** Zooms the rich-text input, which reverts a style on its children, and returns a function that undoes it. */
+function scaleRichTextInput(fontScale) {
+  const styleElement = document.createElement('style');
+  styleElement.textContent = `[contenteditable] {zoom: ${fontScale}}`;
+  document.head.append(styleElement);
+  return () => styleElement.remove();
+}
+
 /**
- * Awaits `task` while the text on `page` is `fontScale` times its size. It does not
- * scale frames or the rich-text input, and `useWindowDimensions().fontScale` stays 1.
+ * Awaits `task` while the text on `page` is `fontScale` times its size.
+ * `useWindowDimensions().fontScale` stays 1.
  */
 export async function runWithFontScale(page, fontScale, task) {
-  const restoreHandle = await page.evaluateHandle(scaleTextElements, fontScale);
+  const frameBodies = await listFrameBodies(page);
+  const restoreHandles = await Promise.all([
+    page.evaluateHandle(scaleTextElements, fontScale),
+    page.evaluateHandle(scaleRichTextInput, fontScale),
+    ...frameBodies.map((body) =>
+      body.evaluateHandle(scaleFrameBody, fontScale),
+    ),
+  ]);
   await task();
-  await restoreHandle.evaluate((restoreText) => restoreText());
+  for (const restoreHandle of restoreHandles) {
+    await restoreHandle.evaluate((restoreText) => restoreText());
+  }
 }
