@@ -4,6 +4,7 @@
  */
 import {processDocuments} from '../documents/processDocuments.js';
 import {UPLOAD_TIMEOUT_MS} from '../media/mediaRecords.js';
+import {getSuspensionCollection} from '../moderation/suspensionRecords.js';
 import {disableSignIn, ignoreMissingUser} from './authUsers.js';
 import {deleteDocumentTree} from './bulkWrites.js';
 import {
@@ -65,6 +66,7 @@ async function finishDeletion(deletion) {
   await deleteHostingRecords(deletion);
   await deleteDocumentTree(firestore.doc(`users/${userId}`));
   await ignoreMissingUser(auth.deleteUser(userId));
+  await getSuspensionCollection(firestore).doc(userId).delete();
   await getDeletionReference(firestore, userId).delete();
 }
 

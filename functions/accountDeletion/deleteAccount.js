@@ -5,7 +5,14 @@ import {startDeletion} from './startDeletion.js';
 export const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 
 /** Starts the caller's deletion, if their sign-in is recent. */
-export async function deleteAccount({firestore, auth, userId, claims, now}) {
+export async function deleteAccount({
+  firestore,
+  auth,
+  userId,
+  claims,
+  isSuspended,
+  now,
+}) {
   if (now - claims.auth_time * 1000 > MAX_SIGN_IN_AGE_MS) {
     throw createRefusal({
       code: 'unauthenticated',
@@ -13,5 +20,5 @@ export async function deleteAccount({firestore, auth, userId, claims, now}) {
       message: `auth_time ${claims.auth_time} is over ${MAX_SIGN_IN_AGE_MS} ms old`,
     });
   }
-  await startDeletion({firestore, auth, userId, now});
+  await startDeletion({firestore, auth, userId, isSuspended, now});
 }

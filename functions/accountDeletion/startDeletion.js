@@ -9,10 +9,20 @@ import {deletePublicProfile} from './steps/people.js';
  * Records the request, removes the public profile and disables sign-in. The steps
  * that grow with the account run in the record's trigger and in `continueDeletion`.
  */
-export async function startDeletion({firestore, auth, userId, now}) {
+export async function startDeletion({
+  firestore,
+  auth,
+  userId,
+  isSuspended,
+  now,
+}) {
   const batch = firestore.batch();
   batch.set(getDeletionReference(firestore, userId), {requestedAt: now});
-  batch.delete(getSuspensionCollection(firestore).doc(userId));
+  if (isSuspended) {
+    // The rules need the document while an ID token is valid. Without
+    // `createdAt`, it is absent from the results of `listSuspensions`.
+    batch.set(getSuspensionCollection(firestore).doc(userId), {});
+  }
   // Each of the member's devices erases its copy when it pulls this field.
   batch.set(
     firestore.doc(`users/${userId}`),

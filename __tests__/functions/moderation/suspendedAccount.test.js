@@ -1,9 +1,13 @@
 import {createAccountDeletionFunctions} from '../../../functions/accountDeletion/createAccountDeletionFunctions';
 import {createAccountExportFunctions} from '../../../functions/accountExport/createAccountExportFunctions';
-import {DAY_MS} from '../../../functions/domain/durations';
+import {DAY_MS, HOUR_MS} from '../../../functions/domain/durations';
 import {createMediaFunctions} from '../../../functions/media/createMediaFunctions';
 import {getMediaReference} from '../../../functions/media/mediaRecords';
-import {suspendAccount} from '../../../functions/moderation/suspensions';
+import {isSuspended} from '../../../functions/moderation/suspensionRecords';
+import {
+  listSuspensions,
+  suspendAccount,
+} from '../../../functions/moderation/suspensions';
 import {createTestGroup} from '../../../dev/seed/groups.mjs';
 import {
   findPathsContaining,
@@ -96,6 +100,25 @@ describe('a suspended member', () => {
     await suspendMember();
 
     await expect(signDownload()).rejects.toMatchObject({code: 'not-found'});
+  });
+
+  test('stays suspended while their last ID token outlives the deletion', async () => {
+    await suspendMember();
+
+    await callFunction('deleteAccount');
+    await runScheduledDeletion(Date.now() - NOW + HOUR_MS);
+
+    expect(await isSuspended(firestore, userId)).toBe(true);
+  });
+
+  test('leaves the list of suspensions by deleting the account', async () => {
+    await suspendMember();
+
+    await callFunction('deleteAccount');
+
+    expect(await listSuspensions({firestore})).not.toContainEqual(
+      expect.objectContaining({id: userId}),
+    );
   });
 
   test('can delete the account, which leaves their ID in no document', async () => {
