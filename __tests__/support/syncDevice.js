@@ -41,7 +41,7 @@ export async function createSyncDevice(
     network: createFakeNetwork(),
     storage: createFakeStorage(),
     remoteStore: createAccountRemoteStore({
-      firestore,
+      ...backend,
       userId: member.uid,
       pageSize,
     }),

@@ -12,7 +12,7 @@ const PULL_TIMEOUT_MS = 15_000;
 
 /** Pulls the signed-in account's changes, rebuilds the schedule and announces the inbox. Needs no React tree. */
 export async function runBackgroundFetch(services) {
-  const {backend, clock, network} = services;
+  const {backend, network} = services;
   const account = await openSavedAccount(services);
   if (!account) {
     return;
@@ -28,8 +28,7 @@ export async function runBackgroundFetch(services) {
           ...new Set([...SCHEDULE_COLLECTIONS, ...INBOX_COLLECTIONS]),
         ],
         store,
-        remoteStore: createRemoteStore({firestore: backend.firestore, userId}),
-        clock,
+        remoteStore: createRemoteStore({...backend, userId}),
         timeoutMs: PULL_TIMEOUT_MS,
       }),
       // It rejects after 10 s without an answer, which must not prevent the steps below.

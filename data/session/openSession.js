@@ -13,12 +13,7 @@ import {
 /** Opens the local store of `account` (`{userId, email}`) and starts its sync. */
 export async function openSession({account, services, queryClient}) {
   const {userId} = account;
-  const {
-    backend,
-    clock,
-    network,
-    tabCoordinator = singleTabCoordinator,
-  } = services;
+  const {backend, network, tabCoordinator = singleTabCoordinator} = services;
   const storage = openAccountStorage(services, userId);
   const store = await openAccountStore(services, userId);
   const mediaStore = await services.openMediaStore({userId, storage, services});
@@ -28,7 +23,7 @@ export async function openSession({account, services, queryClient}) {
     mediaStore,
     onError: services.crashReporter.recordError,
   });
-  const remoteStore = createRemoteStore({firestore: backend.firestore, userId});
+  const remoteStore = createRemoteStore({...backend, userId});
   const stopInvalidation = invalidateQueriesOnChange({
     store,
     userId,
@@ -38,7 +33,6 @@ export async function openSession({account, services, queryClient}) {
     store,
     remoteStore,
     network,
-    clock,
     tabCoordinator,
   });
 

@@ -17,13 +17,7 @@ async function pullPage({timeoutMs, ...options}) {
 }
 
 /** Pulls one page of changes to each of `collections`, and leaves no listener. */
-export async function pullOnce({
-  collections,
-  store,
-  remoteStore,
-  clock,
-  timeoutMs,
-}) {
+export async function pullOnce({collections, store, remoteStore, timeoutMs}) {
   const memberships = await listLiveRecords(store, 'groupMemberships');
   const sources = collections.flatMap((collection) =>
     getSchema(collection).scope === 'group'
@@ -32,7 +26,7 @@ export async function pullOnce({
   );
   await Promise.all(
     sources.map((source) =>
-      pullPage({...source, store, remoteStore, clock, timeoutMs}),
+      pullPage({...source, store, remoteStore, timeoutMs}),
     ),
   );
 }

@@ -11,7 +11,6 @@ export async function startPuller({
   groupId,
   store,
   remoteStore,
-  clock,
   onChange,
 }) {
   let cursor = (await store.getCursor(collection, groupId)) ?? INITIAL_CURSOR;
@@ -30,7 +29,7 @@ export async function startPuller({
     if (!position || isStopped) {
       return;
     }
-    const nextCursor = advanceCursor(cursor, position, clock.getNow());
+    const nextCursor = advanceCursor(cursor, position);
     if (nextCursor !== cursor) {
       await store.setCursor(collection, nextCursor, groupId);
       cursor = nextCursor;

@@ -17,7 +17,9 @@ import {
   Timestamp,
 } from 'firebase/firestore';
 
+import {isOverlapOver} from './cursor';
 import {getGroupIdPrefix} from './recordId';
+import {readTokenIssueTime} from './tokenTime';
 
 const PAGE_SIZE = 500;
 // Without it, no event tells that the server has confirmed a cached snapshot.
@@ -49,10 +51,39 @@ function listChangedRecords(snapshot, groupId) {
     );
 }
 
+function getUpdateTime(snapshot) {
+  return snapshot.get('updatedAt').toMillis();
+}
+
+/**
+ * Returns the page that follows the full `page`. It repeats the `documents`
+ * that a late write can still precede, and has room for as many new ones.
+ */
+function getNextPage({page, documents, minReadTime, pageSize}) {
+  const settledDocuments = documents.filter((snapshot) =>
+    isOverlapOver(getUpdateTime(snapshot), minReadTime),
+  );
+  const repeatedCount = documents.length - settledDocuments.length;
+  return {
+    startPosition: settledDocuments.at(-1) ?? page.startPosition,
+    size: Math.max(pageSize, 2 * repeatedCount),
+  };
+}
+
 /** Returns the Firestore side of sync for the account `userId`. */
-export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
-  // Snapshots arrive in order, so every later one was read after this time.
-  let userUpdateTime = 0;
+export function createRemoteStore({
+  auth,
+  firestore,
+  userId,
+  pageSize = PAGE_SIZE,
+}) {
+  // The server reads every later snapshot at or after this time.
+  let minServerTime = 0;
+  const tokenTimeUpdate = readTokenIssueTime(auth).then(recordServerTime);
+
+  function recordServerTime(time) {
+    minServerTime = Math.max(minServerTime, time);
+  }
 
   function getCollectionReference(collection, groupId) {
     const {scope, remoteName} = getSchema(collection);
@@ -99,48 +130,42 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
     function handleSnapshot(snapshot) {
       const isFromServer = !snapshot.metadata.fromCache;
       const records = snapshot.exists() ? [convertSnapshot(snapshot)] : [];
-      userUpdateTime = Math.max(userUpdateTime, records[0]?.updatedAt ?? 0);
-      const position = {time: 0, isComplete: true};
+      // The snapshots of all listeners arrive in the order in which they were read.
+      recordServerTime(records[0]?.updatedAt ?? 0);
+      const position = {time: 0, isComplete: true, minReadTime: minServerTime};
       onRecords(records, isFromServer ? position : null);
     }
     const reference = doc(firestore, 'users', userId);
     return onSnapshot(reference, LISTEN_OPTIONS, handleSnapshot, onError);
   }
 
-  /**
-   * One bounded listener serves paging and live changes: a full page starts the
-   * next. The latest full page stays watched, since a late write can sort into it.
-   */
+  /** One bounded listener serves paging and live changes: a full page is replaced by the next. */
   function watchPages({collection, groupId, startTime, onRecords, onError}) {
     let unsubscribe;
-    let unsubscribeFromFullPage;
+    let isStopped = false;
 
-    function watchPage(startPosition) {
+    function watchPage(page) {
       const pageQuery = query(
         getCollectionReference(collection, groupId),
         orderBy('updatedAt'),
-        startAfter(startPosition),
-        limit(pageSize),
+        startAfter(page.startPosition),
+        limit(page.size),
       );
-      let hasNextPage = false;
 
       function handleSnapshot(snapshot) {
         const records = listChangedRecords(snapshot, groupId);
-        if (snapshot.metadata.fromCache || hasNextPage) {
+        if (snapshot.metadata.fromCache) {
           onRecords(records, null);
           return;
         }
-        const lastDocument = snapshot.docs[snapshot.size - 1];
-        hasNextPage = snapshot.size === pageSize;
-        onRecords(records, {
-          time: lastDocument?.get('updatedAt').toMillis() ?? 0,
-          isComplete: !hasNextPage,
-          minReadTime: userUpdateTime,
-        });
-        if (hasNextPage) {
-          unsubscribeFromFullPage?.();
-          unsubscribeFromFullPage = unsubscribe;
-          watchPage(lastDocument);
+        const {docs: documents} = snapshot;
+        const isFull = documents.length === page.size;
+        const time = snapshot.empty ? 0 : getUpdateTime(documents.at(-1));
+        const minReadTime = Math.max(minServerTime, time);
+        onRecords(records, {time, isComplete: !isFull, minReadTime});
+        if (isFull) {
+          unsubscribe();
+          watchPage(getNextPage({page, documents, minReadTime, pageSize}));
         }
       }
 
@@ -152,10 +177,20 @@ export function createRemoteStore({firestore, userId, pageSize = PAGE_SIZE}) {
       );
     }
 
-    watchPage(Timestamp.fromMillis(startTime));
+    // The token's time is a bound only for a listener that starts after it.
+    tokenTimeUpdate
+      .then(() => {
+        if (!isStopped) {
+          watchPage({
+            startPosition: Timestamp.fromMillis(startTime),
+            size: pageSize,
+          });
+        }
+      })
+      .catch(onError);
     return () => {
-      unsubscribe();
-      unsubscribeFromFullPage?.();
+      isStopped = true;
+      unsubscribe?.();
     };
   }
 

@@ -7,15 +7,9 @@ import {startPuller} from './puller';
 import {startPusher} from './pusher';
 
 /** Starts pushing and pulling every synced collection. Never waits for the network. */
-export async function startSync({
-  store,
-  remoteStore,
-  network,
-  clock,
-  tabCoordinator,
-}) {
+export async function startSync({store, remoteStore, network, tabCoordinator}) {
   const emitter = createEmitter();
-  const pullerOptions = {store, remoteStore, clock, onChange: emitter.emit};
+  const pullerOptions = {store, remoteStore, onChange: emitter.emit};
   const pullers = new Map();
   for (const {name, scope} of listSchemas()) {
     if (scope !== 'device' && scope !== 'group') {

@@ -5,7 +5,7 @@ import {createFakeNetwork} from '../../../dev/fakes/network';
 import {createFakeStorage} from '../../../dev/fakes/storage';
 import {waitUntil} from '../../support/waitUntil';
 
-const POSITION = {time: 5000, isComplete: true};
+const POSITION = {time: 5000, isComplete: true, minReadTime: 5000};
 const MEMBERSHIPS = [
   {id: 'group1', updatedAt: 1},
   {id: 'group10', updatedAt: 1},
@@ -46,7 +46,6 @@ async function endMembership() {
 }
 
 beforeEach(async () => {
-  const clock = createFakeClock();
   const remoteStore = {
     watchRecords(listener) {
       listeners.add(listener);
@@ -55,12 +54,11 @@ beforeEach(async () => {
   };
   listeners = new Set();
   storage = createFakeStorage();
-  store = await openLocalStore({storage, clock});
+  store = await openLocalStore({storage, clock: createFakeClock()});
   sync = await startSync({
     store,
     remoteStore,
     network: createFakeNetwork(),
-    clock,
   });
   emitMemberships(MEMBERSHIPS);
 });

@@ -4,10 +4,9 @@ import {createFakeClock} from '../../../dev/fakes/clock';
 import {createFakeStorageOpener} from '../../../dev/fakes/storage';
 
 test('a pull that the server never answers stops listening at the timeout', async () => {
-  const clock = createFakeClock();
   const store = await openLocalStore({
     storage: createFakeStorageOpener()('account'),
-    clock,
+    clock: createFakeClock(),
   });
   const unsubscribe = jest.fn();
 
@@ -15,7 +14,6 @@ test('a pull that the server never answers stops listening at the timeout', asyn
     collections: ['notifications'],
     store,
     remoteStore: {watchRecords: () => unsubscribe},
-    clock,
     timeoutMs: 1,
   });
 

@@ -1,8 +1,10 @@
-import {MINUTE_MS} from '@streamside/functions/domain/durations';
+import {DAY_MS, MINUTE_MS} from '@streamside/functions/domain/durations';
 
+import {createRemoteStore} from '../../../data/sync/remoteStore';
 import {adminFirestore} from '../../../dev/seed/admin.mjs';
 import {writeRecords} from '../../../dev/seed/documents.mjs';
 import {createMember} from '../../../dev/seed/members.mjs';
+import {createSignedInBackend} from '../../support/backend';
 import {HABIT_FIELDS} from '../../support/records';
 import {createSyncDevice} from '../../support/syncDevice';
 import {waitUntil} from '../../support/waitUntil';
@@ -12,6 +14,13 @@ const LOG_FIELDS = {habitId: 'habit1', date: '2027-01-22', count: 1};
 
 function createHabit(id, fields) {
   return {id, ...HABIT_FIELDS, ...fields};
+}
+
+/** Writes a habit whose `updatedAt` is four minutes before its commit. */
+function writeLateHabit(member, id) {
+  return writeRecords(member.uid, {
+    habits: [createHabit(id, {updatedAt: Date.now() - 4 * MINUTE_MS})],
+  });
 }
 
 function readServerDocument(member, path) {
@@ -180,9 +189,7 @@ describe('pull', () => {
     const phone = await createSyncDevice(member);
     await phone.waitForFirstPull('habits');
     await phone.stopApp();
-    await writeRecords(member.uid, {
-      habits: [createHabit('late', {updatedAt: Date.now() - 4 * MINUTE_MS})],
-    });
+    await writeLateHabit(member, 'late');
 
     await phone.startApp();
 
@@ -191,23 +198,78 @@ describe('pull', () => {
     );
   });
 
-  test('finds a record that committed late, inside a full page', async () => {
+  test('finds a record that committed late, after the clock jumped forward', async () => {
+    const member = await createMember({
+      records: {habits: [createHabit('first')]},
+    });
+    const phone = await createSyncDevice(member);
+    await phone.waitForFirstPull('habits');
+    phone.clock.advanceTime(DAY_MS);
+    await writeLateHabit(member, 'beforeStop');
+    await phone.waitForRecord('habits', 'beforeStop');
+    await phone.stopApp();
+    await writeLateHabit(member, 'afterStop');
+
+    await phone.startApp();
+
+    expect(await phone.waitForRecord('habits', 'afterStop')).toMatchObject(
+      HABIT_FIELDS,
+    );
+  });
+
+  test('finds more late records than a page holds', async () => {
     const habits = [...'abcd'].map((id) => createHabit(id));
     const member = await createMember({records: {habits}});
     const phone = await createSyncDevice(member, {pageSize: 3});
     await phone.waitForFirstPull('habits');
 
-    await writeRecords(member.uid, {
-      habits: [createHabit('late', {updatedAt: Date.now() - 4 * MINUTE_MS})],
-    });
+    for (const id of 'wxyz') {
+      await writeLateHabit(member, id);
+    }
+    await phone.waitForRecord('habits', 'z');
+
+    expect(await phone.store.listRecords('habits')).toHaveLength(8);
+  });
+
+  test('finds a record that committed late, inside the first of three pages', async () => {
+    const habits = [...'abcdefg'].map((id) => createHabit(id));
+    const member = await createMember({records: {habits}});
+    const phone = await createSyncDevice(member, {pageSize: 3});
+    await phone.waitForFirstPull('habits');
+
+    await writeLateHabit(member, 'late');
 
     expect(await phone.waitForRecord('habits', 'late')).toMatchObject(
       HABIT_FIELDS,
     );
   });
 
-  test('settles the cursor in a first pull of records older than the user document', async () => {
+  test('reads each record once when all are older than the overlap', async () => {
+    const habits = [...'abcdefg'].map((id) => createHabit(id, {updatedAt}));
+    const member = await createMember({records: {habits}});
+    const remoteStore = createRemoteStore({
+      ...(await createSignedInBackend(member)),
+      userId: member.uid,
+      pageSize: 3,
+    });
+    const onRecords = jest.fn();
+
+    const unsubscribe = remoteStore.watchRecords({
+      collection: 'habits',
+      startTime: 0,
+      onRecords,
+    });
+    await waitUntil(() => onRecords.mock.lastCall?.[1]?.isComplete);
+    unsubscribe();
+
+    expect(onRecords.mock.calls.flatMap(([records]) => records)).toHaveLength(
+      7,
+    );
+  });
+
+  test('settles the cursor in a first pull of records older than the ID token', async () => {
     const member = await createMember({
+      user: {updatedAt},
       records: {habits: [createHabit('old', {updatedAt})]},
     });
     const phone = await createSyncDevice(member);
@@ -218,6 +280,22 @@ describe('pull', () => {
       time: updatedAt,
       isSettled: true,
     });
+  });
+
+  test('settles the cursor once the user document is past the overlap', async () => {
+    const member = await createMember({
+      user: {updatedAt: Date.now() + DAY_MS},
+    });
+    const phone = await createSyncDevice(member);
+    await phone.waitForFirstPull('users');
+
+    await writeRecords(member.uid, {habits: [createHabit('habit1')]});
+    const cursor = await waitUntil(async () => {
+      const savedCursor = await phone.store.getCursor('habits');
+      return savedCursor?.time > 0 && savedCursor;
+    });
+
+    expect(cursor.isSettled).toBe(true);
   });
 
   test('fetches records again after they could not be saved', async () => {
