@@ -2,11 +2,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 
 import {rebuildConversationSummary} from '../../chat/rebuildConversationSummary.js';
 import {processQueries} from '../../documents/processDocuments.js';
-import {
-  deleteDocumentTree,
-  deleteResults,
-  updateResults,
-} from '../bulkWrites.js';
+import {deleteResults, updateResults} from '../bulkWrites.js';
 import {getDeletionReference} from '../deletionRecords.js';
 
 /** Deletes both sides: nobody can open the conversation again, and its ID contains `userId`. */
@@ -23,7 +19,8 @@ export async function deleteDirectConversations({firestore, userId}) {
         scope: {type: 'private'},
       },
     );
-    await deleteDocumentTree(ref);
+    await deleteResults(ref.collection('messages'));
+    await ref.delete();
   });
 }
 

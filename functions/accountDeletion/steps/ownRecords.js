@@ -1,5 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
 
+import {processQueries} from '../../documents/processDocuments.js';
 import {removeMedia} from '../../media/removeMedia.js';
 import {hasOpenReport} from '../../reports/reportedMedia.js';
 
@@ -15,11 +16,8 @@ export async function deleteOwnRecords({firestore, userId}) {
 }
 
 export async function deleteOwnMedia({firestore, mediaBucket, userId, now}) {
-  const {docs} = await firestore
-    .collection('media')
-    .where('ownerId', '==', userId)
-    .get();
-  for (const snapshot of docs) {
+  const query = firestore.collection('media').where('ownerId', '==', userId);
+  await processQueries([query], async (snapshot) => {
     const media = snapshot.data();
     if (hasOpenReport(media)) {
       await snapshot.ref.update({openReportIds: []});
@@ -31,5 +29,5 @@ export async function deleteOwnMedia({firestore, mediaBucket, userId, now}) {
       input: {storagePath: media.storagePath},
       now,
     });
-  }
+  });
 }
