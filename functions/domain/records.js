@@ -72,10 +72,11 @@ function listChangedEntries({collection, record, fields}) {
     const comparedPath = text?.companionFields.includes(path)
       ? text.field
       : path;
-    return (
-      JSON.stringify(getValue(fields, comparedPath)) !==
-      JSON.stringify(getValue(record, comparedPath))
-    );
+    const value = getValue(fields, comparedPath);
+    const storedValue = getValue(record, comparedPath);
+    return storedValue === undefined
+      ? value !== undefined
+      : JSON.stringify(value) !== JSON.stringify(storedValue);
   });
 }
 

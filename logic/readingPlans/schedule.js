@@ -14,15 +14,15 @@ export function listReadingDates({startDate, endDate, weekdays}) {
  * are read side by side, so each day has a part of every track.
  */
 export function buildDays(tracks, dates) {
-  const splitTracks = tracks.map((track) =>
-    splitSentences(track, dates.length),
-  );
-  return dates
-    .map((date, index) => ({
-      date,
-      reading: encodeReading(
-        splitTracks.flatMap((groups) => joinRanges(groups[index] ?? [])),
-      ),
-    }))
-    .filter(({reading}) => reading !== '');
+  const days = [];
+  for (const track of tracks) {
+    splitSentences(track, dates.length).forEach((group, index) => {
+      const reading = encodeReading(joinRanges(group));
+      days[index] = {
+        date: dates[index],
+        reading: days[index] ? `${days[index].reading},${reading}` : reading,
+      };
+    });
+  }
+  return days;
 }

@@ -6,6 +6,8 @@ export const LENGTH_TOLERANCE = 0.3;
 /** With fewer passages a day than this, most days end inside a chapter. */
 const MIN_DAILY_PASSAGE_COUNT = 2;
 
+const OUT_OF_BOUNDS_RANK = -1;
+
 /** Returns the offset at which each of `passages` starts, then the one at which the last ends. */
 function computeOffsets(passages, startOffset) {
   const offsets = [startOffset];
@@ -31,20 +33,28 @@ function getEndBounds({startOffset, totalLength, meanLength, laterDayCount}) {
 
 /** Returns the `{index, isWithinBounds}` of the end with the strongest break within `bounds`, or else the nearest one. */
 function findEnd({passages, offsets, minIndex, maxIndex, bounds}) {
-  let best = {rank: -Infinity};
+  const {min, max, target} = bounds;
+  let bestIndex;
+  let bestRank = -Infinity;
   for (let index = minIndex; index <= maxIndex; index += 1) {
     const offset = offsets[index];
-    const isWithinBounds = offset >= bounds.min && offset <= bounds.max;
-    const rank = isWithinBounds ? passages[index - 1].breakRank : -1;
-    const distance = Math.abs(offset - bounds.target);
-    if (rank > best.rank || (rank === best.rank && distance < best.distance)) {
-      best = {index, isWithinBounds, rank, distance};
+    const isWithinBounds = offset >= min && offset <= max;
+    const rank = isWithinBounds
+      ? passages[index - 1].breakRank
+      : OUT_OF_BOUNDS_RANK;
+    // Offsets increase, so this one is nearer if `target` is past the midpoint of the two.
+    if (
+      rank > bestRank ||
+      (rank === bestRank && (offsets[bestIndex] + offset) / 2 < target)
+    ) {
+      bestIndex = index;
+      bestRank = rank;
     }
-    if (offset > bounds.max && offset > bounds.target) {
+    if (offset > max && offset > target) {
       break;
     }
   }
-  return best;
+  return {index: bestIndex, isWithinBounds: bestRank !== OUT_OF_BOUNDS_RANK};
 }
 
 function listPassageSentences(passage) {
@@ -65,6 +75,7 @@ export function splitSentences(track, maxDayCount) {
   const dayCount = Math.min(maxDayCount, passages.length);
   const offsets = computeOffsets(passages, 0);
   const totalLength = offsets[passages.length];
+  const meanLength = totalLength / dayCount;
   const groups = [];
   let startIndex = 0;
   while (groups.length < dayCount) {
@@ -72,7 +83,7 @@ export function splitSentences(track, maxDayCount) {
     const bounds = getEndBounds({
       startOffset: offsets[startIndex],
       totalLength,
-      meanLength: totalLength / dayCount,
+      meanLength,
       laterDayCount,
     });
     const end = findEnd({
