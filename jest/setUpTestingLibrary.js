@@ -1,5 +1,4 @@
-import {notifyManager} from '@tanstack/react-query';
-import {act, cleanupAsync, configure} from '@testing-library/react-native/pure';
+import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 
 // findBy* and waitFor include round trips to the emulators and, with an empty
 // cache, the compilation of each page that is opened for the first time.
@@ -8,11 +7,6 @@ configure({asyncUtilTimeout: 90_000});
 // The automatic cleanup yields to due timers first, which would update the tree
 // outside act.
 afterEach(() => cleanupAsync());
-
-// react-query notifies components from a timer, outside any test's act scope.
-notifyManager.setNotifyFunction((notify) => {
-  act(notify);
-});
 
 // The stack navigator uses InteractionManager only if it exists, and reading
 // React Native's getter logs a deprecation warning.

@@ -9,6 +9,7 @@ import {
 import {createTestHandoff} from '../../dev/seed/groups.mjs';
 import {createTestBlock} from '../../dev/seed/profiles.mjs';
 import {createInviteLink} from '../../functions/domain/inviteCodes';
+import {systemClock} from '../../services/systemClock';
 import {fillField, pressButton} from '../support/accountActions';
 import {renderApp} from '../support/renderApp';
 import {createTestServices} from '../support/services';
@@ -23,9 +24,9 @@ async function openGroupsTab() {
 
 async function renderOffer(options) {
   const {miriam, group} = await createHostedGroup(options);
-  const services = createTestServices();
-  const now = services.clock.getNow();
-  await createTestHandoff({group, toId: miriam.uid, now});
+  await createTestHandoff({group, toId: miriam.uid});
+  // The device and the server both check the offer's expiry.
+  const services = createTestServices({clock: systemClock});
   await renderApp({member: miriam, path: `groups/${group.id}`, services});
 }
 

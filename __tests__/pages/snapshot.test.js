@@ -1,5 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {openLocalStore} from '../../data/sync/localStore';
 import {createFakeClock} from '../../dev/fakes/clock';
@@ -9,6 +8,7 @@ import {translate} from '../../logic/localization/translate';
 // Routes load lazily, and a first transform could exceed the findBy timeout.
 import '../../pages/snapshot/history/SnapshotHistoryPage';
 import '../../pages/snapshot/result/SnapshotResultPage';
+import {disconnectPhone, reconnectPhone} from '../support/network';
 import {HABIT_FIELDS} from '../support/records';
 import {renderApp} from '../support/renderApp';
 import {createTestServices} from '../support/services';
@@ -26,11 +26,6 @@ async function createPhone(answerCount) {
   await store.saveRecord('users', member.uid, createOnboardedUser());
   await saveAnswers(store, answerCount);
   return {member, services, storage};
-}
-
-async function disconnectPhone({services}) {
-  services.network.setIsOnline(false);
-  await disableNetwork(services.backend.firestore);
 }
 
 async function renderStatement(answerCount) {
@@ -135,14 +130,13 @@ describe('result', () => {
 
   test('a Theme that is missing offline appears after reconnecting', async () => {
     const phone = await createPhone(24);
-    await disconnectPhone(phone);
-    const {backend, network} = await renderApp({...phone, path: 'snapshot'});
+    await disconnectPhone(phone.services);
+    await renderApp({...phone, path: 'snapshot'});
     await pressControl('button', 'See my result');
     await screen.findByText(/verse will arrive when you reconnect/);
     await screen.findByRole('button', {name: 'Add a habit for Prayer'});
 
-    await act(() => enableNetwork(backend.firestore));
-    act(() => network.setIsOnline(true));
+    await reconnectPhone(phone.services);
 
     expect(
       await screen.findByRole('heading', {name: 'Be Still'}),
@@ -184,7 +178,7 @@ describe('history', () => {
 
   test('before the first pull, an offline phone does not show the empty state', async () => {
     const phone = await createPhone(0);
-    await disconnectPhone(phone);
+    await disconnectPhone(phone.services);
 
     await renderApp({...phone, path: 'snapshot/history'});
 

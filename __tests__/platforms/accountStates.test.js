@@ -3,6 +3,7 @@ import {screen} from '@testing-library/react-native';
 
 import {createMember} from '../../dev/seed/members.mjs';
 import {pressButton} from '../support/accountActions';
+import {disconnectPhone} from '../support/network';
 import {renderApp} from '../support/renderApp';
 import {createTestServices} from '../support/services';
 
@@ -33,7 +34,7 @@ test('every onboarding step renders without an error', async () => {
 
 test('firstPull.page renders on an offline device without records', async () => {
   const services = createTestServices();
-  services.network.setIsOnline(false);
+  await disconnectPhone(services);
 
   await renderApp({member: await createMember(), services});
 

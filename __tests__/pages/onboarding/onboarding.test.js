@@ -1,5 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createMember} from '../../../dev/seed/members.mjs';
 import * as consentPageModule from '../../../pages/onboarding/ConsentPage';
@@ -9,6 +8,7 @@ import {
   fillField,
   pressButton,
 } from '../../support/accountActions';
+import {disconnectPhone, reconnectPhone} from '../../support/network';
 import {renderApp} from '../../support/renderApp';
 import {createTestServices} from '../../support/services';
 
@@ -71,13 +71,11 @@ test('a second device renders neither consent nor onboarding on its way to Today
 
 test('an offline second device continues to Today when it reconnects', async () => {
   const services = createTestServices();
-  services.network.setIsOnline(false);
-  await disableNetwork(services.backend.firestore);
+  await disconnectPhone(services);
   await renderApp({member: await createMember(), services});
   await screen.findByText(/needs a connection once/);
 
-  act(() => services.network.setIsOnline(true));
-  await act(() => enableNetwork(services.backend.firestore));
+  await reconnectPhone(services);
 
   expect(await screen.findByTestId('today.page')).toBeOnTheScreen();
 });
