@@ -65,12 +65,12 @@ export async function createTestGroup({
 }
 
 /** Writes an open offer of `group` to `toId`, but no notification. */
-export function createTestHandoff({group, toId, now = Date.now()}) {
+export function createTestHandoff({group, toId}) {
   return adminFirestore.collection(`groups/${group.id}/hostHandoffs`).add({
     groupId: group.id,
     fromId: group.hostId,
     toId,
     status: 'pending',
-    createdAt: now,
+    createdAt: Date.now(),
   });
 }
