@@ -58,6 +58,29 @@ test('marking earlier days rejects a day past the end', async () => {
   ).toBeOnTheScreen();
 });
 
+test('Undo clears only the days that were marked together', async () => {
+  await renderPlan({ageDays: 4, readCount: 1}, {path: DETAIL_PATH});
+  await pressButton('More options');
+  await pressButton(/Mark earlier days read/);
+  await pressButton('Mark 3 days read');
+  await screen.findByText('4 of 16 days read');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('1 of 16 days read')).toBeOnTheScreen();
+});
+
+test('Undo restores the days that were spread out', async () => {
+  await renderPlan({ageDays: 3}, {path: DETAIL_PATH});
+  await pressButton(/Adjust the plan/);
+  await pressButton(/Spread them out/);
+  await screen.findByText('0 of 13 days read');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('0 of 16 days read')).toBeOnTheScreen();
+});
+
 test('closing the rename sheet asks before discarding a typed name', async () => {
   await renderPlan({}, {path: DETAIL_PATH});
   await pressButton('More options');

@@ -38,6 +38,7 @@ export function CatchUpSheet({plan, days, onSave, onClose}) {
     onSave(
       buildCatchUpChanges({plan, days, method, today}),
       translate(`readingPlans.catchUp.done.${method}`),
+      {days: plan.days},
     );
   }
 
@@ -53,6 +54,7 @@ export function CatchUpSheet({plan, days, onSave, onClose}) {
             leading={<IconTile icon={METHOD_ICONS[preview.method]} />}
             title={translate(`readingPlans.catchUp.${preview.method}`)}
             subtitle={describeOutcome(preview)}
+            hasChevron={false}
             onPress={() => applyMethod(preview.method)}
             testID={`planDetail.catchUpSheet.${preview.method}`}
           />

@@ -32,8 +32,13 @@ export function MarkEarlierSheet({days, onSave, onClose}) {
   const count = Object.keys(readDates).length;
 
   function markDays() {
+    const clearedDates = Object.fromEntries(
+      Object.keys(readDates).map((dayId) => [dayId, null]),
+    );
     onClose();
-    onSave({readDates}, translate('readingPlans.markEarlier.done', {count}));
+    onSave({readDates}, translate('readingPlans.markEarlier.done', {count}), {
+      readDates: clearedDates,
+    });
   }
 
   return (

@@ -23,8 +23,15 @@ export function PlanDetail({plan, days, sheet, onSheetChange, onDelete}) {
   const {mutate: updatePlan} = useUpdateReadingPlan(plan.id);
   const {showSnackbar} = useSnackbar();
 
-  function saveChanges(changes, message) {
-    updatePlan(changes, {onSuccess: () => showSnackbar({message})});
+  /** With `undoChanges`, the snackbar offers to save those in turn. */
+  function saveChanges(changes, message, undoChanges) {
+    const undoAction = undoChanges && {
+      actionLabel: translate('common.undo'),
+      onAction: () => updatePlan(undoChanges),
+    };
+    updatePlan(changes, {
+      onSuccess: () => showSnackbar({message, ...undoAction}),
+    });
   }
 
   return (
