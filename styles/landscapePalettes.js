@@ -70,6 +70,25 @@ const TWILIGHT_PALETTE = {
   foreground: '#191428',
 };
 
+const EMBER_PALETTE = {
+  sky: '#281A1C',
+  horizon: '#503329',
+  sun: '#F1DCC2',
+  ridges: ['#5A3B2E', '#482E24', '#36221B'],
+  stream: '#A67F68',
+  foreground: '#231511',
+};
+
+const FOREST_PALETTE = {
+  sky: '#16221C',
+  horizon: '#324429',
+  sun: '#EFE2BD',
+  ridges: ['#3B4E2D', '#2F4024', '#23311B'],
+  stream: '#80966A',
+  foreground: '#151F10',
+};
+
+// Palettes at the same index share a hue, so a cover keeps it in both color schemes.
 export const DAY_PALETTES = [
   MORNING_PALETTE,
   LAKE_PALETTE,
@@ -81,4 +100,6 @@ export const NIGHT_PALETTES = [
   NIGHT_PALETTE,
   MIDNIGHT_PALETTE,
   TWILIGHT_PALETTE,
+  EMBER_PALETTE,
+  FOREST_PALETTE,
 ];

@@ -1,5 +1,9 @@
 import {getLandscapeScene} from '../../components/media/landscapeScene';
-import {MORNING_PALETTE, NIGHT_PALETTES} from '../../styles/landscapePalettes';
+import {
+  DAY_PALETTES,
+  MORNING_PALETTE,
+  NIGHT_PALETTES,
+} from '../../styles/landscapePalettes';
 
 test('a scene without a seed uses the morning palette', () => {
   expect(getLandscapeScene({isNight: false}).palette).toBe(MORNING_PALETTE);
@@ -8,6 +12,18 @@ test('a scene without a seed uses the morning palette', () => {
 test('a night scene uses a night palette', () => {
   expect(NIGHT_PALETTES).toContain(
     getLandscapeScene({seed: 'group-1', isNight: true}).palette,
+  );
+});
+
+test('a seed selects the same palette index by day and by night', () => {
+  const seeds = ['a', 'b', 'c', 'd', 'e'];
+  const listIndexes = (palettes, isNight) =>
+    seeds.map((seed) =>
+      palettes.indexOf(getLandscapeScene({seed, isNight}).palette),
+    );
+
+  expect(listIndexes(NIGHT_PALETTES, true)).toEqual(
+    listIndexes(DAY_PALETTES, false),
   );
 });
 
