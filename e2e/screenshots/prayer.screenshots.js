@@ -1,21 +1,23 @@
 import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
 import {createSampleRecords} from '../../dev/seed/prayer.sample.mjs';
-import {createFeatureCapture, goOffline, test, writeRecords} from '../support';
+import {
+  createFeatureCapture,
+  createMember,
+  goOffline,
+  test,
+  writeRecords,
+} from '../support';
 import {tapButton} from '../support/account';
 import {NOW, TODAY} from '../support/habits';
-import {openPrayerList, tapOption} from '../support/prayer';
+import {openPrayerList, openPrayTab, tapOption} from '../support/prayer';
 
 async function openSampleList(openDevice) {
-  const {member, page} = await openPrayerList(
-    openDevice,
-    [],
-    createHabitRecords(TODAY, [{}]),
-  );
+  const member = await createMember({records: createHabitRecords(TODAY, [{}])});
   await writeRecords(
     member.uid,
     createSampleRecords({userId: member.uid, now: NOW}),
   );
-  return page;
+  return openPrayTab(openDevice, member);
 }
 
 const captureWhenVisible = createFeatureCapture('prayer');

@@ -1,8 +1,14 @@
 import {createHabitRecords} from '../../dev/seed/habitRecords.mjs';
 import {createSampleRecords} from '../../dev/seed/reminders.sample.mjs';
-import {createFeatureCapture, goOffline, test} from '../support';
+import {
+  createFeatureCapture,
+  createMember,
+  goOffline,
+  signIn,
+  test,
+} from '../support';
 import {tapButton} from '../support/account';
-import {openToday, TODAY} from '../support/habits';
+import {NOW, openToday, TODAY} from '../support/habits';
 import {
   addPrayerRequest,
   configurePush,
@@ -18,13 +24,16 @@ function scrollToCenter(page, testID) {
 const captureWhenVisible = createFeatureCapture('reminders');
 
 test('reminders', async ({openDevice}) => {
-  const {member, page} = await openToday(openDevice, {
+  const member = await createMember({
+    user: {createdAt: 1},
     records: {
       ...createSampleRecords({today: TODAY}),
       ...createHabitRecords(TODAY, [{reminderTime: '06:30'}]),
     },
   });
   await addPrayerRequest(member);
+  const page = await openDevice({now: NOW});
+  await signIn(page, member);
   await scrollToCenter(page, 'today.reminders');
   await captureWhenVisible(page, 'Due today', 'today');
   await page.getByTestId('today.remindersHeader.action').tap();
