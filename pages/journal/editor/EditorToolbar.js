@@ -1,9 +1,9 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {IconButton} from '../../../components/buttons/IconButton';
 import {Card} from '../../../components/layout/Card';
 import {translate} from '../../../logic/localization/translate';
-import {RADIUS, TOUCH_TARGET} from '../../../styles/metrics';
+import {RADIUS, SPACING, TOUCH_TARGET} from '../../../styles/metrics';
 
 const PADDING = 3;
 
@@ -25,16 +25,25 @@ const FORMATS = [
   {name: 'blockQuote', command: 'toggleBlockQuote', icon: 'format-quote-close'},
 ];
 
+const PILL_INSERT_PROPS = {icon: 'plus', variant: 'primary'};
+const FLAT_INSERT_PROPS = {icon: 'plus-circle', color: 'primary', size: 30};
+const BUTTONS_WIDTH = (FORMATS.length + 1) * TOUCH_TARGET;
+const MIN_PILL_WINDOW_WIDTH = BUTTONS_WIDTH + 2 * (PADDING + SPACING.lg);
+
+/** Renders the buttons in a pill, or without one in a window whose margins leave no room for it. */
 export function EditorToolbar({formats, onToggleFormat, onInsert}) {
+  const hasPill = useWindowDimensions().width >= MIN_PILL_WINDOW_WIDTH;
+  const Container = hasPill ? Card : View;
+
   return (
-    <Card
+    <Container
       role="toolbar"
       aria-label={translate('journal.formats.toolbar')}
-      style={styles.toolbar}>
+      style={[styles.toolbar, hasPill ? styles.pill : styles.flat]}>
       {onInsert && (
         <IconButton
-          icon="plus"
-          variant="primary"
+          {...(hasPill ? PILL_INSERT_PROPS : FLAT_INSERT_PROPS)}
+
           label={translate('journal.insert.title')}
           onPress={onInsert}
           testID="journalEditor.insertButton"
@@ -52,20 +61,12 @@ export function EditorToolbar({formats, onToggleFormat, onInsert}) {
           onPress={() => onToggleFormat(command)}
         />
       ))}
-    </Card>
+    </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: 0,
-    padding: PADDING,
-    // On a narrow screen it extends into the page's margins.
-    alignSelf: 'center',
-    width: '100%',
-    minWidth: (FORMATS.length + 1) * TOUCH_TARGET + 2 * PADDING,
-    borderRadius: RADIUS.pill,
-  },
+  toolbar: {flexDirection: 'row', justifyContent: 'space-between', gap: 0},
+  pill: {padding: PADDING, borderRadius: RADIUS.pill},
+  flat: {alignSelf: 'center', width: '100%', minWidth: BUTTONS_WIDTH},
 });
