@@ -27,7 +27,7 @@ export function SheetContent({
           role="heading"
           aria-level={2}
           numberOfLines={3}
-          style={styles.fill}>
+          style={styles.title}>
           {title}
         </Title>
         <IconButton
@@ -54,11 +54,13 @@ export function SheetContent({
 
 const styles = StyleSheet.create({
   header: {
+    alignItems: 'flex-start',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
+  title: {flex: 1, marginVertical: SPACING.sm},
   fill: {flex: 1},
   body: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs},
   footer: {gap: SPACING.sm},

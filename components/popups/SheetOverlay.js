@@ -87,5 +87,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  fullHeight: {flex: 1},
+  // In a browser, removing a `flex` shorthand would also reset the panel's `flexShrink`.
+  fullHeight: {flexGrow: 1, flexBasis: 0},
 });

@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import {AppPressable} from '../../../components/buttons/AppPressable';
@@ -30,7 +30,7 @@ export function ChapterGrid({bookId, currentChapter, onSelect, onBack}) {
           onPress={onBack}
         />
       </View>
-      <ScrollView contentContainerStyle={styles.grid}>
+      <View style={styles.grid}>
         {chapters.map((chapter) => {
           const isCurrent = chapter === currentChapter;
           const backgroundColor = isCurrent
@@ -53,18 +53,17 @@ export function ChapterGrid({bookId, currentChapter, onSelect, onBack}) {
             </AppPressable>
           );
         })}
-      </ScrollView>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  back: {alignItems: 'flex-start', paddingHorizontal: SPACING.lg},
+  back: {alignItems: 'flex-start'},
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    padding: SPACING.md,
-    paddingTop: SPACING.xs,
+    margin: -SPACING.xs,
   },
   cell: {width: '20%', padding: SPACING.xs},
   tile: {

@@ -15,7 +15,7 @@ export function ChapterPicker({position, onSelect, onClose}) {
       title={
         bookId ? getBook(bookId).name : translate('scripture.picker.title')
       }
-      isScrollable={false}
+      isScrollable={Boolean(bookId)}
       onClose={onClose}
       testID="chapterPicker">
       {bookId ? (
