@@ -23,7 +23,7 @@ export function CheckboxField({
   );
 
   return (
-    <FieldShell error={error} testID={testID}>
+    <FieldShell error={error} errorStyle={styles.error} testID={testID}>
       <Row gap={0}>
         <AppPressable
           role="checkbox"
@@ -52,4 +52,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
   },
   fill: {flex: 1},
+  // Aligns the error with the label, so that it is not read as part of the next check box.
+  error: {paddingLeft: TOUCH_TARGET},
 });

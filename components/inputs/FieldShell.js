@@ -6,7 +6,15 @@ import {AppIcon} from '../media/AppIcon';
 import {AppText} from '../text/AppText';
 
 /** Renders `label` above an input, and `error` or else `helper` below it. */
-export function FieldShell({label, helper, error, style, testID, children}) {
+export function FieldShell({
+  label,
+  helper,
+  error,
+  style,
+  errorStyle,
+  testID,
+  children,
+}) {
   return (
     <View style={[styles.shell, style]}>
       {Boolean(label) && (
@@ -16,7 +24,7 @@ export function FieldShell({label, helper, error, style, testID, children}) {
       )}
       {children}
       {Boolean(error) && (
-        <Row gap={SPACING.xs} style={styles.inset}>
+        <Row gap={SPACING.xs} style={[styles.inset, errorStyle]}>
           <AppIcon name="alert-circle-outline" size={16} color="error" />
           <AppText
             variant="caption"

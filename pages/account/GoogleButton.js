@@ -4,9 +4,10 @@ import {useGoogleSignIn} from '../../data/account';
 import {getGoogleErrorReason} from '../../logic/account/authErrors';
 import {translate} from '../../logic/localization/translate';
 import {useServices} from '../../services/ServicesContext';
+import {AlternativeDivider} from './AlternativeDivider';
 
 /** Renders Google sign-in and its error, on a platform that has a client ID. */
-export function GoogleButton({variant, testID}) {
+export function GoogleButton({variant, hasDivider = false, testID}) {
   const {googleSignIn} = useServices();
   const {mutate: signInWithGoogle, isPending, error} = useGoogleSignIn();
   if (!googleSignIn.isAvailable) {
@@ -15,6 +16,7 @@ export function GoogleButton({variant, testID}) {
 
   return (
     <>
+      {hasDivider && <AlternativeDivider />}
       <Button
         label={translate('account.google')}
         icon="google"

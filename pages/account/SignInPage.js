@@ -65,7 +65,11 @@ export function SignInPage({
         style={styles.resetButton}
         testID="signIn.resetButton"
       />
-      <GoogleButton variant="outlined" testID="signIn.googleButton" />
+      <GoogleButton
+        variant="outlined"
+        hasDivider
+        testID="signIn.googleButton"
+      />
     </Page>
   );
 }

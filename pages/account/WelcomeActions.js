@@ -5,7 +5,11 @@ import {AppPressable} from '../../components/buttons/AppPressable';
 import {Button} from '../../components/buttons/Button';
 import {AppText} from '../../components/text/AppText';
 import {translate} from '../../logic/localization/translate';
-import {SPACING, TOUCH_TARGET} from '../../styles/metrics';
+import {
+  FIXED_SHAPE_FONT_SCALE,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../styles/metrics';
 import {GoogleButton} from './GoogleButton';
 
 /** Renders the verse of Welcome and the ways to sign up or in. */
@@ -15,10 +19,18 @@ export function WelcomeActions() {
   return (
     <>
       <View style={styles.verse}>
-        <AppText variant="quote" color="onHero" align="center">
+        <AppText
+          variant="quote"
+          color="onHero"
+          align="center"
+          maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
           {translate('account.welcome.verse')}
         </AppText>
-        <AppText variant="overline" color="onHeroVariant" align="center">
+        <AppText
+          variant="overline"
+          color="onHeroVariant"
+          align="center"
+          maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
           {translate('account.welcome.verseReference')}
         </AppText>
       </View>

@@ -7,7 +7,7 @@ import {AppText} from '../../components/text/AppText';
 import {useSessionStatus} from '../../data/session/SessionContext';
 import {translate} from '../../logic/localization/translate';
 import {MORNING_PALETTE, NIGHT_PALETTE} from '../../styles/landscapePalettes';
-import {SPACING} from '../../styles/metrics';
+import {BAR_FONT_SCALE, SPACING} from '../../styles/metrics';
 import {RevokedSessionActions} from './RevokedSessionActions';
 import {WelcomeActions} from './WelcomeActions';
 
@@ -34,7 +34,10 @@ export function WelcomePage() {
             role="heading">
             {translate('navigation.appName')}
           </AppText>
-          <AppText color="onPrimaryContainer" align="center">
+          <AppText
+            color="onPrimaryContainer"
+            align="center"
+            maxFontSizeMultiplier={BAR_FONT_SCALE}>
             {translate('account.welcome.tagline')}
           </AppText>
         </View>

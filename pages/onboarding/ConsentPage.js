@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 
@@ -23,17 +24,24 @@ export function ConsentPage() {
     resolver: zodResolver(consentSchema),
     defaultValues: DEFAULT_CONSENT_VALUES,
   });
+  const scrollRef = useRef(null);
+  // On a small screen, the last check boxes and their errors are below the footer.
+  const submitForm = handleSubmit(
+    (values) => saveConsent(values),
+    () => scrollRef.current.scrollToEnd(),
+  );
 
   return (
     <Page
       leading="none"
+      scrollRef={scrollRef}
       contentStyle={styles.content}
       footer={
         <>
           <Button
             label={translate('onboarding.consent.submit')}
             isLoading={isPending}
-            onPress={handleSubmit((values) => saveConsent(values))}
+            onPress={submitForm}
             testID="consent.submitButton"
           />
           <SignOutButton />

@@ -6,6 +6,7 @@ import {Row} from '../../components/layout/Row';
 import {ProgressBar} from '../../components/media/ProgressBar';
 import {AppText} from '../../components/text/AppText';
 import {translate} from '../../logic/localization/translate';
+import {BAR_FONT_SCALE} from '../../styles/metrics';
 import {AndroidBackHandler} from './AndroidBackHandler';
 import {NameStep} from './NameStep';
 import {SnapshotStep} from './SnapshotStep';
@@ -46,7 +47,10 @@ export function OnboardingPage() {
               label={progressLabel}
             />
           </View>
-          <AppText variant="caption" aria-hidden>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={BAR_FONT_SCALE}
+            aria-hidden>
             {progressLabel}
           </AppText>
         </Row>
