@@ -27,7 +27,7 @@ export function createArticleCss({colors, discipline, fontScale}) {
     }
     header {margin-bottom: 1.4em}
     header::after {content: ''; display: block; width: 48px; height: 3px; margin-top: 1.2em; border-radius: 2px; background: ${colors[discipline]}}
-    header h1 {margin: ${SPACING.sm}px 0; font-size: ${titleSize}px; line-height: 1.2; letter-spacing: -0.01em}
+    header h1 {margin: ${SPACING.sm}px 0; font-size: max(${titleSize}px, 1.3em); line-height: 1.2; letter-spacing: -0.01em}
     header p {margin: 0; color: ${colors.onSurfaceVariant}; font-style: italic; line-height: 1.5}
     header small {color: ${colors[discipline]}; font: bold 0.7em Figtree, sans-serif; letter-spacing: 0.075em; text-transform: uppercase}
     h1, h2, h3, h4 {margin: 1.5em 0 0.4em; font-size: 1.1em; line-height: 1.3}

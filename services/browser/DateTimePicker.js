@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
+import {RADIUS} from '../../styles/metrics';
+
 const INPUT_STYLE = {
   position: 'absolute',
   inset: 0,
@@ -61,5 +63,5 @@ export function DateTimePicker({
 }
 
 const styles = StyleSheet.create({
-  focused: {outlineStyle: 'auto'},
+  focused: {outlineStyle: 'auto', borderRadius: RADIUS.card},
 });

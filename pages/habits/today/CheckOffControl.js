@@ -24,8 +24,8 @@ export function CheckOffControl({name, day, onStep, testID}) {
     <Row gap={0}>
       {count > 0 && !isDone && (
         <IconButton
-          icon="minus"
-          size={20}
+          icon="minus-circle-outline"
+          size={22}
           color="onSurfaceVariant"
           label={translate('habits.counter.decrease', {name})}
           onPress={() => onStep(-1)}

@@ -52,7 +52,7 @@ export function RequestUpdates({request}) {
         testID="prayerDetail.updates"
       />
       {updates.length === 0 && (
-        <Card>
+        <Card onPress={() => openEditor()}>
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {translate('prayer.updates.empty')}
           </AppText>

@@ -6,7 +6,7 @@ import {translate} from '../../../logic/localization/translate';
 import {formatDuration} from '../../../logic/media/duration';
 import {countRemainingSeconds} from '../../../logic/prayer/guidedPrayer';
 import {useServices} from '../../../services/ServicesContext';
-import {SPACING} from '../../../styles/metrics';
+import {BAR_FONT_SCALE, SPACING} from '../../../styles/metrics';
 
 /** Counts down to `endTime`, then gives one haptic. It reads the clock, because timers pause in the background. */
 export function Countdown({endTime}) {
@@ -29,6 +29,7 @@ export function Countdown({endTime}) {
       variant="caption"
       color={hasElapsed ? 'accent' : 'onSurfaceVariant'}
       role="timer"
+      maxFontSizeMultiplier={BAR_FONT_SCALE}
       style={styles.text}
       testID="guidedPrayer.countdown">
       {hasElapsed

@@ -1,5 +1,5 @@
 import {useController, useWatch} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {DateTimeField} from '../../../components/inputs/DateTimeField';
 import {FieldShell} from '../../../components/inputs/FieldShell';
@@ -11,11 +11,16 @@ import {translate} from '../../../logic/localization/translate';
 import {useClockValue} from '../../../services/useClockValue';
 import {SPACING} from '../../../styles/metrics';
 
+// At 100% text size. The fields stack when a row cannot hold both.
+const DATE_WIDTH = 200;
+const TIME_WIDTH = 134;
+
 /** `timeZone` is the zone of the entered time, and defaults to the member's. */
 export function DueFields({control, timeZone}) {
   const {field: dateField, fieldState} = useController({control, name: 'date'});
   const {field: timeField} = useController({control, name: 'time'});
   const isOneTime = useWatch({control, name: 'repeat'}) === 'once';
+  const {fontScale} = useWindowDimensions();
   const memberTimeZone = useTimeZone();
   const dueInstant = getInstant({
     date: dateField.value,
@@ -35,7 +40,7 @@ export function DueFields({control, timeZone}) {
           value={dateField.value}
           onChange={dateField.onChange}
           error={translateFieldError(fieldState)}
-          style={styles.date}
+          style={[styles.field, {flexBasis: DATE_WIDTH * fontScale}]}
           testID="reminderEditor.date"
         />
         <DateTimeField
@@ -43,7 +48,7 @@ export function DueFields({control, timeZone}) {
           label={translate('reminders.editor.time')}
           value={timeField.value}
           onChange={timeField.onChange}
-          style={styles.time}
+          style={[styles.field, {flexBasis: TIME_WIDTH * fontScale}]}
           testID="reminderEditor.time"
         />
       </Row>
@@ -53,6 +58,5 @@ export function DueFields({control, timeZone}) {
 
 const styles = StyleSheet.create({
   fields: {alignItems: 'flex-start'},
-  date: {flexGrow: 1, flexBasis: 200},
-  time: {flexGrow: 1, flexBasis: 134},
+  field: {flexGrow: 1, flexShrink: 1},
 });

@@ -5,6 +5,7 @@ import {SearchField} from '../../../components/inputs/SearchField';
 import {Page} from '../../../components/layout/Page';
 import {translate} from '../../../logic/localization/translate';
 import {MAX_QUERY_LENGTH} from '../../../logic/scripture/search';
+import {BAR_FONT_SCALE} from '../../../styles/metrics';
 import {SearchIntroduction} from './SearchIntroduction';
 import {SearchResults} from './SearchResults';
 
@@ -25,6 +26,7 @@ export function BibleSearchPage() {
           value={text}
           onChangeText={setText}
           maxLength={MAX_QUERY_LENGTH}
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
           autoFocus
         />
       }
