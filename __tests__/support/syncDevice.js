@@ -1,4 +1,3 @@
-import {getSchema} from '@streamside/functions/domain/collections';
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
 
 import {openLocalStore} from '../../data/sync/localStore';
@@ -10,21 +9,29 @@ import {createFakeStorage} from '../../dev/fakes/storage';
 import {createSignedInBackend} from './backend';
 import {waitUntil} from './waitUntil';
 
+const PULLED_COLLECTIONS = [
+  'users',
+  'habits',
+  'habitLogs',
+  'journalEntries',
+  'journalRevisions',
+];
+
 const devices = [];
 
 afterEach(() =>
   Promise.all(devices.splice(0).map((device) => device.stopApp())),
 );
 
-/** Pulling the starter content at every restart would dominate these tests' time. */
-function createAccountRemoteStore(options) {
+/** Pulling every collection at each restart would dominate these tests' time. */
+function createTestRemoteStore(options) {
   const remoteStore = createRemoteStore(options);
   return {
     ...remoteStore,
     watchRecords: (watchOptions) =>
-      getSchema(watchOptions.collection).scope === 'shared'
-        ? () => {}
-        : remoteStore.watchRecords(watchOptions),
+      PULLED_COLLECTIONS.includes(watchOptions.collection)
+        ? remoteStore.watchRecords(watchOptions)
+        : () => {},
   };
 }
 
@@ -40,7 +47,7 @@ export async function createSyncDevice(
     clock,
     network: createFakeNetwork(),
     storage: createFakeStorage(),
-    remoteStore: createAccountRemoteStore({
+    remoteStore: createTestRemoteStore({
       ...backend,
       userId: member.uid,
       pageSize,
@@ -68,6 +75,11 @@ export async function createSyncDevice(
         await enableNetwork(firestore);
         device.network.setIsOnline(true);
       }
+    },
+    // The emulator never sends a write that commits while it adds the listener.
+    async restartListeners() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
     },
     waitForEmptyQueue: () =>
       waitUntil(() => device.store.listQueueEntries().length === 0),

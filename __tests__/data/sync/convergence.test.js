@@ -93,6 +93,7 @@ async function checkConvergence(steps) {
     await device.goOnline();
     await device.waitForEmptyQueue();
   }
+  await Promise.all(devices.map((device) => device.restartListeners()));
 
   for (const habitId of HABIT_IDS) {
     const expectedValues = getExpectedValues(

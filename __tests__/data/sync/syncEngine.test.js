@@ -2,7 +2,10 @@ import {DAY_MS, MINUTE_MS} from '@streamside/functions/domain/durations';
 
 import {createRemoteStore} from '../../../data/sync/remoteStore';
 import {adminFirestore} from '../../../dev/seed/admin.mjs';
-import {writeRecords} from '../../../dev/seed/documents.mjs';
+import {
+  createSyncedDocument,
+  writeRecords,
+} from '../../../dev/seed/documents.mjs';
 import {createMember} from '../../../dev/seed/members.mjs';
 import {createSignedInBackend} from '../../support/backend';
 import {HABIT_FIELDS} from '../../support/records';
@@ -16,11 +19,17 @@ function createHabit(id, fields) {
   return {id, ...HABIT_FIELDS, ...fields};
 }
 
-/** Writes a habit whose `updatedAt` is four minutes before its commit. */
-function writeLateHabit(member, id) {
-  return writeRecords(member.uid, {
-    habits: [createHabit(id, {updatedAt: Date.now() - 4 * MINUTE_MS})],
-  });
+/** Commits habits in one batch, four minutes after their `updatedAt`. */
+function writeLateHabits(member, ids) {
+  const updatedAt = Date.now() - 4 * MINUTE_MS;
+  const batch = adminFirestore.batch();
+  for (const id of ids) {
+    batch.set(
+      adminFirestore.doc(`users/${member.uid}/habits/${id}`),
+      createSyncedDocument('habits', {...HABIT_FIELDS, updatedAt}),
+    );
+  }
+  return batch.commit();
 }
 
 function readServerDocument(member, path) {
@@ -32,6 +41,7 @@ describe('push', () => {
     const member = await createMember();
     const phone = await createSyncDevice(member);
     const tablet = await createSyncDevice(member);
+    await tablet.waitForFirstPull('habitLogs');
     await phone.goOffline();
     await phone.store.saveRecord('habitLogs', LOG_ID, LOG_FIELDS);
 
@@ -189,7 +199,7 @@ describe('pull', () => {
     const phone = await createSyncDevice(member);
     await phone.waitForFirstPull('habits');
     await phone.stopApp();
-    await writeLateHabit(member, 'late');
+    await writeLateHabits(member, ['late']);
 
     await phone.startApp();
 
@@ -205,10 +215,10 @@ describe('pull', () => {
     const phone = await createSyncDevice(member);
     await phone.waitForFirstPull('habits');
     phone.clock.advanceTime(DAY_MS);
-    await writeLateHabit(member, 'beforeStop');
+    await writeLateHabits(member, ['beforeStop']);
     await phone.waitForRecord('habits', 'beforeStop');
     await phone.stopApp();
-    await writeLateHabit(member, 'afterStop');
+    await writeLateHabits(member, ['afterStop']);
 
     await phone.startApp();
 
@@ -223,9 +233,7 @@ describe('pull', () => {
     const phone = await createSyncDevice(member, {pageSize: 3});
     await phone.waitForFirstPull('habits');
 
-    for (const id of 'wxyz') {
-      await writeLateHabit(member, id);
-    }
+    await writeLateHabits(member, [...'wxyz']);
     await phone.waitForRecord('habits', 'z');
 
     expect(await phone.store.listRecords('habits')).toHaveLength(8);
@@ -237,7 +245,7 @@ describe('pull', () => {
     const phone = await createSyncDevice(member, {pageSize: 3});
     await phone.waitForFirstPull('habits');
 
-    await writeLateHabit(member, 'late');
+    await writeLateHabits(member, ['late']);
 
     expect(await phone.waitForRecord('habits', 'late')).toMatchObject(
       HABIT_FIELDS,
@@ -288,6 +296,7 @@ describe('pull', () => {
     });
     const phone = await createSyncDevice(member);
     await phone.waitForFirstPull('users');
+    await phone.waitForFirstPull('habits');
 
     await writeRecords(member.uid, {habits: [createHabit('habit1')]});
     const cursor = await waitUntil(async () => {
@@ -301,6 +310,7 @@ describe('pull', () => {
   test('fetches records again after they could not be saved', async () => {
     const member = await createMember();
     const phone = await createSyncDevice(member);
+    await phone.waitForFirstPull('habits');
     const {setMany} = phone.storage;
     const failingSetMany = jest.fn().mockRejectedValue(new Error('disk full'));
     phone.storage.setMany = failingSetMany;

@@ -63,6 +63,7 @@ async function synchronizeDevices({member, devices}) {
     await user.collection('journalEntries').doc('entry1').get()
   ).data();
   for (const device of devices) {
+    await device.restartListeners();
     await device.waitForRecord(
       'journalEntries',
       'entry1',
@@ -72,7 +73,8 @@ async function synchronizeDevices({member, devices}) {
   }
   const {docs} = await user.collection('journalRevisions').get();
   const revisionBodies = docs.map((revision) => revision.get('bodyHtml'));
-  for (const {store} of devices) {
+  for (const {store, restartListeners} of devices) {
+    await restartListeners();
     await waitUntil(
       async () =>
         (await readRevisionBodies(store)).join() === revisionBodies.join(),
