@@ -22,15 +22,14 @@ import {AnswerOption} from './AnswerOption';
 import {QuestionnaireFooter} from './QuestionnaireFooter';
 import {useQuestionnaire} from './useQuestionnaire';
 
-/** Below this window height at 100% text size, smaller sizes keep the five answers on screen. */
+/** Below this window height, smaller sizes keep the five answers on screen. */
 const MIN_REGULAR_HEIGHT = 780;
 
 /** Renders one statement at a time, starting at the first that `draft` lacks. */
 export function Questionnaire({draft}) {
   const questionnaire = useQuestionnaire(draft);
   const scrollRef = useRef(null);
-  const {height, fontScale} = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const {index, answer, selectAnswer} = questionnaire;
   const {discipline, textKey} = STATEMENTS[index];
   const position = getStatementPosition(index);
