@@ -25,7 +25,8 @@ export function getLiveQueryKey(key) {
  * mounted. `key` lists every value that the source depends on. Returns
  * `{data, error, retry}`: `data` is undefined until the server answers, then an
  * array of `{id, ...fields}`, one such object, or null for an absent document.
- * Other options, such as `select` and `placeholderData`, are react-query's.
+ * Other options, such as `select` and `placeholderData`, are react-query's, as
+ * is the result's `isPlaceholderData`.
  */
 export function useLiveQuery({key, createSource, enabled = true, ...options}) {
   const {backend} = useServices();
@@ -33,7 +34,11 @@ export function useLiveQuery({key, createSource, enabled = true, ...options}) {
   const [failure, setFailure] = useState(null);
   const queryKey = getLiveQueryKey(key);
   const queryHash = hashKey(queryKey);
-  const {data} = useQuery({queryKey, queryFn: skipToken, ...options});
+  const {data, isPlaceholderData} = useQuery({
+    queryKey,
+    queryFn: skipToken,
+    ...options,
+  });
   const error = failure?.queryHash === queryHash ? failure.error : null;
 
   const startListener = useEffectEvent(() =>
@@ -56,5 +61,5 @@ export function useLiveQuery({key, createSource, enabled = true, ...options}) {
     }
   }, [queryHash, enabled, error]);
 
-  return {data, error, retry: () => setFailure(null)};
+  return {data, isPlaceholderData, error, retry: () => setFailure(null)};
 }

@@ -34,7 +34,7 @@ export function useAssistantThread() {
   return {
     ...liveQuery,
     data: exchanges,
-    hasOlder: messages?.length === messageCount,
+    hasOlder: liveQuery.isPlaceholderData || messages?.length === messageCount,
     loadOlder: () => setExchangeCount(exchangeCount * 2),
   };
 }

@@ -11,6 +11,7 @@ export function AssistantThread({assistant}) {
     return (
       <ExchangeList
         exchanges={exchanges}
+        isLoadingOlder={thread.isPlaceholderData}
         onLoadOlder={thread.hasOlder ? thread.loadOlder : undefined}
       />
     );

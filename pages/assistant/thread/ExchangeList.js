@@ -11,7 +11,7 @@ import {Exchange} from './Exchange';
  * Scrolls the newest question to the top, so that its reply is read from the
  * start. For that, the last item is at least as tall as the list.
  */
-export function ExchangeList({exchanges, onLoadOlder}) {
+export function ExchangeList({exchanges, isLoadingOlder, onLoadOlder}) {
   const listRef = useRef(null);
   const [listHeight, setListHeight] = useState(0);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -58,6 +58,7 @@ export function ExchangeList({exchanges, onLoadOlder}) {
               variant="text"
               isCompact
               label={translate('assistant.loadOlder')}
+              isLoading={isLoadingOlder}
               onPress={onLoadOlder}
             />
           )
