@@ -4,9 +4,15 @@ function getAppUrlPattern(page) {
   return `${new URL(page.url()).origin}/**`;
 }
 
-// route.fetch() runs in Node, which the offline emulation does not affect.
+// The offline emulation does not affect Node. Unlike route.fetch(), Node's
+// fetch() does not reject when the test ends and closes the context.
 async function serveAppFile(route) {
-  await route.fulfill({response: await route.fetch()});
+  const response = await fetch(route.request().url());
+  await route.fulfill({
+    status: response.status,
+    headers: Object.fromEntries(response.headers),
+    body: Buffer.from(await response.arrayBuffer()),
+  });
 }
 
 // After a reload, Chromium still fails requests but resets navigator.onLine to true.
@@ -45,7 +51,8 @@ export async function goOffline(page) {
 export async function goOnline(page) {
   await offlineScriptsByPage.get(page).dispose();
   await page.context().setOffline(false);
-  await page.context().unroute(getAppUrlPattern(page), serveAppFile);
+  // Without waiting, a running serveAppFile would fulfill an already continued request.
+  await page.context().unrouteAll({behavior: 'wait'});
   await page.evaluate(restoreOnlineStatus);
 }
 
