@@ -27,6 +27,7 @@ import {
   sendText,
 } from './support/chat';
 import {pickFixtures, waitForRecording} from './support/media';
+import {navigateInApp} from './support/routes';
 
 async function openChatWithMessage(page, text) {
   const {ana, miriam, conversationId} = await createGroupChat();
@@ -47,7 +48,7 @@ test('a direct message is unread until the friend opens it', async ({
   await friendPage.getByRole('tab', {name: 'More'}).tap();
   await friendPage.getByTestId('more.messages').tap();
 
-  await page.goto('/messages');
+  await navigateInApp(page, '/messages');
   await tapButton(page, 'New message');
   await page.getByRole('button', {name: 'Miriam'}).tap();
   await sendText(page, 'Coffee on Friday?');

@@ -12,6 +12,7 @@ import {
   getFrame,
 } from './support/content';
 import {NOW, openToday, TODAY} from './support/habits';
+import {navigateInApp} from './support/routes';
 
 // No other test's clock reaches this date, so no other test shows this devotional.
 const DATED_DEVOTIONAL = {
@@ -121,7 +122,7 @@ test.describe('devotional', () => {
 
   test('past days open their own devotional', async ({openDevice}) => {
     const {page} = await openToday(openDevice, {now: '2090-03-12T13:00:00Z'});
-    await page.goto('/devotional');
+    await navigateInApp(page, '/devotional');
 
     await tapButton(page, 'Past days');
     await page.getByRole('button', {name: 'March 10'}).tap();

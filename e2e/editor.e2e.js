@@ -16,6 +16,7 @@ import {
   submitEditorSignIn,
   trackContentChanges,
 } from './support/editor';
+import {navigateInApp} from './support/routes';
 
 const DEVOTIONAL_FIELDS = {
   Passage: 'ps 23:1-3',
@@ -29,6 +30,11 @@ async function openMemberPhone(openDevice, {now, records} = {}) {
   const phone = await openDevice({viewport: PHONE_VIEWPORT, now});
   await signIn(phone, await createMember({records}));
   return phone;
+}
+
+/** Returns the path at which members read the item that `page` edits. */
+function getMemberPath(page) {
+  return new URL(page.url()).pathname.replace('/editor', '');
 }
 
 test('a member without a role is refused', async ({page}) => {
@@ -80,9 +86,11 @@ test.describe('an editor', () => {
       'Day 1': 'Write to a friend',
       'Day 2': 'Write to a teacher',
     });
+    // A parallel test counts the challenges of the default discipline, prayer.
+    await page.getByRole('radio', {name: 'Serving'}).click();
     await publishItem(page);
     const phone = await openMemberPhone(openDevice);
-    await phone.goto(new URL(page.url()).pathname.replace('/editor', ''));
+    await navigateInApp(phone, getMemberPath(page));
     await phone.getByRole('button', {name: /^Join/}).tap();
     await phone
       .getByText('0 of 2 days done')
@@ -113,7 +121,7 @@ test.describe('an editor', () => {
       .fill('Start at your own door.');
     await publishItem(page);
     const phone = await openMemberPhone(openDevice);
-    await phone.goto(new URL(page.url()).pathname.replace('/editor', ''));
+    await navigateInApp(phone, getMemberPath(page));
     await expect(
       getFrame(phone, 'Walking prayers').getByText('Start at your own door.'),
     ).toBeVisible();
@@ -149,7 +157,7 @@ test.describe('an editor', () => {
     const phone = await openMemberPhone(openDevice, {
       records: {snapshotResults: [result]},
     });
-    await phone.goto('/snapshot/results/result1');
+    await navigateInApp(phone, '/snapshot/results/result1');
 
     await expect(phone.getByTestId('snapshotResult.theme')).toContainText(
       'Begin with one line of praise.',

@@ -79,6 +79,7 @@ test('acceptance 6: a declined handoff leaves the Host unchanged and has the sta
     openGroupHome(recipientPage, miriam, group),
   ]);
   await offerHandoff(page, 'Miriam');
+  await expect(recipientPage.getByTestId('receivedOffer')).toContainText('Ana');
 
   await tapButton(recipientPage, 'Decline');
 

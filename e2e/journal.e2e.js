@@ -4,6 +4,7 @@ import {tapButton} from './support/account';
 import {NOW} from './support/habits';
 import {
   attachPhoto,
+  focusBody,
   getBodyInput,
   openEntry,
   openJournal,
@@ -151,7 +152,7 @@ test('an addition past the length limit is refused and 20,000 earlier words stay
 }) => {
   const {member, page} = await openNewEntry(openDevice);
   const html = `<p>Great${' faithfulness'.repeat(99)}</p>`.repeat(200);
-  await getBodyInput(page).focus();
+  await focusBody(page);
   await pasteInBody(page, html);
 
   await pasteInBody(page, html);

@@ -15,6 +15,7 @@ import {
   printPdf,
   selectOption,
 } from './support/journalExport';
+import {navigateInApp} from './support/routes';
 
 /** A PDF stores Arabic as shaped glyphs in visual order. Returns `text` in logical order. */
 function normalizeArabic(text) {
@@ -80,7 +81,7 @@ test('the DOCX of an entry with a photo contains its text and image', async ({
 
 test('an entry exports alone from its editor', async ({page}) => {
   await openExportPage(page, [{text: 'Included'}, {text: 'Excluded'}]);
-  await page.goto('/journal');
+  await navigateInApp(page, '/journal');
   await openEntry(page);
 
   await tapButton(page, 'Export this entry');

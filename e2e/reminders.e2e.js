@@ -9,6 +9,7 @@ import {
   listPending,
   REQUEST_TITLE,
 } from './support/reminders';
+import {navigateInApp} from './support/routes';
 
 /** An undefined `expectedTime` means that no notification of `kind` is pending. */
 function expectNextTime(page, kind, expectedTime) {
@@ -112,12 +113,12 @@ test('a reminder set from a prayer request hides its text until the member shows
   const getTitle = async () =>
     (await getNextNotification(page, 'reminder'))?.title;
   await addPrayerRequest(member);
-  await page.goto('/prayer/request1');
+  await navigateInApp(page, '/prayer/request1');
   await page.getByText('Remind me').tap();
   await tapButton(page, 'Add reminder');
   await expect.poll(getTitle).toBe('A moment to pray');
 
-  await page.goto('/settings');
+  await navigateInApp(page, '/settings');
   await page.getByText('Show prayer text').tap();
 
   await expect.poll(getTitle).toBe(REQUEST_TITLE);
@@ -160,7 +161,7 @@ test('a tap on the morning notification opens the devotional', async ({
 
 test('signing out cancels every notification', async ({openDevice}) => {
   const page = await openDueReminder(openDevice);
-  await page.goto('/settings');
+  await navigateInApp(page, '/settings');
   await expect.poll(() => listPending(page)).toHaveLength(2);
 
   await tapButton(page, 'Sign out');

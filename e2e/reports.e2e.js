@@ -6,6 +6,7 @@ import {expect, signIn, signInAt, test} from './support';
 import {tapButton} from './support/account';
 import {selectMessageAction} from './support/chat';
 import {createReportGroup} from './support/reports';
+import {navigateInApp} from './support/routes';
 
 async function sendReport(page) {
   await page.getByTestId('report.reason.spam').tap();
@@ -42,15 +43,16 @@ test('a member reports from each surface of a group, and the Host removes the po
   });
   await signIn(page, reporter);
 
-  await page.goto(`/groups/${groupId}/posts/${post.id}`);
+  await navigateInApp(page, `/groups/${groupId}/posts/${post.id}`);
   await reportFromMenu(page, page.getByLabel('Post options'));
   await reportFromMenu(page, page.getByLabel('Comment options'));
+  // The page load removes the snackbar, which can cover the last message.
   await page.goto(`/messages/${groupId}`);
   await selectMessageAction(page, 'Last chance', 'Report');
   await sendReport(page);
-  await page.goto(`/shared-prayer/${authorId}/request1`);
+  await navigateInApp(page, `/shared-prayer/${authorId}/request1`);
   await reportFromMenu(page, page.getByTestId('sharedPrayer.menuButton'));
-  await page.goto(`/groups/${groupId}/members`);
+  await navigateInApp(page, `/groups/${groupId}/members`);
   await reportFromMenu(page, page.getByTestId(`groupMembers.row.${authorId}`));
 
   const hostPage = await openDevice();

@@ -1,6 +1,7 @@
 import {createSampleRecords} from '../dev/seed/snapshot.sample.mjs';
 import {createMember, expect, goOnline, signInAt, test} from './support';
 import {getBodyInput} from './support/journal';
+import {navigateInApp} from './support/routes';
 import {
   getVerse,
   goOfflineWithoutAssets,
@@ -41,9 +42,10 @@ test('the position survives a new translation, a new text size and a restart', a
   page,
 }) => {
   await openPath(page, '/bible?osis=Ps.119');
-  await getVerse(page, 'How sweet are your promises').evaluate((element) =>
-    element.scrollIntoView(),
-  );
+  const webVerse = getVerse(page, 'How sweet are your promises');
+  // Unlike evaluate(), this waits for a stable layout, from which the reader measures its verses.
+  await webVerse.scrollIntoViewIfNeeded();
+  await webVerse.evaluate((element) => element.scrollIntoView());
   const kjvVerse = getVerse(page, 'How sweet are thy words');
 
   await page.getByTestId('reader.translationButton').tap();
@@ -178,7 +180,7 @@ test('the translation chosen in Settings applies to the reader', async ({
   await row.tap();
   await page.getByRole('radio', {name: 'King James'}).tap();
   await expect(row).toContainText('King James Version');
-  await page.goto('/bible?osis=Ps.23');
+  await navigateInApp(page, '/bible?osis=Ps.23');
 
   await expect(getVerse(page, 'The LORD is my shepherd')).toBeVisible();
 });

@@ -10,6 +10,7 @@ import {
 } from './support';
 import {tapButton} from './support/account';
 import {openToday, TODAY} from './support/habits';
+import {navigateInApp} from './support/routes';
 import {getVerse} from './support/scripture';
 
 async function openSecondTab(page) {
@@ -52,7 +53,7 @@ test("the browser's Back returns to a page that was hidden while covered", async
 
 test('Enter selects a verse', async ({openDevice}) => {
   const {page} = await openToday(openDevice);
-  await page.goto('/bible?osis=Ps.117');
+  await navigateInApp(page, '/bible?osis=Ps.117');
 
   await getVerse(page, 'all you nations').press('Enter');
 
@@ -65,7 +66,7 @@ test('a sheet contains the focus until Escape returns it to the opener', async (
   openDevice,
 }) => {
   const {page} = await openToday(openDevice);
-  await page.goto('/bible');
+  await navigateInApp(page, '/bible');
   const opener = page.getByTestId('reader.translationButton');
   const sheet = page.getByRole('dialog');
   await opener.press('Enter');
@@ -110,7 +111,7 @@ test('two tabs sign in and out together', async ({page}) => {
 
   await signIn(page, await createMember());
   await expect(secondTab.getByTestId('today.page')).toBeVisible();
-  await page.goto('/settings');
+  await navigateInApp(page, '/settings');
   await tapButton(page, 'Sign out');
   await tapButton(page.getByRole('dialog'), /sign out/i);
 

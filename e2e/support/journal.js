@@ -34,11 +34,15 @@ export async function openEntry(page, entryId = 'entry1') {
   await getBodyInput(page).filter({hasText: /./}).waitFor();
 }
 
+export async function focusBody(page) {
+  await getBodyInput(page).focus();
+  // The web editor sets its initial content from a 0 ms timer, which simulated input can precede.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+}
+
 /** Types `text` at the end of the open entry. */
 export async function typeInBody(page, text, options) {
-  await getBodyInput(page).focus();
-  // The web editor sets its initial content from a 0 ms timer, which simulated keys can precede.
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+  await focusBody(page);
   await page.keyboard.press('Control+End');
   await page.keyboard.type(text, options);
 }
