@@ -4,10 +4,12 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {runBackgroundFetch} from '../../data/notifications/runBackgroundFetch';
 import {createDirectChat, createGroupChat} from '../../dev/seed/chats.mjs';
 import {createTestGroup} from '../../dev/seed/groups.mjs';
+import {createMember} from '../../dev/seed/members.mjs';
 import {readMessages, writeMessages} from '../../dev/seed/messages.mjs';
 import {createTestBlock} from '../../dev/seed/profiles.mjs';
 import {fillField, pressButton} from '../support/accountActions';
 import {renderApp} from '../support/renderApp';
+import {createTestServices} from '../support/services';
 
 function openChat({ana, conversationId}) {
   return renderApp({member: ana, path: `messages/${conversationId}`});
@@ -37,6 +39,23 @@ test('text over the limit is kept but cannot be sent', async () => {
     await screen.findByText('This message is 3 characters too long.'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+});
+
+test('a failed write of cachedConversations is reported without a snackbar', async () => {
+  const member = await createMember();
+  const services = createTestServices();
+  const storage = services.openStorage(`account-${member.uid}`);
+  const {setMany} = storage;
+  const error = new Error('ENOSPC');
+  storage.setMany = (entries) =>
+    Object.keys(entries).some((key) => key.includes('cachedConversations'))
+      ? Promise.reject(error)
+      : setMany(entries);
+
+  await renderApp({member, services});
+
+  await waitFor(() => expect(services.crashReporter.errors).toContain(error));
+  expect(screen.queryByTestId('snackbar')).toBeNull();
 });
 
 describe.each([
