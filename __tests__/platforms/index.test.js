@@ -58,6 +58,18 @@ jest.mock('firebase/auth', () => {
   return {...auth, getReactNativePersistence: () => auth.inMemoryPersistence};
 });
 
+// index.js passes no transport settings, which Jest's XMLHttpRequest needs.
+jest.mock('../../data/backend/createBackend', () => {
+  const {createBackend} = jest.requireActual(
+    '../../data/backend/createBackend',
+  );
+  const {FIRESTORE_SETTINGS} = require('../support/firestoreSettings');
+  return {
+    createBackend: (options) =>
+      createBackend({...options, firestoreSettings: FIRESTORE_SETTINGS}),
+  };
+});
+
 function renderRoot() {
   const [, getRoot] = AppRegistry.registerComponent.mock.lastCall;
   const Root = getRoot();

@@ -9,6 +9,7 @@ import {
   EMULATOR_FIREBASE_CONFIG,
 } from '../../dev/connectEmulators';
 import {adminFirestore} from '../../dev/seed/admin.mjs';
+import {FIRESTORE_SETTINGS} from './firestoreSettings';
 
 const backends = [];
 
@@ -23,13 +24,7 @@ export function createTestBackend() {
     firebaseConfig: EMULATOR_FIREBASE_CONFIG,
     persistence: inMemoryPersistence,
     appName: randomUUID(),
-    firestoreSettings: {
-      // xhr2 cannot stream a response. Detecting that takes twice the duration
-      // of the handshake, which is many seconds while Jest compiles a page.
-      experimentalForceLongPolling: true,
-      // Under load, the emulator can hold a change until the poll times out.
-      experimentalLongPollingOptions: {timeoutSeconds: 5},
-    },
+    firestoreSettings: FIRESTORE_SETTINGS,
   });
   backends.push(backend);
   return connectEmulators(backend);
