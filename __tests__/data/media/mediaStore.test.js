@@ -10,9 +10,8 @@ import {createSignedInBackend} from '../../support/backend';
 import {createPhotoSource, createVideoSource} from '../../support/media';
 import {waitUntil} from '../../support/waitUntil';
 
-// The first call of each function starts an emulator worker.
-const TIMEOUT_MS = 90_000;
-jest.setTimeout(TIMEOUT_MS);
+// The emulator runs one function call at a time, for all of Jest's workers.
+const TRANSFER_TIMEOUT_MS = 90_000;
 
 const stores = [];
 let member;
@@ -40,7 +39,7 @@ async function openDevice(account = member) {
 async function uploadFile({store, files}, createSource = createPhotoSource) {
   const source = createSource(files, [7, 8, 9]);
   const storagePath = await store.put(source, source.kind);
-  await waitUntil(() => store.listUploads().length === 0, TIMEOUT_MS);
+  await waitUntil(() => store.listUploads().length === 0, TRANSFER_TIMEOUT_MS);
   return storagePath;
 }
 
@@ -90,7 +89,7 @@ test('remove deletes the file from the device and the bucket', async () => {
   expect(device.files.contents.size).toBe(0);
   await waitUntil(
     async () => (await mediaBucket.getObjectSize(storagePath)) === null,
-    TIMEOUT_MS,
+    TRANSFER_TIMEOUT_MS,
   );
 });
 
