@@ -2,28 +2,14 @@ import {createHabitRecords} from '../dev/seed/habitRecords.mjs';
 import {DEFAULT_TIME_ZONE} from '../dev/seed/members.mjs';
 import {writeRequest} from '../dev/seed/sharing.mjs';
 import {getLocalDate} from '../logic/calendar/timeZones';
-import {
-  adminFirestore,
-  expect,
-  goOffline,
-  goOnline,
-  test,
-  writeRecords,
-} from './support';
+import {expect, goOffline, goOnline, test, writeRecords} from './support';
 import {tapButton} from './support/account';
-import {createFriendPair, openPath} from './support/sharing';
+import {createFriendPair, openPath, readFeed} from './support/sharing';
 
 /** The records end on the server's date, by which it selects the recent weeks. */
 function writeHabit(member, pattern) {
   const today = getLocalDate(Date.now(), DEFAULT_TIME_ZONE);
   return writeRecords(member.uid, createHabitRecords(today, [{pattern}]));
-}
-
-async function readFeed(member) {
-  const {docs} = await adminFirestore
-    .collection(`users/${member.uid}/feedItems`)
-    .get();
-  return docs.map((snapshot) => snapshot.data());
 }
 
 test('a post reaches a friend, who encourages it, until it is withdrawn', async ({

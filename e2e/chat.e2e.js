@@ -88,11 +88,12 @@ test('an older unread conversation stays in the inbox after a restart', async ({
   await signInAt(page, ana, '/inbox');
   await page.getByText('Older words').waitFor();
 
-  await page.reload();
+  await page.goto('about:blank');
   await writeMessages({
     conversationId: group.id,
     messages: createMessages('Newest'),
   });
+  await page.goto('/inbox');
 
   await expect(page.getByText('Newest words')).toBeVisible();
   await expect(page.getByText('Older words')).toBeVisible();

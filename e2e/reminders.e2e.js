@@ -1,5 +1,13 @@
 import {createReminders} from '../dev/seed/reminderRecords.mjs';
-import {expect, goOffline, goOnline, signIn, test} from './support';
+import {
+  createMember,
+  expect,
+  goOffline,
+  goOnline,
+  signIn,
+  signInAt,
+  test,
+} from './support';
 import {tapButton} from './support/account';
 import {NOW, openToday} from './support/habits';
 import {
@@ -109,11 +117,12 @@ test('Undo restores a deleted reminder and its notification', async ({
 test('a reminder set from a prayer request hides its text until the member shows it', async ({
   openDevice,
 }) => {
-  const {member, page} = await openToday(openDevice);
+  const member = await createMember();
+  await addPrayerRequest(member);
+  const page = await openDevice({now: NOW});
   const getTitle = async () =>
     (await getNextNotification(page, 'reminder'))?.title;
-  await addPrayerRequest(member);
-  await navigateInApp(page, '/prayer/request1');
+  await signInAt(page, member, '/prayer/request1');
   await page.getByText('Remind me').tap();
   await tapButton(page, 'Add reminder');
   await expect.poll(getTitle).toBe('A moment to pray');

@@ -7,6 +7,7 @@ import {tapButton} from './support/account';
 import {selectMessageAction} from './support/chat';
 import {createReportGroup} from './support/reports';
 import {navigateInApp} from './support/routes';
+import {expectPrayingIds, readFeed} from './support/sharing';
 
 async function sendReport(page) {
   await page.getByTestId('report.reason.spam').tap();
@@ -36,11 +37,12 @@ test('a member reports from each surface of a group, and the Host removes the po
     conversationId: groupId,
     messages: [{authorId, text: 'Last chance'}],
   });
-  await writeRequest({
+  const source = await writeRequest({
     ownerId: authorId,
     visibility: 'groups',
     audienceIds: [groupId],
   });
+  await expectPrayingIds(source, []);
   await signIn(page, reporter);
 
   await navigateInApp(page, `/groups/${groupId}/posts/${post.id}`);
@@ -72,6 +74,7 @@ test('a report of a friend’s activity goes to the operator', async ({page}) =>
   const {reporter, author} = await createReportGroup();
   await createTestFriendship({userId: reporter.uid, otherId: author.uid});
   await writeActivity({ownerId: author.uid, text: 'Buy my course'});
+  await expect.poll(() => readFeed(reporter)).toHaveLength(1);
   await signInAt(page, reporter, '/activity');
 
   await reportFromMenu(page, page.getByLabel('More actions'));

@@ -4,20 +4,15 @@ import {writeMembershipRemoval} from '../functions/groups/membershipWrites.js';
 import {adminFirestore, expect, goOffline, goOnline, test} from './support';
 import {tapButton} from './support/account';
 import {openPrayTab, tapOption} from './support/prayer';
+import {navigateInApp} from './support/routes';
 import {
   createFriendPair,
   createGroupRequest,
+  expectPrayingIds,
   openPath,
   openSharedTab,
   REQUEST_TITLE,
 } from './support/sharing';
-
-async function readPrayingIds({ownerId, requestId}) {
-  const summary = await adminFirestore
-    .doc(`users/${ownerId}/prayerSummaries/${requestId}`)
-    .get();
-  return summary.get('prayingIds');
-}
 
 test('acceptance 8: after a friend taps I prayed and then Step back, the praying count returns to its previous value', async ({
   openDevice,
@@ -52,7 +47,10 @@ test('an answer reaches the inbox of a member who is praying, and opens read-onl
 }) => {
   const {joy, source} = await createGroupRequest();
   await writeCommit({...source, userId: joy.uid});
-  const page = await openPath(openDevice, joy, '/inbox');
+  await expectPrayingIds(source, [joy.uid]);
+  const page = await openSharedTab(openDevice, joy);
+  await page.getByText(REQUEST_TITLE).waitFor();
+  await navigateInApp(page, '/inbox');
 
   await adminFirestore
     .doc(`users/${source.ownerId}/prayerRequests/${source.requestId}`)
@@ -86,7 +84,7 @@ test('a shared request is prayed for in guided prayer after an offline restart',
   await page.getByTestId('guidedPrayer.prayedButton').tap();
   await goOnline(page);
 
-  await expect.poll(() => readPrayingIds(source)).toEqual([joy.uid]);
+  await expectPrayingIds(source, [joy.uid]);
 });
 
 test('the Host takes a request out of the group', async ({openDevice}) => {
@@ -133,6 +131,7 @@ for (const blocker of ['viewer', 'other member']) {
       audienceIds: [group.id],
     });
     await writeCommit({...source, userId: miriam.uid});
+    await expectPrayingIds(source, [miriam.uid]);
     const page = await openSharedTab(openDevice, joy);
     await page.getByText(REQUEST_TITLE).waitFor();
     await page.getByText('1 praying').waitFor();

@@ -1,11 +1,13 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {adminFirestore} from '../../dev/seed/admin.mjs';
 import {createTestPost} from '../../dev/seed/feed.mjs';
 import {createTestGroup} from '../../dev/seed/groups.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
 import {createTestBlock} from '../../dev/seed/profiles.mjs';
 import {writeRequest} from '../../dev/seed/sharing.mjs';
 import {renderApp} from '../support/renderApp';
+import {waitUntil} from '../support/waitUntil';
 
 /** Creates a group in which `other` wrote one post, and responded to one of `member`. */
 async function createFeed() {
@@ -71,6 +73,8 @@ test('an answered prayer in the feed opens its request', async () => {
     audienceIds: [groupId],
     answeredAt: Date.now(),
   });
+  const copies = adminFirestore.collection(`groups/${groupId}/prayers`);
+  await waitUntil(async () => (await copies.get()).size === 1);
   await renderApp({member, path: `groups/${groupId}`});
 
   fireEvent.press(await screen.findByText('Answered: A home'));

@@ -1,3 +1,6 @@
+import {expect} from '@playwright/test';
+
+import {adminFirestore} from '../../dev/seed/admin.mjs';
 import {createTestGroup} from '../../dev/seed/groups.mjs';
 import {createMember} from '../../dev/seed/members.mjs';
 import {createTestFriendship} from '../../dev/seed/profiles.mjs';
@@ -22,6 +25,16 @@ export async function createFriendPair(kind = 'friend') {
   return {ana, miriam};
 }
 
+/** Waits until the triggers have shared the request `source`, with `expectedIds` as the people praying. */
+export function expectPrayingIds({ownerId, requestId}, expectedIds) {
+  const summary = adminFirestore.doc(
+    `users/${ownerId}/prayerSummaries/${requestId}`,
+  );
+  return expect
+    .poll(async () => (await summary.get()).get('prayingIds'))
+    .toEqual(expectedIds);
+}
+
 /** Resolves a group that Ana hosts, and the `source` of a request that Miriam shares with it. */
 export async function createGroupRequest(fields) {
   const [ana, miriam, joy] = await createNamedMembers('Ana', 'Miriam', 'Joy');
@@ -36,6 +49,7 @@ export async function createGroupRequest(fields) {
     audienceIds: [group.id],
     ...fields,
   });
+  await expectPrayingIds(source, []);
   return {ana, miriam, joy, group, source};
 }
 
@@ -50,4 +64,11 @@ export async function openSharedTab(openDevice, member) {
   const page = await openPrayTab(openDevice, member);
   await tapOption(page, 'Shared with me');
   return page;
+}
+
+export async function readFeed(member) {
+  const {docs} = await adminFirestore
+    .collection(`users/${member.uid}/feedItems`)
+    .get();
+  return docs.map((snapshot) => snapshot.data());
 }
