@@ -2,14 +2,16 @@ import {VISIBILITIES} from '@streamside/functions/domain/prayerRequests';
 import {MAX_AUDIENCE_SIZE} from '@streamside/functions/domain/sharing';
 import {useRef} from 'react';
 import {useController} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
 
 import {SegmentedControl} from '../../../components/inputs/SegmentedControl';
 import {translateFieldError} from '../../../logic/forms/translateFieldError';
 import {translate} from '../../../logic/localization/translate';
+import {SPACING} from '../../../styles/metrics';
 import {FriendChecklist} from './FriendChecklist';
 import {GroupChecklist} from './GroupChecklist';
 
-export function AudienceField({control}) {
+export function AudienceField({control, onLayout}) {
   const {field: visibility} = useController({control, name: 'visibility'});
   const {field: audienceIds, fieldState} = useController({
     control,
@@ -29,7 +31,7 @@ export function AudienceField({control}) {
   }
 
   return (
-    <>
+    <View onLayout={onLayout} style={styles.field}>
       <SegmentedControl
         label={translate('sharedPrayer.editor.label')}
         options={VISIBILITIES.map((value) => ({
@@ -46,6 +48,8 @@ export function AudienceField({control}) {
       {visibility.value === 'friends' && (
         <FriendChecklist {...checklistProps} />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({field: {gap: SPACING.lg}});

@@ -1,4 +1,5 @@
 import {useRef} from 'react';
+import {Keyboard} from 'react-native';
 
 import {EditorPage} from '../../../components/forms/EditorPage';
 import {useEditorForm} from '../../../components/forms/useEditorForm';
@@ -19,6 +20,8 @@ import {PassageField} from './PassageField';
 export function RequestForm({requestId, defaultValues}) {
   const {showSnackbar} = useSnackbar();
   const detailsRef = useRef(null);
+  const scrollRef = useRef(null);
+  const audienceOffsetRef = useRef(0);
   const isNew = !requestId;
   const form = useEditorForm({
     schema: requestSchema,
@@ -29,6 +32,13 @@ export function RequestForm({requestId, defaultValues}) {
       values,
       initialValues,
     }),
+    // The form focuses an invalid text field, but the audience cannot take focus.
+    onInvalid({audienceIds, ...textErrors}) {
+      if (audienceIds && Object.keys(textErrors).length === 0) {
+        Keyboard.dismiss();
+        scrollRef.current.scrollTo({y: audienceOffsetRef.current});
+      }
+    },
     onSaved() {
       if (isNew) {
         showSnackbar({message: translate('prayer.editor.created')});
@@ -43,6 +53,7 @@ export function RequestForm({requestId, defaultValues}) {
         isNew ? 'prayer.editor.newTitle' : 'prayer.editor.editTitle',
       )}
       saveLabel={translate(isNew ? 'prayer.editor.create' : 'common.save')}
+      scrollRef={scrollRef}
       testID="prayerEditor">
       <PassageField control={form.control} />
       <FormTextField
@@ -81,7 +92,12 @@ export function RequestForm({requestId, defaultValues}) {
         returnKeyType="done"
         testID="prayerEditor.forWhom"
       />
-      <AudienceField control={form.control} />
+      <AudienceField
+        control={form.control}
+        onLayout={({nativeEvent}) => {
+          audienceOffsetRef.current = nativeEvent.layout.y;
+        }}
+      />
     </EditorPage>
   );
 }
