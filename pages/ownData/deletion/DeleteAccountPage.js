@@ -19,21 +19,13 @@ const EFFECT_ICONS = {
   subscription: 'credit-card-outline',
 };
 
+/** The delete button follows the consequences, so that a small screen cannot hide them. */
 export function DeleteAccountPage() {
   const isOnline = useIsOnline();
   const confirmation = usePopup();
 
   return (
-    <Page
-      footer={
-        <Button
-          label={translate('ownData.deletion.start')}
-          variant="destructive"
-          isDisabled={!isOnline}
-          onPress={() => confirmation.open()}
-        />
-      }
-      testID="deleteAccount.page">
+    <Page testID="deleteAccount.page">
       <FormHeading
         title={translate('ownData.deletion.headline')}
         message={translate('ownData.deletion.message')}
@@ -50,6 +42,12 @@ export function DeleteAccountPage() {
       </ListCard>
       <HostedGroups />
       <FactSection textKey="ownData.deletion.effects" icons={EFFECT_ICONS} />
+      <Button
+        label={translate('ownData.deletion.start')}
+        variant="destructive"
+        isDisabled={!isOnline}
+        onPress={() => confirmation.open()}
+      />
       {confirmation.isOpen && <DeletionSheet onClose={confirmation.close} />}
     </Page>
   );

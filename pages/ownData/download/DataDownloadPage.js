@@ -38,7 +38,6 @@ export function DataDownloadPage() {
       footer={
         <Button
           label={translate('ownData.download.start')}
-          icon="tray-arrow-down"
           isDisabled={!isOnline}
           onPress={task.startExport}
         />
