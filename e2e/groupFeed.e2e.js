@@ -99,7 +99,7 @@ test('a Co-host pins a post, blocks its author and can still remove it', async (
   await expect(page.getByText('Selling my car')).toBeHidden();
 
   await tapButton(page, 'Review');
-  await chooseAction(page, 'Post options', 'Remove from group');
+  await chooseAction(page, 'Post options', 'Remove post');
   await confirmRemoval(page);
   await expect(page.getByRole('heading', {name: 'No posts yet'})).toBeVisible();
 });

@@ -6,7 +6,7 @@ import {
   createHostedGroup,
   createNamedMember,
 } from '../../dev/seed/groupMembers.mjs';
-import {createTestHandoff} from '../../dev/seed/groups.mjs';
+import {createTestGroup, createTestHandoff} from '../../dev/seed/groups.mjs';
 import {createTestBlock} from '../../dev/seed/profiles.mjs';
 import {createInviteLink} from '../../functions/domain/inviteCodes';
 import {systemClock} from '../../services/systemClock';
@@ -109,6 +109,16 @@ test.each([
     expect(await screen.findByText('Grow together')).toBeOnTheScreen();
   },
 );
+
+test('a Host with nobody to hand off to can invite people', async () => {
+  const ana = await createNamedMember('Ana');
+  const group = await createTestGroup({hostId: ana.uid});
+  await renderApp({member: ana, path: `groups/${group.id}/handoff`});
+
+  await pressButton('Invite people');
+
+  expect(await screen.findByText('Share invitation')).toBeOnTheScreen();
+});
 
 test('accepting a handoff makes the member the Host', async () => {
   await renderOffer();

@@ -70,7 +70,7 @@ test('editing the church from another location leaves the pin in its cell', asyn
 
   await fillField('Church (optional)', 'Grace Chapel');
   await pressButton('Save');
-  await screen.findByText('No one here yet');
+  await screen.findByText('No one here yet.');
 
   expect(await act(() => readPresence(member.uid))).toMatchObject({
     cellLat,
@@ -82,7 +82,7 @@ test('without a map, a wider area lists more people', async () => {
   const position = await reserveTestPosition();
   await createMapPerson({position: offsetPosition(position, {northKm: 22})});
   await openNearby({position});
-  await screen.findByText('No one here yet');
+  await screen.findByText('No one here yet.');
 
   fireEvent.press(screen.getByText('60 km'));
 

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../../styles/metrics';
-import {getMaxFontScale} from '../../styles/typography';
 import {Row} from '../layout/Row';
 import {AppIcon} from '../media/AppIcon';
 import {AppText} from '../text/AppText';
@@ -26,7 +25,7 @@ export function Chip({
   color,
   tone = 'surface',
   isSelected = false,
-  maxFontSizeMultiplier = getMaxFontScale('label'),
+  maxFontSizeMultiplier,
   onPress,
   ...containerProps
 }) {

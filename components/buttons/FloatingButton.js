@@ -1,7 +1,12 @@
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import {FLOATING_BUTTON_CLEARANCE, SPACING} from '../../styles/metrics';
+import {
+  BAR_FONT_SCALE,
+  FLOATING_BUTTON_CLEARANCE,
+  SPACING,
+} from '../../styles/metrics';
 import {useSnackbarOffset} from '../popups/useSnackbarOffset';
+import {MaxFontScaleContext} from '../text/MaxFontScaleContext';
 import {Button} from './Button';
 
 /** Renders a primary button over the bottom right corner of a page. */
@@ -9,7 +14,11 @@ export function FloatingButton(buttonProps) {
   const {shadows} = useTheme();
   useSnackbarOffset(FLOATING_BUTTON_CLEARANCE);
 
-  return <Button {...buttonProps} style={[styles.button, shadows.floating]} />;
+  return (
+    <MaxFontScaleContext value={BAR_FONT_SCALE}>
+      <Button {...buttonProps} style={[styles.button, shadows.floating]} />
+    </MaxFontScaleContext>
+  );
 }
 
 const styles = StyleSheet.create({

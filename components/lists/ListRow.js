@@ -12,6 +12,7 @@ export function ListRow({
   leading,
   title,
   titleVariant = leading ? 'title' : 'bodyMedium',
+  maxTitleLineCount,
   hasLinkedTitle = false,
   subtitle,
   subtitleColor,
@@ -27,6 +28,7 @@ export function ListRow({
   const Content = isPressable ? AppPressable : View;
   const titleProps = {
     variant: titleVariant,
+    numberOfLines: maxTitleLineCount,
     color: isDestructive ? 'error' : 'onSurface',
   };
 

@@ -1,5 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {FIXED_SHAPE_FONT_SCALE, RADIUS, SPACING} from '../../styles/metrics';
+import {
+  BAR_FONT_SCALE,
+  FIXED_SHAPE_FONT_SCALE,
+  RADIUS,
+  SPACING,
+} from '../../styles/metrics';
 import {Card} from '../layout/Card';
 import {AppText} from '../text/AppText';
 import {Landscape} from './Landscape';
@@ -34,7 +39,10 @@ export function CoverCard({
           {title}
         </AppText>
         {Boolean(caption) && (
-          <AppText variant="caption" color="onHero">
+          <AppText
+            variant="caption"
+            color="onHero"
+            maxFontSizeMultiplier={BAR_FONT_SCALE}>
             {caption}
           </AppText>
         )}

@@ -28,7 +28,7 @@ test('a sample feed', async ({openDevice}) => {
   await captureWhenVisible(page, 'Miriam', 'post');
   await tapButton(page, 'Post options');
   await captureWhenVisible(page, 'Unpin', 'actions');
-  await tapButton(page, 'Remove from group');
+  await tapButton(page, 'Remove post');
   await captureWhenVisible(page, 'Remove this post?', 'removal');
   await tapButton(page, 'Cancel');
   await tapButton(page, 'See who loved this');

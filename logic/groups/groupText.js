@@ -8,5 +8,5 @@ export function describeGroup({type, memberCount, role}) {
     role && role !== 'member' && translate(`groups.ownRoles.${role}`),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\u00a0· ');
 }

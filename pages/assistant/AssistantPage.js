@@ -5,8 +5,9 @@ import {ChipGroup} from '../../components/inputs/ChipGroup';
 import {Page} from '../../components/layout/Page';
 import {DiscardGuard} from '../../components/popups/DiscardGuard';
 import {usePopup} from '../../components/popups/usePopup';
+import {MaxFontScaleContext} from '../../components/text/MaxFontScaleContext';
 import {translate} from '../../logic/localization/translate';
-import {SPACING} from '../../styles/metrics';
+import {FIXED_SHAPE_FONT_SCALE, SPACING} from '../../styles/metrics';
 import {AllowanceCounter} from './AllowanceCounter';
 import {AssistantMenu} from './AssistantMenu';
 import {Caution} from './Caution';
@@ -54,18 +55,20 @@ export function AssistantPage({route}) {
       testID="assistant.page">
       {hasConversation && (
         <View style={styles.heading}>
-          <ChipGroup
-            isScrollable
-            aria-label={translate('assistant.modeLabel')}
-            options={ASSISTANT_MODES.map((value) => ({
-              value,
-              label: translate(`assistant.modes.${value}.name`),
-            }))}
-            value={assistant.mode}
-            onChange={assistant.setMode}
-            testID="assistant.mode"
-          />
-          <Caution />
+          <MaxFontScaleContext value={FIXED_SHAPE_FONT_SCALE}>
+            <ChipGroup
+              isScrollable
+              aria-label={translate('assistant.modeLabel')}
+              options={ASSISTANT_MODES.map((value) => ({
+                value,
+                label: translate(`assistant.modes.${value}.name`),
+              }))}
+              value={assistant.mode}
+              onChange={assistant.setMode}
+              testID="assistant.mode"
+            />
+            <Caution />
+          </MaxFontScaleContext>
         </View>
       )}
       <AssistantThread assistant={assistant} />

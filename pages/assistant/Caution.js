@@ -5,20 +5,18 @@ import {Row} from '../../components/layout/Row';
 import {AppIcon} from '../../components/media/AppIcon';
 import {AppText} from '../../components/text/AppText';
 import {translate} from '../../logic/localization/translate';
-import {FIXED_SHAPE_FONT_SCALE, RADIUS, SPACING} from '../../styles/metrics';
+import {RADIUS, SPACING} from '../../styles/metrics';
 
-/** It never scrolls away, so it is smaller than a `Notice` and limits its font scale. */
+/** It never scrolls away, so it is smaller than a `Notice`. */
 export function Caution() {
   const {colors} = useTheme();
 
   return (
-    <Row style={[styles.caution, {backgroundColor: colors.accentContainer}]}>
+    <Row
+      gap={SPACING.sm}
+      style={[styles.caution, {backgroundColor: colors.accentContainer}]}>
       <AppIcon name="information-outline" size={20} color="accent" />
-      <AppText
-        variant="caption"
-        color="accent"
-        maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
-        style={styles.text}>
+      <AppText variant="caption" color="accent" style={styles.text}>
         {translate('assistant.caution')}
       </AppText>
     </Row>

@@ -36,8 +36,9 @@ export function UnreadBadge({unreadCount, isMuted = false}) {
 const styles = StyleSheet.create({
   badge: {
     minWidth: 22,
+    minHeight: 22,
+    justifyContent: 'center',
     paddingHorizontal: 6,
-    paddingVertical: 3,
     borderRadius: RADIUS.pill,
   },
 });

@@ -14,6 +14,7 @@ export function MemberRow({userId, groupId, ...rowProps}) {
     <ListRow
       leading={<ProfileAvatar userId={userId} />}
       title={name}
+      maxTitleLineCount={2}
       aria-label={name === '' ? translate('common.loading') : undefined}
       onPress={() => navigation.navigate('Profile', {userId, groupId})}
       {...rowProps}

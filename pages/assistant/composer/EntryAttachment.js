@@ -10,7 +10,7 @@ import {usePopup} from '../../../components/popups/usePopup';
 import {AppText} from '../../../components/text/AppText';
 import {getEntryLabel} from '../../../logic/journal/entries';
 import {translate} from '../../../logic/localization/translate';
-import {FIXED_SHAPE_FONT_SCALE, SPACING} from '../../../styles/metrics';
+import {SPACING} from '../../../styles/metrics';
 import {EntrySheet} from './EntrySheet';
 
 /** Shows or chooses the journal entry that is sent with the next question. It stays small, to leave room for the thread. */
@@ -32,15 +32,10 @@ export function EntryAttachment({entry, entryText, onChange}) {
       <Card style={styles.card} testID="assistant.entry">
         <AppIcon name="feather" color="primary" />
         <View style={styles.texts}>
-          <AppText
-            variant="bodyMedium"
-            numberOfLines={1}
-            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+          <AppText variant="bodyMedium" numberOfLines={1}>
             {getEntryLabel(entry)}
           </AppText>
-          <AppText
-            variant="caption"
-            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+          <AppText variant="caption">
             {translate(
               entryText.length > MAX_ENTRY_LENGTH
                 ? 'assistant.entry.partial'

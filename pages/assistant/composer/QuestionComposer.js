@@ -4,9 +4,10 @@ import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {MessageInput} from '../../../components/inputs/MessageInput';
 import {Row} from '../../../components/layout/Row';
+import {MaxFontScaleContext} from '../../../components/text/MaxFontScaleContext';
 import {detectCrisisTopics} from '../../../logic/assistant/crisis';
 import {translate} from '../../../logic/localization/translate';
-import {SPACING} from '../../../styles/metrics';
+import {BAR_FONT_SCALE, SPACING} from '../../../styles/metrics';
 import {HelpPrompt} from '../help/HelpPrompt';
 import {ComposerNotice} from './ComposerNotice';
 import {EntryAttachment} from './EntryAttachment';
@@ -27,7 +28,7 @@ export function QuestionComposer({assistant, onSend}) {
   const isExhausted = assistant.status?.remainingCount === 0;
 
   return (
-    <>
+    <MaxFontScaleContext value={BAR_FONT_SCALE}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
@@ -71,7 +72,7 @@ export function QuestionComposer({assistant, onSend}) {
           testID="assistant.sendButton"
         />
       </Row>
-    </>
+    </MaxFontScaleContext>
   );
 }
 

@@ -24,7 +24,7 @@ export function Suggestions({mode, canAsk, onSelect}) {
         <IconTile
           icon={DISCIPLINE_ICONS[discipline]}
           color={discipline}
-          size={64}
+          size={48}
           isRound
         />
         <AppText
@@ -51,5 +51,9 @@ export function Suggestions({mode, canAsk, onSelect}) {
 
 const styles = StyleSheet.create({
   suggestions: {gap: SPACING.sm},
-  introduction: {alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg},
+  introduction: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
 });

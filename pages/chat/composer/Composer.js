@@ -5,9 +5,10 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {MessageInput} from '../../../components/inputs/MessageInput';
 import {Row} from '../../../components/layout/Row';
 import {AppText} from '../../../components/text/AppText';
+import {MaxFontScaleContext} from '../../../components/text/MaxFontScaleContext';
 import {translate} from '../../../logic/localization/translate';
 import {useIsOnline} from '../../../services/useIsOnline';
-import {SPACING} from '../../../styles/metrics';
+import {BAR_FONT_SCALE, SPACING} from '../../../styles/metrics';
 import {AttachmentComposer} from '../../media/AttachmentComposer';
 import {useAttachmentComposer} from '../../media/useAttachmentComposer';
 import {MessageQuote} from '../MessageQuote';
@@ -41,7 +42,7 @@ export function Composer({
   }, [replyToId]);
 
   return (
-    <>
+    <MaxFontScaleContext value={BAR_FONT_SCALE}>
       {replyToId && (
         <Row>
           <MessageQuote
@@ -103,7 +104,7 @@ export function Composer({
         )}
       </Row>
       <AttachmentComposer composer={attachmentComposer} />
-    </>
+    </MaxFontScaleContext>
   );
 }
 

@@ -4,8 +4,9 @@ import {Keyboard, StyleSheet} from 'react-native';
 import {usePopup} from '../../../components/popups/usePopup';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
+import {MaxFontScaleContext} from '../../../components/text/MaxFontScaleContext';
 import {translate} from '../../../logic/localization/translate';
-import {SPACING} from '../../../styles/metrics';
+import {BAR_FONT_SCALE, SPACING} from '../../../styles/metrics';
 import {MessageActions} from './MessageActions';
 import {MessageList} from './MessageList';
 import {ThreadPlaceholder} from './ThreadPlaceholder';
@@ -35,10 +36,12 @@ export function MessageThread({
   }
   return (
     <>
-      <OfflineBanner
-        message={translate('chat.offlineBanner')}
-        style={styles.banner}
-      />
+      <MaxFontScaleContext value={BAR_FONT_SCALE}>
+        <OfflineBanner
+          message={translate('chat.offlineBanner')}
+          style={styles.banner}
+        />
+      </MaxFontScaleContext>
       {isEmpty ? (
         <ThreadPlaceholder query={thread}>
           <EmptyState

@@ -8,12 +8,13 @@ import {MessageInput} from '../../../components/inputs/MessageInput';
 import {Row} from '../../../components/layout/Row';
 import {DiscardGuard} from '../../../components/popups/DiscardGuard';
 import {AppText} from '../../../components/text/AppText';
+import {MaxFontScaleContext} from '../../../components/text/MaxFontScaleContext';
 import {useSaveComment} from '../../../data/feed/comments';
 import {createRecordId} from '../../../data/sync/recordId';
 import {commentSchema, MAX_COMMENT_LENGTH} from '../../../logic/feed/postForm';
 import {translate} from '../../../logic/localization/translate';
 import {useIsOnline} from '../../../services/useIsOnline';
-import {SPACING} from '../../../styles/metrics';
+import {BAR_FONT_SCALE, SPACING} from '../../../styles/metrics';
 import {SaveStatus} from '../SaveStatus';
 
 /** Adds comments to `post`, and calls `onSent(commentId)` after each. */
@@ -37,7 +38,7 @@ export function CommentComposer({post, inputRef, onSent}) {
   }
 
   return (
-    <>
+    <MaxFontScaleContext value={BAR_FONT_SCALE}>
       <SaveStatus error={error} />
       {fieldError && (
         <AppText variant="caption" color="error" role="alert">
@@ -72,7 +73,7 @@ export function CommentComposer({post, inputRef, onSent}) {
         title={translate('feed.comment.discardTitle')}
         message={translate('feed.comment.discardMessage')}
       />
-    </>
+    </MaxFontScaleContext>
   );
 }
 

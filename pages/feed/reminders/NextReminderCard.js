@@ -24,6 +24,7 @@ export function NextReminderCard({group}) {
       {entries.length > 0 ? (
         <GroupReminderRow
           entry={entries[0]}
+          maxTitleLineCount={2}
           value={
             otherCount > 0
               ? translate('reminders.moreCount', {count: otherCount})

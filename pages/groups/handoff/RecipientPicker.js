@@ -10,6 +10,7 @@ import {translate} from '../../../logic/localization/translate';
 import {MemberRow} from '../../profiles/MemberRow';
 import {FunctionConfirmationSheet} from '../../sync/FunctionConfirmationSheet';
 import {LiveQueryGate} from '../../sync/LiveQueryGate';
+import {InviteSheet} from '../invite/InviteSheet';
 import {useMemberSections} from '../members/useMemberSections';
 
 export function RecipientPicker({group}) {
@@ -19,6 +20,7 @@ export function RecipientPicker({group}) {
     roles: ['cohost', 'member'],
   });
   const popup = usePopup();
+  const invitePopup = usePopup();
   const name = useDisplayName(popup.value);
 
   return (
@@ -39,8 +41,8 @@ export function RecipientPicker({group}) {
               icon="account-switch-outline"
               title={translate('groups.handoff.emptyTitle')}
               message={translate('groups.handoff.emptyMessage')}
-              actionLabel={translate('common.goBack')}
-              onAction={navigation.goBack}
+              actionLabel={translate('groups.invite.title')}
+              onAction={() => invitePopup.open()}
             />
           </LiveQueryGate>
         }
@@ -54,6 +56,9 @@ export function RecipientPicker({group}) {
           onClose={popup.close}
           onSuccess={navigation.goBack}
         />
+      )}
+      {invitePopup.isOpen && (
+        <InviteSheet group={group} onClose={invitePopup.close} />
       )}
     </Page>
   );

@@ -21,8 +21,8 @@ export function GroupOverview({group}) {
       {Boolean(group.description) && (
         <GroupDescription description={group.description} />
       )}
-      {!group.parentId && <HandoffStatus group={group} />}
       <GroupTiles group={group} />
+      {!group.parentId && <HandoffStatus group={group} />}
       <OfflineBanner message={translate('groups.offline')} />
       {group.role === 'host' && memberCount > 0 && (
         <MemberLimitNotice memberCount={memberCount} />

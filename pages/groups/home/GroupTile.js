@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppPressable} from '../../../components/buttons/AppPressable';
 import {IconTile} from '../../../components/media/IconTile';
 import {AppText} from '../../../components/text/AppText';
-import {SPACING, TOUCH_TARGET} from '../../../styles/metrics';
+import {FIXED_SHAPE_FONT_SCALE, SPACING} from '../../../styles/metrics';
 
 /** Opens `routeName` with `params`. `badge` is drawn on the icon's corner. */
 export function GroupTile({icon, color, label, routeName, params, badge}) {
@@ -19,7 +19,10 @@ export function GroupTile({icon, color, label, routeName, params, badge}) {
         <IconTile icon={icon} color={color} />
         <View style={styles.badge}>{badge}</View>
       </View>
-      <AppText variant="caption" style={styles.label}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+        style={styles.label}>
         {label}
       </AppText>
     </AppPressable>
@@ -29,11 +32,11 @@ export function GroupTile({icon, color, label, routeName, params, badge}) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: TOUCH_TARGET,
+    minWidth: '18%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: 10,
   },
-  label: {fontSize: 12},
+  label: {fontSize: 11},
   badge: {position: 'absolute', top: -6, right: -10},
 });

@@ -58,7 +58,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: 0,
-    columnGap: 6,
-    padding: SPACING.xs,
+    columnGap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
 });

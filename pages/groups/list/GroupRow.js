@@ -24,6 +24,7 @@ export function GroupRow({group, isNested = false}) {
         </View>
       }
       title={group.name}
+      maxTitleLineCount={3}
       titleVariant={isNested ? 'bodyStrong' : 'subheadline'}
       subtitle={
         isNested ? translate('groups.list.subgroup') : describeGroup(group)

@@ -74,7 +74,7 @@ export function PeopleMap({
         style={[
           styles.controls,
           shadows.card,
-          {backgroundColor: colors.surface},
+          {backgroundColor: colors.surface, borderColor: colors.outline},
         ]}>
         {controls.map(({name, icon, targetRegion}) => (
           <IconButton
@@ -98,5 +98,6 @@ const styles = StyleSheet.create({
     top: SPACING.sm,
     right: SPACING.sm,
     borderRadius: RADIUS.tile,
+    borderWidth: StyleSheet.hairlineWidth,
   },
 });

@@ -8,6 +8,7 @@ export function PersonRow({person, presence, onOpen}) {
   return (
     <ListRow
       title={displayName}
+      maxTitleLineCount={2}
       subtitle={[describeLocation(person, presence), churchName]
         .filter(Boolean)
         .join(' · ')}

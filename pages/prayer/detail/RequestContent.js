@@ -10,12 +10,21 @@ import {RequestPendingMarker} from '../RequestPendingMarker';
 import {AnswerCard} from './AnswerCard';
 import {RequestFacts} from './RequestFacts';
 
+/** A longer title would fill a small screen at the display size. */
+const MAX_DISPLAY_TITLE_LENGTH = 50;
+
 /** Renders the part of a detail page that the owner and the audience of `request` both see. */
 export function RequestContent({request}) {
   return (
     <>
       <View style={styles.heading}>
-        <LinkedText variant="display" role="heading">
+        <LinkedText
+          variant={
+            request.title.length > MAX_DISPLAY_TITLE_LENGTH
+              ? 'headline'
+              : 'display'
+          }
+          role="heading">
           {request.title}
         </LinkedText>
         {Boolean(request.details) && (

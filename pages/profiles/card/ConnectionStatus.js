@@ -5,6 +5,7 @@ import {AppIcon} from '../../../components/media/AppIcon';
 import {AppText} from '../../../components/text/AppText';
 import {describeConnection} from '../../../logic/friends/connections';
 import {translate} from '../../../logic/localization/translate';
+import {BAR_FONT_SCALE} from '../../../styles/metrics';
 import {KIND_ICONS} from '../../friends/kindIcons';
 
 export function ConnectionStatus({connection, isBlocked}) {
@@ -23,6 +24,7 @@ export function ConnectionStatus({connection, isBlocked}) {
       <AppText
         variant="label"
         color={color}
+        maxFontSizeMultiplier={BAR_FONT_SCALE}
         style={styles.text}
         testID="profile.status">
         {isBlocked

@@ -5,10 +5,12 @@ import {Landscape} from '../../../components/media/Landscape';
 import {AppText} from '../../../components/text/AppText';
 import {translate} from '../../../logic/localization/translate';
 import {SPACING} from '../../../styles/metrics';
+import {useIsNarrow} from '../layout/useIsNarrow';
 
 /** Lays out the screens before the editor opens: the illustration, and a column for `children`. */
 export function EntryLayout({children}) {
   const {colors} = useTheme();
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={[styles.page, {backgroundColor: colors.background}]}>
@@ -22,7 +24,9 @@ export function EntryLayout({children}) {
         </AppText>
       </View>
       <View style={styles.column}>
-        <View style={styles.content}>{children}</View>
+        <View style={[styles.content, isNarrow && styles.narrowContent]}>
+          {children}
+        </View>
       </View>
     </View>
   );
@@ -34,9 +38,10 @@ const styles = StyleSheet.create({
   column: {width: 480, maxWidth: '100%'},
   content: {
     flex: 1,
-    maxHeight: 560,
+    maxHeight: 640,
     justifyContent: 'center',
     marginVertical: 'auto',
     paddingHorizontal: SPACING.xxxl,
   },
+  narrowContent: {paddingHorizontal: SPACING.sm},
 });

@@ -2,10 +2,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {Card} from '../../../components/layout/Card';
 import {AppText} from '../../../components/text/AppText';
+import {MaxFontScaleContext} from '../../../components/text/MaxFontScaleContext';
 import {buildMonthGrid, listWeekdays} from '../../../logic/calendar/monthGrid';
 import {useServices} from '../../../services/ServicesContext';
 import {useFormatters} from '../../../services/useFormatters';
-import {SPACING} from '../../../styles/metrics';
+import {FIXED_SHAPE_FONT_SCALE, SPACING} from '../../../styles/metrics';
 import {useIsNarrow} from '../layout/useIsNarrow';
 import {CalendarDay} from './CalendarDay';
 import {createEntryLookup} from './calendarEntries';
@@ -38,30 +39,36 @@ export function CalendarMonth({items, monthStart, today}) {
     );
   }
   return (
-    <Card style={styles.month}>
-      <View aria-hidden style={styles.week}>
-        {listWeekdays(firstWeekday).map((weekday) => (
-          <AppText
-            key={weekday}
-            variant="overline"
-            align="center"
-            style={styles.cell}>
-            {formatWeekday(weekday, 'short')}
-          </AppText>
-        ))}
-      </View>
-      {weeks.map((dates, rowIndex) => (
-        <View key={rowIndex} style={styles.week}>
-          {dates.map((date, columnIndex) => (
-            <View key={columnIndex} style={styles.cell}>
-              {date && (
-                <CalendarDay date={date} today={today} entry={getEntry(date)} />
-              )}
-            </View>
+    <MaxFontScaleContext value={FIXED_SHAPE_FONT_SCALE}>
+      <Card style={styles.month}>
+        <View aria-hidden style={styles.week}>
+          {listWeekdays(firstWeekday).map((weekday) => (
+            <AppText
+              key={weekday}
+              variant="overline"
+              align="center"
+              style={styles.cell}>
+              {formatWeekday(weekday, 'short')}
+            </AppText>
           ))}
         </View>
-      ))}
-    </Card>
+        {weeks.map((dates, rowIndex) => (
+          <View key={rowIndex} style={styles.week}>
+            {dates.map((date, columnIndex) => (
+              <View key={columnIndex} style={styles.cell}>
+                {date && (
+                  <CalendarDay
+                    date={date}
+                    today={today}
+                    entry={getEntry(date)}
+                  />
+                )}
+              </View>
+            ))}
+          </View>
+        ))}
+      </Card>
+    </MaxFontScaleContext>
   );
 }
 
