@@ -28,6 +28,6 @@ function runJourneys() {
 
 await runScript(async () => {
   findChromium();
-  await Promise.all([runLintAndJest(), buildPreview()]);
+  await Promise.all([runLintAndJest(), buildPreview({isMinified: true})]);
   await runJourneys();
 });
