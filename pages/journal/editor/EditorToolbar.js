@@ -43,7 +43,6 @@ export function EditorToolbar({formats, onToggleFormat, onInsert}) {
       {onInsert && (
         <IconButton
           {...(hasPill ? PILL_INSERT_PROPS : FLAT_INSERT_PROPS)}
-
           label={translate('journal.insert.title')}
           onPress={onInsert}
           testID="journalEditor.insertButton"
